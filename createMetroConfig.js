@@ -1,0 +1,17 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+/** Creates the Metro configuration for the entry in `projectRoot`: the repository root or dev/. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  return withNativeWind(config, {
+    input: path.join(__dirname, "global.css"),
+    configPath: path.join(__dirname, "tailwind.config.ts"),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,3 @@
+module.exports = function withWidgets(config) {
+  return config;
+};

@@ -1,0 +1,7 @@
+export type * from "./adapters";
+export type * from "./common";
+export * from "./forecast";
+export type * from "./navigation";
+export * from "./place";
+export * from "./providers";
+export * from "./settings";

@@ -1,0 +1,4 @@
+export * from "./currentConditions";
+export * from "./selectors";
+export * from "./skyState";
+export * from "./weatherIconName";

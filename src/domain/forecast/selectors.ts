@@ -1,0 +1,43 @@
+import type { Forecast, ForecastDay, ForecastHour, Instant, IsoDate, Measurement } from "@/types";
+import { getLocalDate, getLocalInstant, HOUR_MS, isPresent } from "@/utils";
+
+export function findDay(forecast: Forecast, date: IsoDate): ForecastDay | null {
+  return forecast.days.find((day) => day.date === date) ?? null;
+}
+
+/** Returns the hour that contains `instant`. */
+export function findHour(forecast: Forecast, instant: Instant): ForecastHour | null {
+  return forecast.hours.find(({ time }) => time <= instant && instant < time + HOUR_MS) ?? null;
+}
+
+/** Lists the hours that start at or after `start` and before `end`. */
+export function listHoursBetween(forecast: Forecast, start: Instant, end: Instant): ForecastHour[] {
+  return forecast.hours.filter(({ time }) => start <= time && time < end);
+}
+
+/** Lists the hours of whole local dates. A date with a DST change has 23 or 25. */
+export function listHoursOfDates(
+  forecast: Forecast,
+  startDate: IsoDate,
+  endDate: IsoDate = startDate,
+): ForecastHour[] {
+  const { timezone } = forecast;
+  return listHoursBetween(
+    forecast,
+    getLocalInstant(startDate, 0, timezone),
+    getLocalInstant(endDate, 24, timezone),
+  );
+}
+
+/** Lists today and the following days, without those whose weather values are all null. */
+export function listUpcomingDays(forecast: Forecast, now: Instant): ForecastDay[] {
+  const today = getLocalDate(now, forecast.timezone);
+  return forecast.days.filter(
+    (day) => day.date >= today && [day.tMax, day.tMin, day.precipMm, day.weatherCode].some(isPresent),
+  );
+}
+
+/** The daily mean is (max + min) / 2 everywhere, so that forecasts and normals are comparable. */
+export function computeDailyMean({ tMax, tMin }: { tMax: Measurement; tMin: Measurement }): Measurement {
+  return tMax === null || tMin === null ? null : (tMax + tMin) / 2;
+}

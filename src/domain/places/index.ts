@@ -1,0 +1,2 @@
+export * from "./placeNames";
+export * from "./sites";

@@ -1,0 +1,2 @@
+export * from "./convertQuantity";
+export * from "./getDefaultUnits";

@@ -1,0 +1,3 @@
+export * from "./createLocalization";
+export * from "./translate";
+export * from "./describeSkyState";

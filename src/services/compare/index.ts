@@ -1,0 +1,7 @@
+import type { CoreServices } from "../createCoreServices";
+
+export type CompareService = object;
+
+export function createCompareService(_core: CoreServices): CompareService {
+  return {};
+}

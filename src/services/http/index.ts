@@ -1,0 +1,4 @@
+export * from "./createHttpClient";
+export * from "./ProviderError";
+export * from "./providerStatus";
+export * from "./resolveRequestUrl";

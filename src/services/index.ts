@@ -1,0 +1,2 @@
+export * from "./createServices";
+export * from "./describeError";

@@ -1,0 +1,5 @@
+export * from "./createCurrentLocationService";
+export * from "./createPlaceService";
+export * from "./PlaceError";
+export * from "./searchPlaces";
+export * from "./tables";

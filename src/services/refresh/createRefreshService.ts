@@ -1,0 +1,105 @@
+import { FAILURE_BACKOFF_MS } from "@/config";
+import type { Clock, Instant, Site, Unsubscribe } from "@/types";
+import { createEmitter, createSingleFlight } from "@/utils";
+import { isProviderError } from "../http";
+
+export type RefreshTaskName =
+  "forecast" | "snapshots" | "reliability" | "station" | "warnings" | "airQuality" | "climate" | "alerts";
+
+export interface RefreshOptions {
+  /** The user asked: download live data even if it is fresh, and ignore the backoff after a failure. */
+  isForced?: boolean;
+  signal?: AbortSignal;
+}
+
+/** Brings one kind of a site's data up to date. Runs every minute, so it must be cheap when data is fresh. */
+export type RefreshTask = (site: Site, options: RefreshOptions) => Promise<void>;
+
+export interface TaskStatus {
+  isRunning: boolean;
+  /** The failure of the last completed run. */
+  error: Error | null;
+  retryAt: Instant;
+}
+
+export interface RefreshService {
+  /** The one refresh path, for screens and the background task. Never rejects: failures go to the status. */
+  refreshSite(site: Site, options?: RefreshOptions): Promise<void>;
+  /** The first step of `refreshSite`: the forecast and its snapshots. */
+  refreshSiteForecast(site: Site, options?: RefreshOptions): Promise<void>;
+  /** Runs one task, or joins its run in flight. */
+  runTask(taskName: RefreshTaskName, site: Site, options?: RefreshOptions): Promise<void>;
+  getTaskStatus(taskName: RefreshTaskName, siteId: string): TaskStatus;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+const IDLE_STATUS: TaskStatus = { isRunning: false, error: null, retryAt: 0 };
+
+export function createRefreshService(
+  clock: Clock,
+  tasks: Record<RefreshTaskName, RefreshTask>,
+): RefreshService {
+  const statuses = new Map<string, TaskStatus>();
+  const statusChanges = createEmitter();
+  const joinOrStart = createSingleFlight<void>();
+
+  function setStatus(key: string, status: TaskStatus): void {
+    statuses.set(key, status);
+    statusChanges.emit();
+  }
+
+  function getTaskStatus(taskName: RefreshTaskName, siteId: string): TaskStatus {
+    return statuses.get(buildTaskKey(taskName, siteId)) ?? IDLE_STATUS;
+  }
+
+  function getRetryTime(error: unknown): Instant {
+    if (isProviderError(error, "offline")) return 0;
+    return (isProviderError(error) ? error.retryAt : null) ?? clock.now() + FAILURE_BACKOFF_MS;
+  }
+
+  async function runTask(taskName: RefreshTaskName, site: Site, options: RefreshOptions = {}): Promise<void> {
+    const key = buildTaskKey(taskName, site.id);
+    const previous = getTaskStatus(taskName, site.id);
+    if (!options.isForced && clock.now() < previous.retryAt) return;
+
+    await joinOrStart(key, async () => {
+      // An automatic retry keeps the error on screen, so that the state does not flicker.
+      setStatus(key, { isRunning: true, error: options.isForced ? null : previous.error, retryAt: 0 });
+      try {
+        await tasks[taskName](site, options);
+        setStatus(key, IDLE_STATUS);
+      } catch (error) {
+        const failedStatus = { isRunning: false, error: error as Error, retryAt: getRetryTime(error) };
+        setStatus(key, isProviderError(error, "cancelled") ? previous : failedStatus);
+      }
+    });
+  }
+
+  async function refreshSiteForecast(site: Site, options?: RefreshOptions): Promise<void> {
+    await runTask("forecast", site, options);
+    await runTask("snapshots", site, options);
+  }
+
+  async function refreshSite(site: Site, options?: RefreshOptions): Promise<void> {
+    const startTask = (taskName: RefreshTaskName): Promise<void> => runTask(taskName, site, options);
+
+    async function refreshFromForecast(): Promise<void> {
+      await refreshSiteForecast(site, options);
+      // Alerts run before the slow archive host can delay them, and again once a new site has normals.
+      await startTask("alerts");
+      await Promise.all([
+        startTask("airQuality"),
+        startTask("reliability"),
+        startTask("climate").then(() => startTask("alerts")),
+      ]);
+    }
+
+    await Promise.all([refreshFromForecast(), startTask("warnings"), startTask("station")]);
+  }
+
+  return { refreshSite, refreshSiteForecast, runTask, getTaskStatus, subscribe: statusChanges.subscribe };
+}
+
+function buildTaskKey(taskName: RefreshTaskName, siteId: string): string {
+  return `${siteId}/${taskName}`;
+}

@@ -1,0 +1,3 @@
+export * from "./AudioGraphButton";
+export * from "./ChartCard";
+export type * from "./chartModel";

@@ -1,0 +1,2 @@
+export * from "./FeatureList";
+export * from "./OnboardingPage";

@@ -1,0 +1,113 @@
+import { useIsFocused } from "@react-navigation/native";
+import { scaleLinear } from "d3-scale";
+import { LinearGradient } from "expo-linear-gradient";
+import { useId, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { Circle, Defs, RadialGradient, Stop, Svg } from "react-native-svg";
+import { colors, scenePalettes, skyColors } from "@/theme";
+import type { SceneKind, SkyState } from "@/types";
+import { applyOpacity } from "@/utils";
+import { SceneMotionContext } from "./AnimatedLayer";
+import { Clouds } from "./Clouds";
+import { HORIZON_HEIGHT, type SceneSize } from "./geometry";
+import { Landscape } from "./Landscape";
+import { Stars } from "./Stars";
+import { Fog, Lightning, Precipitation } from "./WeatherEffects";
+
+const GLOW_RADIUS = 130;
+const SUN_RADIUS = 25;
+const BODY_RIGHT_INSET = 60;
+const BOTTOM_FADE_HEIGHT = 70;
+const OPEN_SKY_STATES: SkyState[] = ["clear", "mostlyClear", "partlyCloudy"];
+
+/** Maps an altitude in degrees to points above the ridge. */
+const getHeightAboveHorizon = scaleLinear([0, 30], [-6, 180]).clamp(true);
+
+interface WeatherSceneProps extends SceneSize {
+  sceneKind: SceneKind;
+  skyState: SkyState;
+  sunAltitudeDeg: number;
+  /** Drawn at night. Omit it while the Moon is below the horizon. */
+  moon?: { altitudeDeg: number; disc: ReactNode };
+}
+
+/** The illustrated sky and landscape. It moves only while its screen is focused and Reduce Motion is off. */
+export function WeatherScene({
+  sceneKind,
+  skyState,
+  sunAltitudeDeg,
+  moon,
+  ...size
+}: WeatherSceneProps): ReactNode {
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const palette = scenePalettes[sceneKind];
+  const isSkyOpen = OPEN_SKY_STATES.includes(skyState);
+  const sunColor = sceneKind === "twilight" ? skyColors.lowSun : skyColors.sun;
+  return (
+    <SceneMotionContext value={isFocused && !isMotionReduced}>
+      <View
+        aria-hidden
+        className="absolute left-0 top-0 overflow-hidden"
+        style={{ ...size, pointerEvents: "none" }}
+      >
+        <LinearGradient colors={palette.sky} locations={[0, 0.45, 0.78]} style={StyleSheet.absoluteFill} />
+        {isSkyOpen && sceneKind !== "day" && <Stars {...size} isSparse={sceneKind === "twilight"} />}
+        {isSkyOpen && sceneKind !== "night" && (
+          <GlowingBody
+            altitudeDeg={sceneKind === "twilight" ? 0 : sunAltitudeDeg}
+            color={sunColor}
+            glowOpacity={0.75}
+          >
+            <View className="rounded-full" style={{ padding: SUN_RADIUS, backgroundColor: sunColor }} />
+          </GlowingBody>
+        )}
+        {isSkyOpen && sceneKind === "night" && moon && (
+          <GlowingBody altitudeDeg={moon.altitudeDeg} color={skyColors.moonLit} glowOpacity={0.25}>
+            {moon.disc}
+          </GlowingBody>
+        )}
+        {skyState === "thunderstorm" && <Lightning {...size} />}
+        <Clouds {...size} skyState={skyState} color={palette.cloud} />
+        <Landscape width={size.width} ridgeColors={palette.ridges} />
+        {skyState === "fog" && <Fog {...size} />}
+        <Precipitation {...size} skyState={skyState} />
+        <LinearGradient
+          colors={[applyOpacity(colors.canvas, 0), colors.canvas]}
+          style={{ position: "absolute", bottom: 0, width: size.width, height: BOTTOM_FADE_HEIGHT }}
+        />
+      </View>
+    </SceneMotionContext>
+  );
+}
+
+interface GlowingBodyProps {
+  altitudeDeg: number;
+  color: string;
+  glowOpacity: number;
+  children: ReactNode;
+}
+
+function GlowingBody({ altitudeDeg, color, glowOpacity, children }: GlowingBodyProps): ReactNode {
+  const gradientId = useId().replace(/\W/g, "");
+  const position = {
+    right: BODY_RIGHT_INSET - GLOW_RADIUS,
+    bottom: HORIZON_HEIGHT + getHeightAboveHorizon(altitudeDeg) - GLOW_RADIUS,
+  };
+  return (
+    <View className="absolute" style={position}>
+      <Svg width={2 * GLOW_RADIUS} height={2 * GLOW_RADIUS}>
+        <Defs>
+          <RadialGradient id={gradientId}>
+            <Stop offset={0} stopColor={color} stopOpacity={glowOpacity} />
+            <Stop offset={0.35} stopColor={color} stopOpacity={glowOpacity * 0.27} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx={GLOW_RADIUS} cy={GLOW_RADIUS} r={GLOW_RADIUS} fill={`url(#${gradientId})`} />
+      </Svg>
+      <View className="absolute inset-0 items-center justify-center">{children}</View>
+    </View>
+  );
+}

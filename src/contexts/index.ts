@@ -1,0 +1,4 @@
+export * from "./NowContext";
+export * from "./ServicesContext";
+export * from "./SettingsContext";
+export * from "./ToastContext";

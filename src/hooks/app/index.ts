@@ -1,0 +1,3 @@
+export * from "./useAutoRefresh";
+export * from "./useDeepLinks";
+export * from "./useStartupState";

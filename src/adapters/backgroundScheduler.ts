@@ -1,0 +1,5 @@
+import type { BackgroundScheduler } from "@/types/adapters/backgroundScheduler";
+
+export function createBackgroundScheduler(): BackgroundScheduler {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function AirQualityScreen(): null {
+  return null;
+}

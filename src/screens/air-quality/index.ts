@@ -1,0 +1,3 @@
+export * from "./AirQualityScreen";
+export * from "./AirQualityCard";
+export * from "./AnnualAirQualityReport";

@@ -1,0 +1,3 @@
+export function ApiKeyList(): null {
+  return null;
+}

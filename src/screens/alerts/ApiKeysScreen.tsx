@@ -1,0 +1,3 @@
+export function ApiKeysScreen(): null {
+  return null;
+}

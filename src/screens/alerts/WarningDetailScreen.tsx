@@ -1,0 +1,3 @@
+export function WarningDetailScreen(): null {
+  return null;
+}

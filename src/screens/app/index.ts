@@ -1,0 +1,2 @@
+export * from "./FailureScreen";
+export * from "./FailureToasts";

@@ -1,0 +1,3 @@
+export function HistoryDayScreen(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export * from "./HistoryScreen";
+export * from "./HistoryDayScreen";

@@ -1,0 +1,3 @@
+export function ReliabilityScreen(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export * from "./ReliabilityScreen";
+export * from "./ReliabilityCard";

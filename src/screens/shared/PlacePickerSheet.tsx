@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { Sheet } from "@/components/ui";
+import { usePlaces } from "@/hooks";
+import type { NamedLocation, WeatherLocation } from "@/types";
+import { PlaceSearch } from "./PlaceSearch";
+import { PlaceWeatherRow } from "./PlaceWeatherRow";
+
+interface PlacePickerSheetProps {
+  title: string;
+  onPick(location: NamedLocation): void;
+  /** Called after a pick too. */
+  onClose(): void;
+}
+
+/** Picks a saved place or any searched one, without adding it. */
+export function PlacePickerSheet({ title, onPick, onClose }: PlacePickerSheetProps): ReactNode {
+  const places = usePlaces();
+
+  function pickLocation(name: string, { lat, lon, elevationM, timezone }: WeatherLocation): void {
+    onPick({ name, lat, lon, elevationM, timezone });
+    onClose();
+  }
+
+  return (
+    <Sheet isFullHeight title={title} onClose={onClose}>
+      <PlaceSearch onSelect={(result) => pickLocation(result.name, result)}>
+        {places?.map((place) => (
+          <PlaceWeatherRow
+            key={place.id}
+            place={place}
+            onPress={() => pickLocation(place.name, place.site)}
+          />
+        ))}
+      </PlaceSearch>
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function SkyCompassScreen(): null {
+  return null;
+}

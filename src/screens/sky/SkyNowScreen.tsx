@@ -1,0 +1,3 @@
+export function SkyNowScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export * from "./SkyNowScreen";
+export * from "./SkyCompassScreen";
+export * from "./SkyCard";

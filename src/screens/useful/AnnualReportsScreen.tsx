@@ -1,0 +1,3 @@
+export function AnnualReportsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AnyDayScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordsScreen(): null {
+  return null;
+}

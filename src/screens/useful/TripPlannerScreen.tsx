@@ -1,0 +1,3 @@
+export function TripPlannerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UsefulThingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WavesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function YearVsNormalScreen(): null {
+  return null;
+}

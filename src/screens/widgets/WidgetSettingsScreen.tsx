@@ -1,0 +1,3 @@
+export function WidgetSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { WidgetAdapter } from "@/types/adapters/widgets";
+
+export function createWidgetAdapter(): WidgetAdapter {
+  return {};
+}

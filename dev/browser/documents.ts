@@ -1,0 +1,5 @@
+import type { DocumentAdapter } from "@/types/adapters/documents";
+
+export function createBrowserDocuments(): DocumentAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImageSharingAdapter } from "@/types/adapters/imageSharing";
+
+export function createBrowserImageSharing(): ImageSharingAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapAdapter } from "@/types/adapters/map";
+
+export function createBrowserMap(): MapAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { OrientationAdapter } from "@/types/adapters/orientation";
+
+export function createBrowserOrientation(): OrientationAdapter {
+  return {};
+}

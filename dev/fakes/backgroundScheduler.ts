@@ -1,0 +1,7 @@
+import type { BackgroundScheduler } from "@/types/adapters/backgroundScheduler";
+
+export type FakeBackgroundScheduler = BackgroundScheduler;
+
+export function createFakeBackgroundScheduler(): FakeBackgroundScheduler {
+  return {};
+}

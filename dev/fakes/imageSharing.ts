@@ -1,0 +1,7 @@
+import type { ImageSharingAdapter } from "@/types/adapters/imageSharing";
+
+export type FakeImageSharing = ImageSharingAdapter;
+
+export function createFakeImageSharing(): FakeImageSharing {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function TestKeysSection(): null {
+  return null;
+}

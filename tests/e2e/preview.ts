@@ -1,0 +1,78 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { chromium, type Browser, type Page, type ViewportSize } from "playwright-core";
+import type { DevState, LaunchOptions } from "../../dev/launchOptions";
+import { createMockServer } from "../../dev/mock-server/createMockServer";
+import { serveMockServer } from "../../dev/mock-server/serveMockServer";
+import { runExpo } from "../../scripts/runExpo";
+import type { TestEnvironment } from "../support/environment";
+import { resolveRoute, type Route } from "../support/routes";
+
+const PREVIEW_DIRECTORY = path.resolve("build/preview");
+const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function exportPreview(): void {
+  runExpo(["export", "--no-minify", "--output-dir", PREVIEW_DIRECTORY, "--platform", "web", "dev"]);
+}
+
+export function launchChromium(): Promise<Browser> {
+  const candidates = (process.env.PATH ?? "")
+    .split(path.delimiter)
+    .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath)
+    throw new Error(`None of ${CHROMIUM_NAMES.join(", ")} is on PATH, and CHROMIUM_PATH is not set`);
+  return chromium.launch({
+    executablePath,
+    args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none", "--disable-lcd-text"],
+  });
+}
+
+interface PreviewOptions {
+  viewport: ViewportSize;
+  devState?: Partial<DevState>;
+  route?: Route;
+}
+
+interface Preview {
+  page: Page;
+  /** Uncaught exceptions so far. */
+  pageErrors: string[];
+  closePreview(): Promise<void>;
+}
+
+/** Opens the exported dev entry with the stored data, clock and mock handlers of `environment`. */
+export async function openPreview(
+  browser: Browser,
+  environment: TestEnvironment,
+  { viewport, devState, route }: PreviewOptions,
+): Promise<Preview> {
+  const { adapters, clock } = environment;
+  const state = { ...environment.mockServer.controls, timeOffsetMs: clock.now() - Date.now(), ...devState };
+  const mockServer = Object.assign(createMockServer(Date.now), {
+    controls: state,
+    handlers: environment.mockServer.handlers,
+  });
+  const server = await serveMockServer(mockServer, { staticDirectory: PREVIEW_DIRECTORY });
+  const launchOptions: LaunchOptions = {
+    mockServerUrl: server.url,
+    devState: state,
+    storedEntries: [...adapters.keyValueStore.entries],
+    secureEntries: [...adapters.secureStore.entries],
+    route: route && resolveRoute(route),
+  };
+
+  const page = await browser.newPage({
+    viewport,
+    locale: "en-IE",
+    timezoneId: "Europe/Madrid",
+    reducedMotion: "reduce",
+  });
+  const pageErrors: string[] = [];
+  page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
+  // React reports an error that a boundary caught on the console.
+  page.on("console", (message) => /^\w*Error/.test(message.text()) && pageErrors.push(message.text()));
+  await page.addInitScript(`globalThis.verimeteoLaunchOptions = ${JSON.stringify(launchOptions)};`);
+  await page.goto(server.url);
+  return { page, pageErrors, closePreview: () => page.close().finally(server.closeServer) };
+}

@@ -1,0 +1,92 @@
+import { readdirSync } from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { parseArgs } from "node:util";
+import type { Browser, Page } from "playwright-core";
+import { createTranslate } from "@/i18n";
+import { createTestEnvironment, type TestEnvironment } from "../support/environment";
+import { capturePages, findClippedText } from "./capturePages";
+import { exportPreview, launchChromium, openPreview } from "./preview";
+import { arrangeSevilla, VARIANTS, type Scenario, type VariantName } from "./scenario";
+
+// Usage: npm run screenshots -- [NAME_PATTERN] [--variants phone,german,tablet,small,large,portrait] [--skip-export]
+const OUTPUT_DIRECTORY = "screenshots";
+const SETTLE_MS = 500;
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    variants: { type: "string", default: "phone,german,tablet" },
+    "skip-export": { type: "boolean" },
+  },
+});
+
+function loadScenarios(namePattern: RegExp): Scenario[] {
+  const directory = path.join(__dirname, "screenshots");
+  const scenarios: Scenario[] = readdirSync(directory).flatMap(
+    (fileName) => createRequire(__filename)(path.join(directory, fileName)).scenarios,
+  );
+  return scenarios.filter((scenario) => namePattern.test(scenario.name));
+}
+
+async function waitUntilSettled(page: Page, { isLoadingState }: Scenario): Promise<void> {
+  await page.getByRole("button").first().waitFor();
+  await page.waitForTimeout(SETTLE_MS);
+  if (isLoadingState) return;
+  await page
+    .locator("[aria-busy=true]:visible:not([aria-hidden=true] *)")
+    .first()
+    .waitFor({ state: "detached" });
+}
+
+/** Returns the problems found on the screen. */
+async function captureVariant(
+  browser: Browser,
+  scenario: Scenario,
+  environment: TestEnvironment,
+  variantName: VariantName,
+): Promise<string[]> {
+  const { viewport, language, textScale } = VARIANTS[variantName];
+  await environment.services.settings.updateSettings({ language, textScale });
+  const { page, pageErrors, closePreview } = await openPreview(browser, environment, {
+    ...scenario,
+    viewport,
+  });
+  try {
+    await waitUntilSettled(page, scenario);
+    if (scenario.performSteps) {
+      await scenario.performSteps(page, createTranslate(language));
+      await waitUntilSettled(page, scenario);
+    }
+  } catch (error) {
+    pageErrors.push(String(error));
+  }
+  const problems = [...pageErrors, ...(await findClippedText(page))];
+  const outputPath = path.join(OUTPUT_DIRECTORY, `${scenario.name}.${variantName}.png`);
+  await capturePages(page, outputPath).finally(closePreview);
+  console.log([outputPath, ...problems].join("\n  "));
+  return problems;
+}
+
+async function main(): Promise<void> {
+  if (!options["skip-export"]) exportPreview();
+  const browser = await launchChromium();
+  try {
+    for (const scenario of loadScenarios(new RegExp(positionals[0] ?? ""))) {
+      const variantNames = (options.variants.split(",") as VariantName[]).filter(
+        (name) => scenario.variants?.includes(name) ?? true,
+      );
+      if (variantNames.length === 0) continue;
+      const environment = createTestEnvironment({ time: scenario.time });
+      await (scenario.arrangeData ?? arrangeSevilla)(environment);
+      for (const variantName of variantNames) {
+        const problems = await captureVariant(browser, scenario, environment, variantName);
+        if (problems.length > 0) process.exitCode = 1;
+      }
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+void main();

@@ -1,0 +1,2 @@
+// Jest's replacement for global.css, which only Metro can compile.
+export {};

@@ -1,0 +1,21 @@
+import "./setupNode";
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// The real services update the screen on their own schedule, as in an end-to-end test, so tests wait
+// with `findBy…` and `waitFor` instead of wrapping each update in `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

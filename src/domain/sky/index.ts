@@ -1,0 +1,2 @@
+export * from "./moonPhase";
+export * from "./solarSystem";

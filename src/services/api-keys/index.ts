@@ -1,9 +1,2 @@
-import type { CoreServices } from "../createCoreServices";
-
-export interface ApiKeyService {
-  deleteAllKeys: () => Promise<void>;
-}
-
-export function createApiKeyService(_core: CoreServices): ApiKeyService {
-  return { deleteAllKeys: async () => {} };
-}
+export * from "./ApiKeyError";
+export * from "./createApiKeyService";

@@ -1,0 +1,2 @@
+export * from "./keyAccess";
+export * from "./keyText";

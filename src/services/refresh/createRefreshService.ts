@@ -1,6 +1,6 @@
 import { FAILURE_BACKOFF_MS } from "@/config";
 import type { Clock, Instant, Site, Unsubscribe } from "@/types";
-import { createEmitter, createSingleFlight } from "@/utils";
+import { createEmitter, createSingleFlight, yieldToEventLoop } from "@/utils";
 import { isProviderError } from "../http";
 
 export type RefreshTaskName =
@@ -10,6 +10,13 @@ export interface RefreshOptions {
   /** The user asked: download live data even if it is fresh, and ignore the backoff after a failure. */
   isForced?: boolean;
   signal?: AbortSignal;
+}
+
+interface RefreshSitesOptions extends RefreshOptions {
+  /** Asked just before each task starts. */
+  shouldRunTask?(taskName: RefreshTaskName, site: Site): boolean;
+  /** Runs once every site's forecast is refreshed or has failed, beside the slower tasks. Must not reject. */
+  onForecastsRefreshed?(): Promise<unknown>;
 }
 
 /** Brings one kind of a site's data up to date. Runs every minute, so it must be cheap when data is fresh. */
@@ -24,6 +31,8 @@ export interface TaskStatus {
 
 export interface RefreshService {
   /** The one refresh path, for screens and the background task. Never rejects: failures go to the status. */
+  refreshSites(sites: Site[], options?: RefreshSitesOptions): Promise<void>;
+  /** `refreshSites` for one site. */
   refreshSite(site: Site, options?: RefreshOptions): Promise<void>;
   /** The first step of `refreshSite`: the forecast and its snapshots. */
   refreshSiteForecast(site: Site, options?: RefreshOptions): Promise<void>;
@@ -80,24 +89,53 @@ export function createRefreshService(
     await runTask("snapshots", site, options);
   }
 
-  async function refreshSite(site: Site, options?: RefreshOptions): Promise<void> {
-    const startTask = (taskName: RefreshTaskName): Promise<void> => runTask(taskName, site, options);
+  // Each kind of data moves through the sites by itself, so that a hanging host delays only its own kind.
+  async function refreshSites(
+    sites: Site[],
+    { shouldRunTask = () => true, onForecastsRefreshed, ...options }: RefreshSitesOptions = {},
+  ): Promise<void> {
+    async function runTasks(taskNames: RefreshTaskName[], site: Site): Promise<void> {
+      for (const taskName of taskNames) {
+        if (shouldRunTask(taskName, site)) await runTask(taskName, site, options);
+      }
+    }
+
+    async function runInParallel(...taskNames: RefreshTaskName[]): Promise<void> {
+      const runs: Promise<void>[] = [];
+      for (const site of sites) {
+        if (runs.length > 0) await yieldToEventLoop();
+        runs.push(runTasks(taskNames, site));
+      }
+      await Promise.all(runs);
+    }
+
+    // One site at a time keeps within the providers' limits, and keeps their queues short for the screens.
+    async function runInSeries(...taskNames: RefreshTaskName[]): Promise<void> {
+      for (const site of sites) await runTasks(taskNames, site);
+    }
 
     async function refreshFromForecast(): Promise<void> {
-      await refreshSiteForecast(site, options);
       // Alerts run before the slow archive host can delay them, and again once a new site has normals.
-      await startTask("alerts");
+      await runInParallel("forecast", "snapshots", "alerts");
       await Promise.all([
-        startTask("airQuality"),
-        startTask("reliability"),
-        startTask("climate").then(() => startTask("alerts")),
+        onForecastsRefreshed?.(),
+        runInSeries("airQuality"),
+        runInSeries("reliability"),
+        runInSeries("climate", "alerts"),
       ]);
     }
 
-    await Promise.all([refreshFromForecast(), startTask("warnings"), startTask("station")]);
+    await Promise.all([refreshFromForecast(), runInParallel("warnings"), runInSeries("station")]);
   }
 
-  return { refreshSite, refreshSiteForecast, runTask, getTaskStatus, subscribe: statusChanges.subscribe };
+  return {
+    refreshSites,
+    refreshSite: (site, options) => refreshSites([site], options),
+    refreshSiteForecast,
+    runTask,
+    getTaskStatus,
+    subscribe: statusChanges.subscribe,
+  };
 }
 
 function buildTaskKey(taskName: RefreshTaskName, siteId: string): string {

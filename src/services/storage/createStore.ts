@@ -23,6 +23,7 @@ export interface Store {
   removeSite(siteId: string): Promise<void>;
   /** Accepts writes to a removed site again, so that an import can restore it. */
   reopenSite(siteId: string): void;
+  isSiteRemoved(siteId: string): boolean;
   listKeys(): Promise<StorageKey[]>;
   /** Returns the stored text without validation, for measuring its size. */
   readText(key: string): Promise<string | null>;
@@ -127,6 +128,7 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
     },
 
     reopenSite: (siteId) => void removedSiteIds.delete(siteId),
+    isSiteRemoved: (siteId) => removedSiteIds.has(siteId),
     listKeys: async () => [...(await storage.getAllKeys())].sort().map(parseStorageKey).filter(isPresent),
     readText: storage.getItem,
     subscribeToChanges: changes.subscribe,

@@ -24,13 +24,15 @@ const OPEN_SKY_STATES: SkyState[] = ["clear", "mostlyClear", "partlyCloudy"];
 /** Maps an altitude in degrees to points above the ridge. */
 const getHeightAboveHorizon = scaleLinear([0, 30], [-6, 180]).clamp(true);
 
-interface WeatherSceneProps extends SceneSize {
+export interface SceneState {
   sceneKind: SceneKind;
   skyState: SkyState;
   sunAltitudeDeg: number;
   /** Drawn at night. Omit it while the Moon is below the horizon. */
   moon?: { altitudeDeg: number; disc: ReactNode };
 }
+
+interface WeatherSceneProps extends SceneState, SceneSize {}
 
 /** The illustrated sky and landscape. It moves only while its screen is focused and Reduce Motion is off. */
 export function WeatherScene({

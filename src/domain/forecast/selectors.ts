@@ -15,6 +15,11 @@ export function listHoursBetween(forecast: Forecast, start: Instant, end: Instan
   return forecast.hours.filter(({ time }) => start <= time && time < end);
 }
 
+/** Lists the hours that share any time with the range, so also the one that is under way at `start`. */
+export function listHoursOverlapping(forecast: Forecast, start: Instant, end: Instant): ForecastHour[] {
+  return listHoursBetween(forecast, start - HOUR_MS + 1, end);
+}
+
 /** Lists the hours of whole local dates. A date with a DST change has 23 or 25. */
 export function listHoursOfDates(
   forecast: Forecast,

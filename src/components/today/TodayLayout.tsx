@@ -1,0 +1,82 @@
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
+import { View, type RefreshControlProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "@/contexts";
+import { scenePalettes } from "@/theme";
+import { WeatherScene, type SceneState } from "../scene";
+import { TodayPane } from "./TodayPane";
+
+const SCENE_PANE_WIDTH = 400;
+const TWO_COLUMN_MIN_WIDTH = 680;
+const TOP_MARGIN = 8;
+
+/** The header, the glass card and one row of chips, so that the landscape stays still while they load. */
+const MIN_HERO_HEIGHT = 316;
+
+/** The scene continues this far below the hero, behind the first card. */
+const SCENE_OVERHANG = 160;
+
+interface TodayLayoutProps {
+  scene: SceneState;
+  refreshControl: ReactElement<RefreshControlProps>;
+  /** Shown over the sky. */
+  hero: ReactNode;
+  /** The cards that overlap the landscape. */
+  children?: ReactNode;
+  /** The cards below the fold, or in the second pane of a tablet. They mount after the first frame. */
+  renderDetails?(hasTwoColumns: boolean): ReactNode;
+}
+
+export function TodayLayout({
+  scene,
+  refreshControl,
+  hero,
+  children,
+  renderDetails,
+}: TodayLayoutProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { windowWidth, textScale, isTablet } = useLayout();
+  const paddingTop = insets.top + TOP_MARGIN;
+  const minHeight = paddingTop + MIN_HERO_HEIGHT;
+  const [heroHeight, setHeroHeight] = useState(minHeight);
+  const isFirstFrame = useDeferredValue(false, true);
+
+  const contentWidth = windowWidth - insets.left - insets.right;
+  const hasTwoPanes = isTablet && renderDetails !== undefined;
+  const sceneWidth = hasTwoPanes
+    ? Math.min(SCENE_PANE_WIDTH * Math.max(1, textScale), contentWidth / 2)
+    : contentWidth;
+  const details =
+    !isFirstFrame && renderDetails?.((contentWidth - sceneWidth) / textScale >= TWO_COLUMN_MIN_WIDTH);
+
+  return (
+    <View
+      className="flex-1 flex-row bg-canvas"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <View style={{ width: sceneWidth }}>
+        <TodayPane overscrollColor={scenePalettes[scene.sceneKind].sky[0]} refreshControl={refreshControl}>
+          <WeatherScene {...scene} width={sceneWidth} height={heroHeight + SCENE_OVERHANG} />
+          <View
+            onLayout={({ nativeEvent }) => setHeroHeight(Math.max(minHeight, nativeEvent.layout.height))}
+            className="gap-3 px-4"
+            style={{ paddingTop, minHeight }}
+          >
+            {hero}
+          </View>
+          <View className="gap-3 px-4 pt-16">
+            {children}
+            {!hasTwoPanes && details}
+          </View>
+        </TodayPane>
+      </View>
+      {hasTwoPanes && (
+        <TodayPane refreshControl={refreshControl}>
+          <View className="gap-3 px-4" style={{ paddingTop }}>
+            {details}
+          </View>
+        </TodayPane>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export * from "./ConditionsPanel";
+export * from "./TodayLayout";

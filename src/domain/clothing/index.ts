@@ -1,0 +1,4 @@
+export * from "./advice";
+export * from "./feedback";
+export * from "./outfit";
+export * from "./periods";

@@ -1,0 +1,1 @@
+export const MIN_PROTECTION_UV_INDEX = 3;

@@ -1,0 +1,133 @@
+import { ascending, group, quantileSorted, sort, sum } from "d3-array";
+import type { IsoDate, Measurement } from "@/types";
+import type { ModelForecast, TemperatureVariable } from "@/types/reliability";
+import { addDays, clampValue } from "@/utils";
+
+/** The weight of the newest error in a model's running means. */
+const SMOOTHING_WEIGHT = 0.05;
+
+/** A bias from n samples is multiplied by n / (n + `SHRINKAGE_SAMPLE_COUNT`). */
+const SHRINKAGE_SAMPLE_COUNT = 10;
+
+/** Added to each mean squared error, so that a few exact forecasts do not give one model all the weight. */
+const SQUARED_ERROR_FLOOR = 0.1;
+
+const INTERVAL_PROBABILITIES = { lower: 0.1, upper: 0.9 };
+const INTERVAL_ERROR_COUNT = { min: 14, max: 30 };
+
+export type ObservedTemperatures = Record<TemperatureVariable, Measurement>;
+
+/** `lower` and `upper` bound the 80% interval, and are null until 14 out-of-sample errors exist. */
+interface Prediction {
+  value: number;
+  lower: Measurement;
+  upper: Measurement;
+}
+
+/** A variable is null when no model has a value for it. */
+export interface CalibratedForecast extends Record<TemperatureVariable, Prediction | null> {
+  forecast: ModelForecast;
+}
+
+interface ModelSkill {
+  sampleCount: number;
+  meanError: number;
+  /** Of the bias-corrected forecast. */
+  meanSquaredError: number;
+}
+
+const UNTRAINED_SKILL: ModelSkill = { sampleCount: 0, meanError: 0, meanSquaredError: 4 };
+
+function correctBias(forecastC: number, { sampleCount, meanError }: ModelSkill): number {
+  return forecastC - (meanError * sampleCount) / (sampleCount + SHRINKAGE_SAMPLE_COUNT);
+}
+
+function updateSkill(skill: ModelSkill, forecastC: number, observedC: number): ModelSkill {
+  const sampleCount = skill.sampleCount + 1;
+  // The first 20 samples form a plain mean, so that the initial value does not linger.
+  const weight = Math.max(SMOOTHING_WEIGHT, 1 / sampleCount);
+  const squaredError = (correctBias(forecastC, skill) - observedC) ** 2;
+  return {
+    sampleCount,
+    meanError: skill.meanError + weight * (forecastC - observedC - skill.meanError),
+    meanSquaredError: skill.meanSquaredError + weight * (squaredError - skill.meanSquaredError),
+  };
+}
+
+/** Averages the bias-corrected models, weighted by inverse squared error. */
+function blendModels(forecastsC: Measurement[], skills: ModelSkill[]): Measurement {
+  const terms = forecastsC.flatMap((forecastC, modelIndex) => {
+    if (forecastC === null) return [];
+    const skill = skills[modelIndex] ?? UNTRAINED_SKILL;
+    return [
+      { value: correctBias(forecastC, skill), weight: 1 / (skill.meanSquaredError + SQUARED_ERROR_FLOOR) },
+    ];
+  });
+  if (terms.length === 0) return null;
+  return sum(terms, (term) => term.value * term.weight) / sum(terms, (term) => term.weight);
+}
+
+/** `residuals` holds observed − predicted, oldest first. Each bound is the residual at rank p(n + 1). */
+function addInterval(value: number, residuals: number[]): Prediction {
+  const recent = residuals.slice(-INTERVAL_ERROR_COUNT.max).sort(ascending);
+  if (recent.length < INTERVAL_ERROR_COUNT.min) return { value, lower: null, upper: null };
+  const getBound = (probability: number): number => {
+    const rank = clampValue(probability * (recent.length + 1), 1, recent.length);
+    return value + (quantileSorted(recent, (rank - 1) / (recent.length - 1)) ?? 0);
+  };
+  return {
+    value,
+    lower: getBound(INTERVAL_PROBABILITIES.lower),
+    upper: getBound(INTERVAL_PROBABILITIES.upper),
+  };
+}
+
+/** Predicts one variable for each of `forecasts`, which share one lead and are in date order. */
+function predictSeries(
+  forecasts: ModelForecast[],
+  variable: TemperatureVariable,
+  observations: ReadonlyMap<IsoDate, ObservedTemperatures>,
+): (Prediction | null)[] {
+  const predictions: (Prediction | null)[] = [];
+  const skills: ModelSkill[] = [];
+  const residuals: number[] = [];
+
+  function trainOnForecast(index: number): void {
+    const observedC = observations.get(forecasts[index].targetDate)?.[variable] ?? null;
+    const prediction = predictions[index];
+    if (observedC === null || prediction === null) return;
+    residuals.push(observedC - prediction.value);
+    forecasts[index][variable].forEach((forecastC, modelIndex) => {
+      if (forecastC === null) return;
+      skills[modelIndex] = updateSkill(skills[modelIndex] ?? UNTRAINED_SKILL, forecastC, observedC);
+    });
+  }
+
+  let trainedCount = 0;
+  for (const forecast of forecasts) {
+    const issueDate = addDays(forecast.targetDate, -forecast.leadDays);
+    while (forecasts[trainedCount].targetDate < issueDate) trainOnForecast(trainedCount++);
+    const value = blendModels(forecast[variable], skills);
+    predictions.push(value === null ? null : addInterval(value, residuals));
+  }
+  return predictions;
+}
+
+/**
+ * Computes the app's own high and low for each of `forecasts`, per variable and lead. A prediction uses
+ * only observations dated before its issue date, so its error is out of sample.
+ */
+export function calibrateForecasts(
+  forecasts: ModelForecast[],
+  observations: ReadonlyMap<IsoDate, ObservedTemperatures>,
+): CalibratedForecast[] {
+  const forecastsByLead = group(
+    sort(forecasts, (forecast) => forecast.targetDate),
+    (forecast) => forecast.leadDays,
+  );
+  return [...forecastsByLead.values()].flatMap((series) => {
+    const highs = predictSeries(series, "tMax", observations);
+    const lows = predictSeries(series, "tMin", observations);
+    return series.map((forecast, index) => ({ forecast, tMax: highs[index], tMin: lows[index] }));
+  });
+}

@@ -1,0 +1,2 @@
+export * from "./useReliabilitySummary";
+export * from "./useTrackRecord";

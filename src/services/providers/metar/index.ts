@@ -1,0 +1,3 @@
+export * from "./history";
+export * from "./nearbyAirports";
+export * from "./reports";

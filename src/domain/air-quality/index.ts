@@ -1,0 +1,5 @@
+export * from "./aggregateYear";
+export * from "./concentrationUnits";
+export * from "./coverage";
+export * from "./indices";
+export * from "./outlook";

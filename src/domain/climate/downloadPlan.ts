@@ -1,0 +1,116 @@
+import { range } from "d3-array";
+import type { IsoDate, Measurement } from "@/types";
+import { addDays, countDaysBetween, getYear } from "@/utils";
+import { FIRST_HISTORY_YEAR, NORMAL_PERIOD, type DateRange, type YearRange } from "./calendar";
+import { getRowDate, type DailySeries, type Dataset } from "./dailySeries";
+
+export const DATASET_START_YEARS: Record<Dataset, number> = {
+  core: FIRST_HISTORY_YEAR,
+  extended: FIRST_HISTORY_YEAR,
+  stormsAndFog: 2022,
+};
+
+/** An update repeats this many stored days, because the last of them can lack a variable. */
+const UPDATE_OVERLAP_DAYS = 7;
+
+/** The provider repairs gaps later, but some are permanent, so they are not requested every day. */
+const GAP_RETRY_DAYS = 14;
+
+/** One decade of one dataset: the unit of download and of storage. */
+export interface Chunk extends YearRange {
+  id: string;
+  dataset: Dataset;
+}
+
+export interface ChunkState {
+  /** The local date of the last request for the whole chunk. */
+  downloadedDate: IsoDate;
+  /** The local date of the last request of any kind. */
+  updatedDate: IsoDate;
+  /** The last day with a value, or the day before the chunk when it has none. */
+  lastValueDate: IsoDate;
+  hasGaps: boolean;
+}
+
+/** The states of the stored chunks, by chunk id. */
+export type ChunkStates = Partial<Record<string, ChunkState>>;
+
+export interface ChunkRequest extends DateRange {
+  chunk: Chunk;
+  /** The request adds the latest days to a stored chunk. */
+  isUpdate: boolean;
+}
+
+/**
+ * Lists the chunks that overlap `years`, oldest first. Decades end in a year ending in 0, so that the
+ * normal period is exactly three of them. The first one also holds 1940.
+ */
+export function listChunks(dataset: Dataset, years: YearRange): Chunk[] {
+  const firstEndYear = FIRST_HISTORY_YEAR + 10;
+  return range(firstEndYear, Math.max(firstEndYear, years.endYear) + 10, 10)
+    .map((endYear) => {
+      const decadeStartYear = endYear === firstEndYear ? FIRST_HISTORY_YEAR : endYear - 9;
+      const startYear = Math.max(decadeStartYear, DATASET_START_YEARS[dataset]);
+      return { id: `${dataset}-${startYear}`, dataset, startYear, endYear };
+    })
+    .filter((chunk) => chunk.startYear <= chunk.endYear && hasOverlap(chunk, years));
+}
+
+export function hasOverlap(first: YearRange, second: YearRange): boolean {
+  return first.startYear <= second.endYear && second.startYear <= first.endYear;
+}
+
+/** History ends yesterday. */
+export function getHistoryYears(today: IsoDate): YearRange {
+  return { startYear: FIRST_HISTORY_YEAR, endYear: getYear(addDays(today, -1)) };
+}
+
+/** Lists the chunks that Today needs: the normal period, then the years since. */
+export function listEssentialChunks(today: IsoDate): Chunk[] {
+  return listChunks("core", { ...getHistoryYears(today), startYear: NORMAL_PERIOD.startYear });
+}
+
+/** Lists every chunk in download order. Older years go backwards, so the stored years stay consecutive. */
+export function listPlannedChunks(today: IsoDate): Chunk[] {
+  const years = getHistoryYears(today);
+  return [
+    ...listEssentialChunks(today),
+    ...listChunks("core", { ...years, endYear: NORMAL_PERIOD.startYear - 1 }).reverse(),
+    ...listChunks("extended", years).reverse(),
+    ...listChunks("stormsAndFog", years).reverse(),
+  ];
+}
+
+/** Returns the request that brings `chunk` up to date, or null when none is due. */
+export function planChunkRequest(
+  chunk: Chunk,
+  state: ChunkState | undefined,
+  today: IsoDate,
+): ChunkRequest | null {
+  const startDate = `${chunk.startYear}-01-01`;
+  const endDate = chunk.endYear < getYear(today) ? `${chunk.endYear}-12-31` : addDays(today, -1);
+  if (!state || (state.hasGaps && countDaysBetween(state.downloadedDate, today) >= GAP_RETRY_DAYS)) {
+    return { chunk, startDate, endDate, isUpdate: false };
+  }
+  if (state.lastValueDate >= endDate || state.updatedDate === today) return null;
+  const overlapDate = addDays(state.lastValueDate, -UPDATE_OVERLAP_DAYS);
+  return { chunk, startDate: overlapDate > startDate ? overlapDate : startDate, endDate, isUpdate: true };
+}
+
+function findLastValueIndex(column: Measurement[]): number {
+  let index = column.length - 1;
+  while (index >= 0 && column[index] === null) index--;
+  return index;
+}
+
+/** A gap is a null before a column's last value. The first row is exempt: it is always null in 1940. */
+export function measureCoverage(series: DailySeries): Pick<ChunkState, "lastValueDate" | "hasGaps"> {
+  const columns = Object.values(series.columns);
+  return {
+    lastValueDate: getRowDate(series, Math.max(...columns.map(findLastValueIndex))),
+    hasGaps: columns.some((column) => {
+      const nullIndex = column.indexOf(null, 1);
+      return nullIndex !== -1 && nullIndex < findLastValueIndex(column);
+    }),
+  };
+}

@@ -1,0 +1,105 @@
+import {
+  DATASETS,
+  getHistoryDay,
+  listChunks,
+  mergeSeries,
+  type Chunk,
+  type ClimateSummary,
+  type DailySeries,
+  type DateRange,
+  type HistoryDay,
+  type YearComparison,
+  type YearTotals,
+} from "@/domain/climate";
+import { getYear, isPresent, listDates } from "@/utils";
+import type { Store, Table } from "../storage";
+import {
+  archiveTable,
+  currentYearTable,
+  manifestTable,
+  provisionalDaysTable,
+  summaryTable,
+  totalsTable,
+  type ClimateManifest,
+} from "./tables";
+
+const EMPTY_MANIFEST: ClimateManifest = { chunks: {}, dailyUpdateDate: null };
+
+/** Reads a site's climate records. One that is missing or corrupt leaves the manifest, so it is downloaded again. */
+export interface ClimateRepository {
+  getManifest(siteId: string): Promise<ClimateManifest>;
+  updateManifest(
+    siteId: string,
+    getPatch: (manifest: ClimateManifest) => Partial<ClimateManifest>,
+  ): Promise<void>;
+  getSummary(siteId: string): Promise<ClimateSummary | null>;
+  /** Returns the year of the last daily update against normal, without loading the archive. */
+  getCurrentYear(siteId: string): Promise<YearComparison | null>;
+  /** Joins consecutive `chunks` of one dataset. Returns null unless all of them are stored. */
+  getSeries(siteId: string, chunks: Chunk[]): Promise<DailySeries | null>;
+  /** Lists the years of those `chunks` that are stored. */
+  listYearTotals(siteId: string, chunks: Chunk[]): Promise<YearTotals[]>;
+  /** Returns one row per date, provisional days included. A value that is not stored is null. */
+  listDays(siteId: string, range: DateRange, datasets?: typeof DATASETS): Promise<HistoryDay[]>;
+}
+
+export function createClimateRepository(store: Store): ClimateRepository {
+  async function readDailyRecord<T>(table: Table<T>, siteId: string): Promise<T | null> {
+    const value = await store.read(table.getRef({ siteId }));
+    if (value === null) {
+      await store.update(manifestTable.getRef({ siteId }), (manifest) =>
+        manifest?.dailyUpdateDate ? { ...manifest, dailyUpdateDate: null } : manifest,
+      );
+    }
+    return value;
+  }
+
+  async function readChunkRecord<T>(table: Table<T>, siteId: string, { id }: Chunk): Promise<T | null> {
+    const value = await store.read(table.getRef({ siteId, id }));
+    if (value === null) {
+      await store.update(manifestTable.getRef({ siteId }), (manifest) =>
+        manifest?.chunks[id] ? { ...manifest, chunks: { ...manifest.chunks, [id]: undefined } } : manifest,
+      );
+    }
+    return value;
+  }
+
+  // One read at a time, so that each decade is parsed in a task of its own.
+  async function readChunkRecords<T>(table: Table<T>, siteId: string, chunks: Chunk[]): Promise<T[]> {
+    const values: (T | null)[] = [];
+    for (const chunk of chunks) values.push(await readChunkRecord(table, siteId, chunk));
+    return values.filter(isPresent);
+  }
+
+  return {
+    getManifest: async (siteId) => (await store.read(manifestTable.getRef({ siteId }))) ?? EMPTY_MANIFEST,
+
+    updateManifest: (siteId, getPatch) =>
+      store.update(manifestTable.getRef({ siteId }), (stored) => {
+        const manifest = stored ?? EMPTY_MANIFEST;
+        return { ...manifest, ...getPatch(manifest) };
+      }),
+
+    getSummary: (siteId) => readDailyRecord(summaryTable, siteId),
+    getCurrentYear: (siteId) => readDailyRecord(currentYearTable, siteId),
+
+    async getSeries(siteId, chunks) {
+      const parts = await readChunkRecords(archiveTable, siteId, chunks);
+      return parts.length === chunks.length ? mergeSeries(chunks[0].startYear, parts) : null;
+    },
+
+    listYearTotals: async (siteId, chunks) => (await readChunkRecords(totalsTable, siteId, chunks)).flat(),
+
+    async listDays(siteId, { startDate, endDate }, datasets = DATASETS) {
+      const years = { startYear: getYear(startDate), endYear: getYear(endDate) };
+      const chunks = datasets.flatMap((dataset) => listChunks(dataset, years));
+      const parts = await readChunkRecords(archiveTable, siteId, chunks);
+      const series = mergeSeries(Math.min(years.startYear, ...parts.map((part) => part.startYear)), parts);
+      const provisionalDays = (await readDailyRecord(provisionalDaysTable, siteId)) ?? [];
+      return listDates(startDate, endDate).map((date) => {
+        const day = getHistoryDay(series, date);
+        return day.tMax === null ? (provisionalDays.find((other) => other.date === date) ?? day) : day;
+      });
+    },
+  };
+}

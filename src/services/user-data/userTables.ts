@@ -18,3 +18,7 @@ export const USER_TABLES: Table<unknown>[] = [
   ...ALERT_USER_TABLES,
   ...WIDGET_USER_TABLES,
 ];
+
+export function findUserTable(name: string): Table<unknown> | undefined {
+  return USER_TABLES.find((table) => table.name === name);
+}

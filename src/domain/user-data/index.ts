@@ -1,0 +1,2 @@
+export * from "./planPlaceImport";
+export * from "./settings";

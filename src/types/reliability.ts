@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { IsoDate } from "./common";
 
 const measurement = z.number().nullable();
 
@@ -14,6 +15,12 @@ export const FORECAST_MODELS = [
 ] as const;
 
 export type TemperatureVariable = "tMax" | "tMin";
+
+/** Both dates are included. */
+export interface Period {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
 
 const forecastKeyShape = {
   targetDate: z.iso.date(),

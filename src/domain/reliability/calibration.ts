@@ -1,16 +1,10 @@
 import { ascending, group, quantileSorted, sort, sum } from "d3-array";
 import type { IsoDate, Measurement } from "@/types";
 import type { ModelForecast, TemperatureVariable } from "@/types/reliability";
-import { addDays, clampValue } from "@/utils";
+import { addDays } from "@/utils";
 
-/** The weight of the newest error in a model's running means. */
+/** The weight of the newest error in a model's exponentially weighted means. */
 const SMOOTHING_WEIGHT = 0.05;
-
-/** A bias from n samples is multiplied by n / (n + `SHRINKAGE_SAMPLE_COUNT`). */
-const SHRINKAGE_SAMPLE_COUNT = 10;
-
-/** Added to each mean squared error, so that a few exact forecasts do not give one model all the weight. */
-const SQUARED_ERROR_FLOOR = 0.1;
 
 const INTERVAL_PROBABILITIES = { lower: 0.1, upper: 0.9 };
 const INTERVAL_ERROR_COUNT = { min: 14, max: 30 };
@@ -30,27 +24,19 @@ export interface CalibratedForecast extends Record<TemperatureVariable, Predicti
 }
 
 interface ModelSkill {
-  sampleCount: number;
-  meanError: number;
+  biasC: number;
   /** Of the bias-corrected forecast. */
   meanSquaredError: number;
 }
 
-const UNTRAINED_SKILL: ModelSkill = { sampleCount: 0, meanError: 0, meanSquaredError: 4 };
+/** Starting the bias at 0 shrinks it while samples are few: n samples give 1 − 0.95ⁿ of their mean error. */
+const UNTRAINED_SKILL: ModelSkill = { biasC: 0, meanSquaredError: 4 };
 
-function correctBias(forecastC: number, { sampleCount, meanError }: ModelSkill): number {
-  return forecastC - (meanError * sampleCount) / (sampleCount + SHRINKAGE_SAMPLE_COUNT);
-}
-
-function updateSkill(skill: ModelSkill, forecastC: number, observedC: number): ModelSkill {
-  const sampleCount = skill.sampleCount + 1;
-  // The first 20 samples form a plain mean, so that the initial value does not linger.
-  const weight = Math.max(SMOOTHING_WEIGHT, 1 / sampleCount);
-  const squaredError = (correctBias(forecastC, skill) - observedC) ** 2;
+function updateSkill({ biasC, meanSquaredError }: ModelSkill, errorC: number): ModelSkill {
+  const correctedErrorC = errorC - biasC;
   return {
-    sampleCount,
-    meanError: skill.meanError + weight * (forecastC - observedC - skill.meanError),
-    meanSquaredError: skill.meanSquaredError + weight * (squaredError - skill.meanSquaredError),
+    biasC: biasC + SMOOTHING_WEIGHT * correctedErrorC,
+    meanSquaredError: meanSquaredError + SMOOTHING_WEIGHT * (correctedErrorC ** 2 - meanSquaredError),
   };
 }
 
@@ -58,10 +44,8 @@ function updateSkill(skill: ModelSkill, forecastC: number, observedC: number): M
 function blendModels(forecastsC: Measurement[], skills: ModelSkill[]): Measurement {
   const terms = forecastsC.flatMap((forecastC, modelIndex) => {
     if (forecastC === null) return [];
-    const skill = skills[modelIndex] ?? UNTRAINED_SKILL;
-    return [
-      { value: correctBias(forecastC, skill), weight: 1 / (skill.meanSquaredError + SQUARED_ERROR_FLOOR) },
-    ];
+    const { biasC, meanSquaredError } = skills[modelIndex] ?? UNTRAINED_SKILL;
+    return { value: forecastC - biasC, weight: 1 / meanSquaredError };
   });
   if (terms.length === 0) return null;
   return sum(terms, (term) => term.value * term.weight) / sum(terms, (term) => term.weight);
@@ -72,7 +56,7 @@ function addInterval(value: number, residuals: number[]): Prediction {
   const recent = residuals.slice(-INTERVAL_ERROR_COUNT.max).sort(ascending);
   if (recent.length < INTERVAL_ERROR_COUNT.min) return { value, lower: null, upper: null };
   const getBound = (probability: number): number => {
-    const rank = clampValue(probability * (recent.length + 1), 1, recent.length);
+    const rank = probability * (recent.length + 1);
     return value + (quantileSorted(recent, (rank - 1) / (recent.length - 1)) ?? 0);
   };
   return {
@@ -99,7 +83,7 @@ function predictSeries(
     residuals.push(observedC - prediction.value);
     forecasts[index][variable].forEach((forecastC, modelIndex) => {
       if (forecastC === null) return;
-      skills[modelIndex] = updateSkill(skills[modelIndex] ?? UNTRAINED_SKILL, forecastC, observedC);
+      skills[modelIndex] = updateSkill(skills[modelIndex] ?? UNTRAINED_SKILL, forecastC - observedC);
     });
   }
 

@@ -1,3 +1,7 @@
+import type { TemperatureVariable } from "@/types/reliability";
+
+export const TEMPERATURE_VARIABLES: TemperatureVariable[] = ["tMax", "tMin"];
+
 export const MAX_LEAD_DAYS = 7;
 export const SCORED_LEADS = [1, 2, 3, 4, 5, 6, 7];
 

@@ -1,6 +1,6 @@
-import type { Forecast, IsoDate } from "@/types";
-import type { ForecastSnapshot, ModelForecast } from "@/types/reliability";
-import { addDays, countDaysBetween, getLocalDate, isPresent, listDates } from "@/utils";
+import type { ForecastDay, IsoDate } from "@/types";
+import type { ForecastSnapshot, ModelForecast, Period } from "@/types/reliability";
+import { addDays, countDaysBetween, isPresent, listDates } from "@/utils";
 import { MAX_LEAD_DAYS, RECENT_DAY_COUNT, SCORED_LEADS } from "./constants";
 
 type ForecastRow = ForecastSnapshot | ModelForecast;
@@ -18,10 +18,9 @@ export function hasTemperature({ tMax, tMin }: ForecastRow): boolean {
   return [tMax, tMin].flat().some(isPresent);
 }
 
-/** Returns leads 0 to 7 of `forecast`, issued on the local date of its download. */
-export function buildSnapshots(forecast: Forecast): ForecastSnapshot[] {
-  const issueDate = getLocalDate(forecast.fetchedAt, forecast.timezone);
-  return forecast.days
+/** Returns leads 0 to 7 of a forecast that was downloaded on the local date `issueDate`. */
+export function buildSnapshots(days: ForecastDay[], issueDate: IsoDate): ForecastSnapshot[] {
+  return days
     .map(({ date, tMax, tMin, precipMm, precipProb }) => ({
       targetDate: date,
       leadDays: countDaysBetween(issueDate, date),
@@ -39,15 +38,15 @@ export function chooseForecastRow<Row extends ForecastRow>(stored: Row, incoming
   return stored.isBackfilled && !incoming.isBackfilled ? incoming : stored;
 }
 
-/** Lists the `RECENT_DAY_COUNT` dates before `today`. */
-export function listRecentDates(today: IsoDate): IsoDate[] {
-  return listDates(addDays(today, -RECENT_DAY_COUNT), addDays(today, -1));
+/** Returns the `dayCount` dates before `today`. */
+export function getRecentPeriod(today: IsoDate, dayCount = RECENT_DAY_COUNT): Period {
+  return { startDate: addDays(today, -dayCount), endDate: addDays(today, -1) };
 }
 
-/** Returns those of `dates` for which `rows` lacks at least one of the scored leads. */
-export function listIncompleteDates(rows: ForecastRow[], dates: IsoDate[]): IsoDate[] {
+/** Lists the dates of a period for which `rows` lacks at least one of the scored leads. */
+export function listIncompleteDates(rows: ForecastRow[], { startDate, endDate }: Period): IsoDate[] {
   const keys = new Set(rows.map(buildForecastKey));
-  return dates.filter((targetDate) =>
+  return listDates(startDate, endDate).filter((targetDate) =>
     SCORED_LEADS.some((leadDays) => !keys.has(buildForecastKey({ targetDate, leadDays }))),
   );
 }

@@ -3,15 +3,14 @@ import type { IsoDate } from "@/types";
 import type {
   ErrorScore,
   LeadScore,
+  ReliabilitySummary,
   ReliabilityVerdict,
   TemperatureVariable,
   TrackRecord,
 } from "@/types/reliability";
 import { isPresent, roundTo } from "@/utils";
-import { MIN_SAMPLE_COUNT, SCORED_LEADS, TOLERANCE_C } from "./constants";
+import { MIN_SAMPLE_COUNT, SCORED_LEADS, TEMPERATURE_VARIABLES, TOLERANCE_C } from "./constants";
 import { indexObservations } from "./observations";
-
-export const TEMPERATURE_VARIABLES: TemperatureVariable[] = ["tMax", "tMin"];
 
 /** A smaller bias is within the rounding of a station's whole degrees. */
 const MIN_NOTABLE_BIAS_C = 0.3;
@@ -83,6 +82,20 @@ export function computeVerdict(samples: LeadSamples[], scores: LeadScore[]): Rel
     leadDays,
     hitCount: highs.filter((sample) => isWithinTolerance(sample.forecastC - sample.observedC)).length,
     sampleCount: highs.length,
+  };
+}
+
+export function summarizeScores(record: TrackRecord): Omit<ReliabilitySummary, "date" | "calibration"> {
+  const samples = collectSamples(record);
+  const leads = samples.map(scoreLead);
+  const latest = samples[0].tMax.at(-1);
+  return {
+    station: record.station,
+    leads,
+    verdict: computeVerdict(samples, leads),
+    latestHigh: latest
+      ? { date: latest.date, forecastC: latest.forecastC, observedC: latest.observedC }
+      : null,
   };
 }
 

@@ -1,4 +1,5 @@
 export * from "./createReliabilityService";
-export * from "./monthlyTable";
+export { dailyUpdateTable } from "./dailyUpdate";
+export { readRows, saveRows } from "./monthlyTable";
 export * from "./tables";
 export * from "./trackRecord";

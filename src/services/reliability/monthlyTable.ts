@@ -1,7 +1,8 @@
 import { group, sort } from "d3-array";
 import { z } from "zod";
 import type { IsoDate } from "@/types";
-import { getYearMonth, isPresent } from "@/utils";
+import type { Period } from "@/types/reliability";
+import { getYearMonth, listDates } from "@/utils";
 import { defineTable, type Store, type Table } from "../storage";
 
 interface MonthlyTableDefinition<Row> {
@@ -18,12 +19,6 @@ interface MonthlyTableDefinition<Row> {
 export interface MonthlyTable<Row> extends Table<Row[]> {
   getDate(row: Row): IsoDate;
   merge(stored: Row[], incoming: Row[]): Row[];
-}
-
-/** Both dates are included. An omitted one leaves that side open. */
-export interface DateRange {
-  startDate?: IsoDate;
-  endDate?: IsoDate;
 }
 
 export function defineMonthlyTable<Row>(definition: MonthlyTableDefinition<Row>): MonthlyTable<Row> {
@@ -57,21 +52,20 @@ export async function saveRows<Row>(
   }
 }
 
-/** Returns the rows of a period in date order. */
+/** Returns the rows of `period`, or every row without one, in date order. */
 export async function readRows<Row>(
   store: Store,
   table: MonthlyTable<Row>,
   siteId: string,
-  { startDate = "0000-01-01", endDate = "9999-12-31" }: DateRange = {},
+  period?: Period,
 ): Promise<Row[]> {
-  const months = (await store.listKeys())
-    .filter((key) => key.siteId === siteId && key.category === table.category && key.tableName === table.name)
-    .map((key) => key.id)
-    .filter(isPresent)
-    .filter((month) => getYearMonth(startDate) <= month && month <= getYearMonth(endDate));
-  const rows: Row[] = [];
-  for (const month of months) {
-    rows.push(...((await store.read(table.getRef({ siteId, id: month }))) ?? []));
-  }
-  return rows.filter((row) => startDate <= table.getDate(row) && table.getDate(row) <= endDate);
+  if (!period) return (await store.readAll(table, siteId)).flat();
+  const { startDate, endDate } = period;
+  const months = new Set(listDates(startDate, endDate).map(getYearMonth));
+  const records = await Promise.all(
+    [...months].map((month) => store.read(table.getRef({ siteId, id: month }))),
+  );
+  return records
+    .flatMap((rows) => rows ?? [])
+    .filter((row) => startDate <= table.getDate(row) && table.getDate(row) <= endDate);
 }

@@ -1,13 +1,13 @@
-import type { TrackRecord } from "@/types/reliability";
+import type { Period, TrackRecord } from "@/types/reliability";
 import type { StorageKey, Store } from "../storage";
-import { readRows, type DateRange } from "./monthlyTable";
+import { readRows } from "./monthlyTable";
 import { observationTable, referenceStationTable, snapshotTable } from "./tables";
 
-export async function readTrackRecord(store: Store, siteId: string, range?: DateRange): Promise<TrackRecord> {
+export async function readTrackRecord(store: Store, siteId: string, period?: Period): Promise<TrackRecord> {
   return {
     station: await store.read(referenceStationTable.getRef({ siteId })),
-    snapshots: await readRows(store, snapshotTable, siteId, range),
-    observations: await readRows(store, observationTable, siteId, range),
+    snapshots: await readRows(store, snapshotTable, siteId, period),
+    observations: await readRows(store, observationTable, siteId, period),
   };
 }
 

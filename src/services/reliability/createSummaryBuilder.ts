@@ -1,0 +1,69 @@
+import { Mutex } from "async-mutex";
+import { group } from "d3-array";
+import {
+  calibrateForecasts,
+  getRecentPeriod,
+  indexObservations,
+  MAX_LEAD_DAYS,
+  summarizeCalibration,
+  summarizeScores,
+  type CalibratedForecast,
+} from "@/domain/reliability";
+import type { Clock, IsoDate, Site } from "@/types";
+import type { Calibration } from "@/types/reliability";
+import { addDays, getLocalDate, yieldToEventLoop } from "@/utils";
+import type { Store } from "../storage";
+import { readRows } from "./monthlyTable";
+import { modelForecastTable, observationTable, reliabilitySummaryTable } from "./tables";
+import { readTrackRecord } from "./trackRecord";
+
+/** Older days would carry 1% of the weight in the calibration's running means. */
+const TRAINING_DAY_COUNT = 90;
+
+/** Returns the function that recomputes a site's stored summary from its user data. */
+export function createSummaryBuilder(store: Store, clock: Clock): (site: Site) => Promise<void> {
+  const lock = new Mutex();
+  const queuedRebuilds = new Map<string, Promise<void>>();
+
+  async function computeCalibration(
+    siteId: string,
+    stationId: string,
+    today: IsoDate,
+  ): Promise<Calibration | null> {
+    const period = { startDate: addDays(today, -TRAINING_DAY_COUNT), endDate: addDays(today, MAX_LEAD_DAYS) };
+    const forecasts = await readRows(store, modelForecastTable, siteId, period);
+    const observations = indexObservations(
+      await readRows(store, observationTable, siteId, period),
+      stationId,
+    );
+    const calibrated: CalibratedForecast[] = [];
+    for (const leadForecasts of group(forecasts, (forecast) => forecast.leadDays).values()) {
+      await yieldToEventLoop();
+      calibrated.push(...calibrateForecasts(leadForecasts, observations));
+    }
+    return summarizeCalibration(calibrated, observations, today);
+  }
+
+  async function writeSummary({ id: siteId, timezone }: Site): Promise<void> {
+    const date = getLocalDate(clock.now(), timezone);
+    const record = await readTrackRecord(store, siteId, getRecentPeriod(date));
+    const calibration = record.station && (await computeCalibration(siteId, record.station.id, date));
+    await store.write(reliabilitySummaryTable.getRef({ siteId }), {
+      date,
+      ...summarizeScores(record),
+      calibration,
+    });
+  }
+
+  // A rebuild that has not started will see every earlier write, so callers share it.
+  return (site) => {
+    const rebuild =
+      queuedRebuilds.get(site.id) ??
+      lock.runExclusive(() => {
+        queuedRebuilds.delete(site.id);
+        return writeSummary(site);
+      });
+    queuedRebuilds.set(site.id, rebuild);
+    return rebuild;
+  };
+}

@@ -25,6 +25,7 @@ export const colors = {
   orange: "#FF9147",
   red: "#FF5C6C",
   purple: "#C06BFF",
+  maroon: "#C2456B",
 } as const;
 
 export type ColorName = keyof typeof colors;
@@ -152,4 +153,10 @@ export const skyColors = {
   saturn: "#EBD49A",
 } as const;
 
-export const mapColors = { land: "#1B1D25", water: "#090C14", border: "#3C4050", road: "#282B35" } as const;
+export const mapColors = { land: "#30333F", water: "#06080E", border: "#7A7F94", road: "#40444F" } as const;
+
+/** The fixed colours of RainViewer's tiles from 15 to 55 dBZ, with their Marshall-Palmer rain rates. */
+export const radarStops = {
+  valuesMmPerHour: [0.3, 0.6, 1.3, 2.7, 5.6, 12, 24, 49, 100],
+  colors: ["#88DDEE", "#00A3E0", "#0077AA", "#005588", "#FFEE00", "#FFAA00", "#FF4400", "#C10000", "#FFAAFF"],
+} as const;

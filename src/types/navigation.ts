@@ -22,7 +22,7 @@ export type RootStackParamList = {
   About: undefined;
   ApiKeys: undefined;
   AlertSettings: undefined;
-  WarningDetail: { warningId: string };
+  WarningDetail: { warningId: string } | undefined;
   WidgetSettings: undefined;
   AirQuality: undefined;
   SkyNow: undefined;

@@ -1,6 +1,7 @@
 import type { IsoDate } from "@/types";
 
 export const FIRST_HISTORY_YEAR = 1940;
+export const FIRST_HISTORY_DATE: IsoDate = `${FIRST_HISTORY_YEAR}-01-01`;
 export const NORMAL_PERIOD = { startYear: 1991, endYear: 2020 } as const;
 
 /** Calendar days are keyed by month and day, so every year has a slot for 29 February. */
@@ -23,7 +24,7 @@ export interface DateRange {
   endDate: IsoDate;
 }
 
-function isLeapYear(year: number): boolean {
+export function isLeapYear(year: number): boolean {
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 }
 
@@ -48,6 +49,14 @@ export function buildYearMonth(year: number, monthIndex: number): string {
 export function getMonthRange(yearMonth: string): DateRange {
   const dayCount = countDaysInMonth(Number(yearMonth.slice(0, 4)), getMonthIndex(yearMonth));
   return { startDate: `${yearMonth}-01`, endDate: `${yearMonth}-${dayCount}` };
+}
+
+/** Limits `range` to the days from the start of the history to `lastDate`. */
+export function limitRange({ startDate, endDate }: DateRange, lastDate: IsoDate): DateRange {
+  return {
+    startDate: startDate < FIRST_HISTORY_DATE ? FIRST_HISTORY_DATE : startDate,
+    endDate: endDate > lastDate ? lastDate : endDate,
+  };
 }
 
 /** Returns the index of `date` in the 366-day calendar: 1 March is 60 in every year. */

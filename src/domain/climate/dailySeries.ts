@@ -1,6 +1,6 @@
 import type { IsoDate, Measurement } from "@/types";
 import { addDays, countDaysBetween } from "@/utils";
-import { listCalendarIndexes } from "./calendar";
+import { getCalendarIndex, listCalendarIndexes } from "./calendar";
 
 /** The variables that are downloaded and stored together. */
 export const DATASET_VARIABLES = {
@@ -95,6 +95,14 @@ export function getHistoryDay(series: DailySeries, date: IsoDate): HistoryDay {
   const rowIndex = getRowIndex(series, date);
   const values = DAILY_VARIABLES.map((variable) => [variable, getColumn(series, variable)[rowIndex] ?? null]);
   return { ...Object.fromEntries(values), date, isProvisional: false };
+}
+
+/** Lists the month and day of `date` in each year that has it, oldest first. */
+export function listDateAcrossYears(series: DailySeries, date: IsoDate): HistoryDay[] {
+  return listSeriesYears(series)
+    .filter(({ calendarIndexes }) => calendarIndexes.includes(getCalendarIndex(date)))
+    .map(({ year }) => getHistoryDay(series, `${year}${date.slice(4)}`))
+    .filter((day) => day.tMax !== null);
 }
 
 export function getDailyMean({ tMax, tMin }: Pick<HistoryDay, "tMax" | "tMin">): Measurement {

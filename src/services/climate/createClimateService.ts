@@ -1,11 +1,22 @@
 import { REGULAR_VISIT_DAY_COUNT } from "@/config";
 import {
+  getHistoryYears,
+  getMetricDataset,
+  getMetricYear,
+  listChunks,
+  listDateAcrossYears,
   listPlannedChunks,
   listRequiredChunks,
   NORMAL_PERIOD,
+  type Chunk,
+  type ClimateMetric,
+  type DailySeries,
+  type Dataset,
+  type HistoryDay,
   type HistoryRequirement,
+  type MetricYear,
 } from "@/domain/climate";
-import type { Site } from "@/types";
+import type { IsoDate, Site, WeatherLocation } from "@/types";
 import { getLocalDate } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
 import type { RefreshOptions, RefreshTask } from "../refresh";
@@ -13,6 +24,9 @@ import type { ClimateContext } from "./ClimateContext";
 import { createClimateRepository, type ClimateRepository } from "./createClimateRepository";
 import { createDownloadQueue } from "./createDownloadQueue";
 import { downloadChunks } from "./downloadChunks";
+import { loadNormalPeriod } from "./loadNormalPeriod";
+import { refreshSpells } from "./refreshSpells";
+import type { StoredSpells } from "./tables";
 
 interface HistoryOptions extends RefreshOptions {
   /** What an open screen waits for. It is downloaded first, and for a briefly visited site too. */
@@ -27,6 +41,12 @@ export interface ClimateService extends Pick<
   refreshClimate: RefreshTask;
   /** Downloads the whole history. Rejects with `rateLimited` when the quota of the hour or day is spent. */
   downloadHistory(site: Site, options: HistoryOptions): Promise<void>;
+  /** Lists the stored years of `metric`, oldest first, without loading the archive. */
+  listMetricYears(site: Site, metric: ClimateMetric): Promise<MetricYear[]>;
+  /** Lists the month and day of `date` in every year. Returns null until every year is stored. */
+  listDateAcrossYears(site: Site, date: IsoDate): Promise<HistoryDay[] | null>;
+  refreshSpells(site: Site): Promise<StoredSpells | null>;
+  loadNormalPeriod(location: WeatherLocation, signal?: AbortSignal): Promise<DailySeries>;
 }
 
 export function createClimateService({ store, clock, openMeteo, places }: CoreServices): ClimateService {
@@ -38,6 +58,10 @@ export function createClimateService({ store, clock, openMeteo, places }: CoreSe
     repository,
     runDownloadJob: createDownloadQueue(),
   };
+
+  const getToday = (site: Site): IsoDate => getLocalDate(clock.now(), site.timezone);
+  const listAllChunks = (site: Site, dataset: Dataset): Chunk[] =>
+    listChunks(dataset, getHistoryYears(getToday(site)));
 
   async function isBriefVisit(site: Site): Promise<boolean> {
     const isFavourite = (await places.listPlaces()).some(
@@ -55,7 +79,7 @@ export function createClimateService({ store, clock, openMeteo, places }: CoreSe
       downloadChunks(context, { site, chunks: [], priority: "essential", signal }),
 
     async downloadHistory(site, { requirement, signal }) {
-      const today = getLocalDate(clock.now(), site.timezone);
+      const today = getToday(site);
       if (requirement) {
         const chunks = listRequiredChunks(requirement, today);
         await downloadChunks(context, { site, chunks, priority: "onDemand", signal });
@@ -66,5 +90,18 @@ export function createClimateService({ store, clock, openMeteo, places }: CoreSe
       );
       await downloadChunks(context, { site, chunks, priority: "background", signal });
     },
+
+    async listMetricYears(site, metric) {
+      const years = await repository.listYearTotals(site.id, listAllChunks(site, getMetricDataset(metric)));
+      return years.map((totals) => getMetricYear(totals, metric));
+    },
+
+    async listDateAcrossYears(site, date) {
+      const series = await repository.getSeries(site.id, listAllChunks(site, "core"));
+      return series && listDateAcrossYears(series, date);
+    },
+
+    refreshSpells: (site) => refreshSpells(context, site.id, getToday(site)),
+    loadNormalPeriod: (location, signal) => loadNormalPeriod(context, location, signal),
   };
 }

@@ -7,17 +7,24 @@ import {
   type DailySeries,
   type DailyVariable,
   type HistoryDay,
+  type Spell,
+  type SpellKind,
   type YearComparison,
   type YearTotals,
 } from "@/domain/climate";
 import type { IsoDate, Measurement } from "@/types";
-import { defineTable } from "../storage";
+import { convertRowsToColumns, createColumnsSchema, defineTable } from "../storage";
 
 /** What is stored for a site. It is written last, so a step that was interrupted is repeated. */
 export interface ClimateManifest {
   chunks: ChunkStates;
   /** The local date of the last daily update, which writes the summary and the other small records. */
   dailyUpdateDate: IsoDate | null;
+}
+
+export interface StoredSpells extends Record<SpellKind, Spell[]> {
+  /** Identifies the state of the archive that the spells were computed from. */
+  revision: string;
 }
 
 // A plain loop is many times faster than a schema per cell.
@@ -100,5 +107,25 @@ export const currentYearTable = defineTable<YearComparison>({
     precipMm: column,
     normalPrecipMm: column,
     anomalyC: column,
+  }),
+});
+
+const spellSchema = z.object({ startDate: z.string(), dayCount: z.number(), peakC: measurement });
+const spellColumns = createColumnsSchema(spellSchema);
+
+export const spellsTable = defineTable<StoredSpells>({
+  name: "climateSpells",
+  category: "cache",
+  schema: z.object({
+    revision: z.string(),
+    heatWave: spellColumns,
+    coldWave: spellColumns,
+    drySpell: spellColumns,
+  }),
+  serialize: ({ revision, heatWave, coldWave, drySpell }) => ({
+    revision,
+    heatWave: convertRowsToColumns(spellSchema, heatWave),
+    coldWave: convertRowsToColumns(spellSchema, coldWave),
+    drySpell: convertRowsToColumns(spellSchema, drySpell),
   }),
 });

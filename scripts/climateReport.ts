@@ -1,0 +1,19 @@
+import { readFileSync } from "node:fs";
+import { buildClimateReport } from "./climate-report/buildClimateReport";
+
+const [archivePath] = process.argv.slice(2);
+if (!archivePath) {
+  console.error("Usage: npm run climate-report -- FILE.json");
+  process.exit(2);
+}
+
+try {
+  // TextDecoder drops the byte order mark that some editors add.
+  const body: unknown = JSON.parse(new TextDecoder().decode(readFileSync(archivePath)));
+  console.log(JSON.stringify(buildClimateReport(body), null, 1));
+} catch (error) {
+  console.error(
+    `Cannot read "${archivePath}" as an Open-Meteo archive response: ${(error as Error).message}`,
+  );
+  process.exitCode = 1;
+}

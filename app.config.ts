@@ -4,12 +4,16 @@ import englishTexts from "./assets/locales/en.json";
 /** Permissions that libraries declare and the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
   "android.permission.ACCESS_BACKGROUND_LOCATION",
+  // Coordinates are rounded to about 1 km anyway.
+  "android.permission.ACCESS_FINE_LOCATION",
+  "android.permission.ACCESS_WIFI_STATE",
   "android.permission.ACTIVITY_RECOGNITION",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.RECORD_AUDIO",
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.WRITE_EXTERNAL_STORAGE",
   "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
   "com.google.android.gms.permission.AD_ID",
 ];
 

@@ -3,10 +3,11 @@ import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => ({
-  ...jest.requireActual("react-native-reanimated/mock"),
-  useReducedMotion: () => false,
-}));
+// The test renderer has no native scroll view whose offset Reanimated could observe.
+jest.mock("react-native-reanimated", () => {
+  const reanimated = jest.requireActual("react-native-reanimated");
+  return { __esModule: true, ...reanimated, useScrollViewOffset: () => reanimated.useSharedValue(0) };
+});
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,

@@ -18,7 +18,7 @@ export function RichText({ textKey, getValues, ...textProps }: RichTextProps): R
     <AppText {...textProps} accessibilityLabel={t(textKey, getValues(spoken)).replace(/<\/?b>/g, "")}>
       <Trans
         i18n={i18next}
-        i18nKey={textKey}
+        i18nKey={textKey as string}
         values={values}
         count={values.count as number | undefined}
         // Escaping keeps a name that contains "<b>" as text.

@@ -1,0 +1,16 @@
+import { rmSync } from "node:fs";
+import { checkAndroidProject } from "./checkAndroidProject";
+import { checkBundles } from "./checkBundles";
+import { checkIosProject } from "./checkIosProject";
+import { generateNativeProjects } from "./generateNativeProjects";
+
+const projectDirectory = generateNativeProjects();
+try {
+  checkAndroidProject(projectDirectory);
+  checkIosProject(projectDirectory);
+  console.log("The generated Android and iOS projects are as expected");
+} finally {
+  rmSync(projectDirectory, { recursive: true });
+}
+
+if (!process.argv.includes("--skip-bundles")) checkBundles();

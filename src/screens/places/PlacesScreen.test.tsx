@@ -1,0 +1,42 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { addPlace, createTestEnvironment } from "../../../tests/support/environment";
+import { renderApp } from "../../../tests/support/renderApp";
+
+async function openEditSheet() {
+  const environment = createTestEnvironment();
+  await addPlace(environment, "Sevilla");
+  environment.mockServer.controls.faults.all = "hang";
+  await renderApp(environment, { name: "Places" });
+  fireEvent.press(await screen.findByRole("button", { name: "Edit Sevilla" }));
+}
+
+async function saveName(name) {
+  fireEvent.changeText(await screen.findByLabelText("Name"), name);
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+}
+
+test("a renamed place shows its new name in the list", async () => {
+  await openEditSheet();
+
+  await saveName("Home");
+
+  expect(await screen.findByRole("button", { name: "Edit Home" })).toBeOnTheScreen();
+});
+
+test("a name over 60 characters shows the limit beside the field", async () => {
+  await openEditSheet();
+
+  await saveName("x".repeat(61));
+
+  expect(await screen.findByText("Use at most 60 characters.")).toBeVisible();
+});
+
+test("deleting asks first, says that saved forecasts go too, and then empties the list", async () => {
+  await openEditSheet();
+
+  fireEvent.press(await screen.findByRole("button", { name: "Delete this place" }));
+  await screen.findByText(/saved forecasts and measurements are deleted too/);
+  fireEvent.press(screen.getByRole("button", { name: "Delete" }));
+
+  expect(await screen.findByRole("header", { name: "No saved places yet" })).toBeVisible();
+});

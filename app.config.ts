@@ -33,8 +33,8 @@ export default function getAppConfig({ config }: ConfigContext): Partial<ExpoCon
       },
     },
     plugins: [
-      // Mods run in reverse order, so the first plugin sees the entitlements of all the others.
-      "./plugins/withoutPushEntitlement",
+      // Mods run in reverse order, so the first plugin sees the changes of all the others.
+      "./plugins/withoutUnusedCapabilities",
       "./plugins/withAsyncStorageSize",
       "./plugins/withWidgets",
       [

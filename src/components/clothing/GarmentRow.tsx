@@ -32,7 +32,7 @@ export function GarmentRow({ garments }: GarmentRowProps): ReactNode {
             <View className="items-center rounded-control bg-raised py-[11px]">
               <GarmentIcon garment={garment} />
             </View>
-            <AppText variant="caption" className="-mx-1 text-center">
+            <AppText variant="caption" className="-mx-0.5 text-center">
               {names[index]}
             </AppText>
           </View>

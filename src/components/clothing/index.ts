@@ -1,1 +1,4 @@
+export * from "./AdviceSummary";
+export { describeTimeRange } from "./describeAdvice";
+export * from "./FeedbackPanel";
 export * from "./GarmentRow";

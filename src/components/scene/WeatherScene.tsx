@@ -5,9 +5,11 @@ import { useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Circle, Defs, RadialGradient, Stop, Svg } from "react-native-svg";
+import type { MoonPhase } from "@/domain/sky";
 import { colors, scenePalettes, skyColors } from "@/theme";
 import type { SceneKind, SkyState } from "@/types";
 import { applyOpacity } from "@/utils";
+import { MoonDisc } from "../sky";
 import { SceneMotionContext } from "./AnimatedLayer";
 import { Clouds } from "./Clouds";
 import { HORIZON_HEIGHT, type SceneSize } from "./geometry";
@@ -16,23 +18,26 @@ import { Stars } from "./Stars";
 import { Fog, Lightning, Precipitation } from "./WeatherEffects";
 
 const GLOW_RADIUS = 130;
-const SUN_RADIUS = 25;
+const BODY_RADIUS = 25;
 const BODY_RIGHT_INSET = 60;
 const BOTTOM_FADE_HEIGHT = 70;
 const OPEN_SKY_STATES: SkyState[] = ["clear", "mostlyClear", "partlyCloudy"];
 
-/** Maps an altitude in degrees to points above the ridge. */
-const getHeightAboveHorizon = scaleLinear([0, 30], [-6, 180]).clamp(true);
+/** Maps an altitude in degrees to points above the ridge. After sunset only the glow shows above it. */
+const getHeightAboveHorizon = scaleLinear([-6, -1, 2, 30], [-110, -50, -6, 180]).clamp(true);
 
 export interface SceneState {
   sceneKind: SceneKind;
   skyState: SkyState;
   sunAltitudeDeg: number;
   /** Drawn at night. Omit it while the Moon is below the horizon. */
-  moon?: { altitudeDeg: number; disc: ReactNode };
+  moon?: { altitudeDeg: number; phase: MoonPhase };
 }
 
-interface WeatherSceneProps extends SceneState, SceneSize {}
+interface WeatherSceneProps extends SceneState, SceneSize {
+  /** Leaves out the Sun and the Moon, for a layout in which text would cover them. */
+  areBodiesHidden?: boolean;
+}
 
 /** The illustrated sky and landscape. It moves only while its screen is focused and Reduce Motion is off. */
 export function WeatherScene({
@@ -40,12 +45,14 @@ export function WeatherScene({
   skyState,
   sunAltitudeDeg,
   moon,
+  areBodiesHidden = false,
   ...size
 }: WeatherSceneProps): ReactNode {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const palette = scenePalettes[sceneKind];
   const isSkyOpen = OPEN_SKY_STATES.includes(skyState);
+  const areBodiesShown = isSkyOpen && !areBodiesHidden;
   const sunColor = sceneKind === "twilight" ? skyColors.lowSun : skyColors.sun;
   return (
     <SceneMotionContext value={isFocused && !isMotionReduced}>
@@ -56,18 +63,18 @@ export function WeatherScene({
       >
         <LinearGradient colors={palette.sky} locations={[0, 0.45, 0.78]} style={StyleSheet.absoluteFill} />
         {isSkyOpen && sceneKind !== "day" && <Stars {...size} isSparse={sceneKind === "twilight"} />}
-        {isSkyOpen && sceneKind !== "night" && (
-          <GlowingBody
-            altitudeDeg={sceneKind === "twilight" ? 0 : sunAltitudeDeg}
-            color={sunColor}
-            glowOpacity={0.75}
-          >
-            <View className="rounded-full" style={{ padding: SUN_RADIUS, backgroundColor: sunColor }} />
+        {areBodiesShown && sceneKind !== "night" && (
+          <GlowingBody altitudeDeg={sunAltitudeDeg} color={sunColor} glowOpacity={0.75}>
+            <View className="rounded-full" style={{ padding: BODY_RADIUS, backgroundColor: sunColor }} />
           </GlowingBody>
         )}
-        {isSkyOpen && sceneKind === "night" && moon && (
-          <GlowingBody altitudeDeg={moon.altitudeDeg} color={skyColors.moonLit} glowOpacity={0.25}>
-            {moon.disc}
+        {areBodiesShown && sceneKind === "night" && moon && (
+          <GlowingBody
+            altitudeDeg={moon.altitudeDeg}
+            color={skyColors.moonLit}
+            glowOpacity={0.1 + 0.3 * moon.phase.illuminatedFraction}
+          >
+            <MoonDisc phase={moon.phase} size={2 * BODY_RADIUS} isDarkSideTransparent />
           </GlowingBody>
         )}
         {skyState === "thunderstorm" && <Lightning {...size} />}

@@ -18,7 +18,7 @@ const SCENE_OVERHANG = 160;
 
 interface TodayLayoutProps {
   scene: SceneState;
-  refreshControl: ReactElement<RefreshControlProps>;
+  refreshControl?: ReactElement<RefreshControlProps>;
   /** Shown over the sky. */
   hero: ReactNode;
   /** The cards that overlap the landscape. */
@@ -35,7 +35,7 @@ export function TodayLayout({
   renderDetails,
 }: TodayLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { windowWidth, textScale, isTablet } = useLayout();
+  const { windowWidth, textScale, isTablet, isCompact } = useLayout();
   const paddingTop = insets.top + TOP_MARGIN;
   const minHeight = paddingTop + MIN_HERO_HEIGHT;
   const [heroHeight, setHeroHeight] = useState(minHeight);
@@ -56,7 +56,12 @@ export function TodayLayout({
     >
       <View style={{ width: sceneWidth }}>
         <TodayPane overscrollColor={scenePalettes[scene.sceneKind].sky[0]} refreshControl={refreshControl}>
-          <WeatherScene {...scene} width={sceneWidth} height={heroHeight + SCENE_OVERHANG} />
+          <WeatherScene
+            {...scene}
+            areBodiesHidden={isCompact}
+            width={sceneWidth}
+            height={heroHeight + SCENE_OVERHANG}
+          />
           <View
             onLayout={({ nativeEvent }) => setHeroHeight(Math.max(minHeight, nativeEvent.layout.height))}
             className="gap-3 px-4"

@@ -14,7 +14,7 @@ const STATUS_BAR_FADE_DISTANCE = spacing.page;
 interface TodayPaneProps {
   /** Shows above the content while iOS lets the user pull it down. */
   overscrollColor?: string;
-  refreshControl: ReactElement<RefreshControlProps>;
+  refreshControl?: ReactElement<RefreshControlProps>;
   children: ReactNode;
 }
 
@@ -34,7 +34,7 @@ export function TodayPane({ overscrollColor, refreshControl, children }: TodayPa
         onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ flexGrow: 1 }}
-        refreshControl={cloneElement(refreshControl, { progressViewOffset: insets.top })}
+        refreshControl={refreshControl && cloneElement(refreshControl, { progressViewOffset: insets.top })}
       >
         <View className="grow bg-canvas" style={{ paddingBottom }}>
           {children}

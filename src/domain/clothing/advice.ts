@@ -1,12 +1,13 @@
 import { extent, max } from "d3-array";
 import type { Forecast, ForecastHour, Measurement } from "@/types";
 import { getLocalDate, getLocalInstant, HOUR_MS } from "@/utils";
-import { getSkyState, isRainExpected, listHoursOverlapping, MIN_PROTECTION_UV_INDEX } from "../forecast";
+import { getSkyState, isRainExpected, listHoursOverlapping, needsSunProtection } from "../forecast";
 import { selectOutfit, type Outfit, type TemperatureRange } from "./outfit";
 import type { ClothingPeriod, TimeRange } from "./periods";
 
 export const RAINCOAT_GUST_KMH = 50;
 
+const MAX_GARMENT_COUNT = 4;
 const HARD_FROST_FEELS_LIKE_C = -10;
 const EXTREME_HEAT_FEELS_LIKE_C = 35;
 
@@ -48,9 +49,10 @@ export function computeClothingAdvice(
   const outfit = selectOutfit(feelsLike, comfortOffsetC);
   const rain = computeRainAdvice(rainHours);
   const notes = listNotes(hours, feelsLike);
+  const accessory = rain?.gear ?? (notes.includes("uv") ? "sunglasses" : null);
   return {
     ...outfit,
-    garments: outfit.garments.concat(notes.includes("uv") ? "sunglasses" : [], rain?.gear ?? []),
+    garments: accessory ? [...outfit.garments.slice(0, MAX_GARMENT_COUNT - 1), accessory] : outfit.garments,
     feelsLike,
     rain,
     isRainKnown: rainHours.every((hour) => hour.precipProb !== null),
@@ -91,6 +93,6 @@ function listNotes(hours: ForecastHour[], feelsLike: TemperatureRange): Clothing
   if (hours.some((hour) => getSkyState(hour) === "thunderstorm")) notes.push("thunderstorm");
   if (feelsLike.minC <= HARD_FROST_FEELS_LIKE_C) notes.push("hardFrost");
   if (feelsLike.maxC >= EXTREME_HEAT_FEELS_LIKE_C) notes.push("extremeHeat");
-  if (hours.some(({ uvIndex }) => Math.round(uvIndex ?? 0) >= MIN_PROTECTION_UV_INDEX)) notes.push("uv");
+  if (hours.some(needsSunProtection)) notes.push("uv");
   return notes;
 }

@@ -2,9 +2,12 @@ import type { Forecast, ForecastHour, Instant, SceneKind, SkyState } from "@/typ
 import { getLocalDate, HOUR_MS, isPresent, isStale, MINUTE_MS } from "@/utils";
 import { findDay, findHour } from "./selectors";
 import { getSkyState, isPrecipitation } from "./skyState";
+import { getSunCycle } from "./sunCycle";
 
 const TWILIGHT_HALF_WIDTH_MS = 40 * MINUTE_MS;
-const SECONDS_PER_DAY = 86_400;
+
+/** From the end of civil twilight to the end of the golden hour. */
+const TWILIGHT_HALF_WIDTH_DEG = 6;
 
 export interface PresentWeather extends ForecastHour {
   skyState: SkyState | null;
@@ -32,6 +35,11 @@ export function getPresentWeather(forecast: Forecast, now: Instant): PresentWeat
   };
 }
 
+/** Unlike sunrise and sunset times, the altitude also gives the midday twilight of a polar night. */
+export function getSceneKindForAltitude(skyState: SkyState | null, sunAltitudeDeg: number): SceneKind {
+  return getSceneKind(skyState, sunAltitudeDeg > 0, Math.abs(sunAltitudeDeg) <= TWILIGHT_HALF_WIDTH_DEG);
+}
+
 function getSceneKind(skyState: SkyState | null, isDay: boolean, isNearSunEvent: boolean): SceneKind {
   if (skyState === "thunderstorm") return "thunderstorm";
   if (!isDay && !isNearSunEvent) return "night";
@@ -43,9 +51,7 @@ function getSceneKind(skyState: SkyState | null, isDay: boolean, isNearSunEvent:
 
 function isTwilight(forecast: Forecast, now: Instant): boolean {
   const day = findDay(forecast, getLocalDate(now, forecast.timezone));
-  // In polar night and midnight sun the provider reports midnight as both sunrise and sunset.
-  if (!day?.daylightSeconds || day.daylightSeconds >= SECONDS_PER_DAY) return false;
-  return [day.sunrise, day.sunset].some(
-    (time) => time !== null && Math.abs(now - time) <= TWILIGHT_HALF_WIDTH_MS,
-  );
+  const cycle = day && getSunCycle(day);
+  if (cycle?.kind !== "regular") return false;
+  return [cycle.sunrise, cycle.sunset].some((time) => Math.abs(now - time) <= TWILIGHT_HALF_WIDTH_MS);
 }

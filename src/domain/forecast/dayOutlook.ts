@@ -1,7 +1,14 @@
-import type { Forecast, ForecastDay, Instant } from "@/types";
-import { getLocalDate } from "@/utils";
+import type { Forecast, ForecastDay, Instant, SkyState } from "@/types";
+import { countDaysBetween, getLocalDate } from "@/utils";
 import { getPresentWeather } from "./currentConditions";
-import { findDay } from "./selectors";
+import { findDay, listUpcomingDays } from "./selectors";
+import { getDaySkyState } from "./skyState";
+
+export interface DayOutlook extends ForecastDay {
+  /** 0 for today. */
+  leadDays: number;
+  skyState: SkyState | null;
+}
 
 /**
  * Returns today with its high and low widened to include the current temperature, which the provider
@@ -16,4 +23,14 @@ export function findToday(forecast: Forecast, now: Instant): ForecastDay | null 
     tMax: day.tMax === null ? null : Math.max(day.tMax, tempC),
     tMin: day.tMin === null ? null : Math.min(day.tMin, tempC),
   };
+}
+
+export function listDayOutlooks(forecast: Forecast, now: Instant): DayOutlook[] {
+  const today = findToday(forecast, now);
+  const todayDate = getLocalDate(now, forecast.timezone);
+  return listUpcomingDays(forecast, now).map((day) => ({
+    ...(day.date === today?.date ? today : day),
+    leadDays: countDaysBetween(todayDate, day.date),
+    skyState: getDaySkyState(forecast, day),
+  }));
 }

@@ -20,6 +20,12 @@ export function listHoursOverlapping(forecast: Forecast, start: Instant, end: In
   return listHoursBetween(forecast, start - HOUR_MS + 1, end);
 }
 
+/** Lists the hours from the current one to the end of the local date. */
+export function listRemainingHoursOfDay(forecast: Forecast, now: Instant): ForecastHour[] {
+  const { timezone } = forecast;
+  return listHoursOverlapping(forecast, now, getLocalInstant(getLocalDate(now, timezone), 24, timezone));
+}
+
 /** Lists the hours of whole local dates. A date with a DST change has 23 or 25. */
 export function listHoursOfDates(
   forecast: Forecast,

@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useLayout, useLocalization } from "@/contexts";
+import type { DayOutlook } from "@/domain/forecast";
+import { joinSentences } from "@/i18n";
+import { motion } from "@/theme";
+import type { Measurement } from "@/types";
+import type { LeadScore } from "@/types/reliability";
+import { RowList, Touchable } from "../ui";
+import { findTypicalErrorC } from "./buildDaysChart";
+import { DayDetails } from "./DayDetails";
+import { DayRow } from "./DayRow";
+import { describeDay } from "./describeForecast";
+import { createTemperatureScale } from "./temperatureScale";
+import { useIsRowStacked } from "./useIsRowStacked";
+
+interface DayListProps {
+  days: DayOutlook[];
+  leadScores: LeadScore[];
+  currentC: Measurement;
+  timezone: string;
+}
+
+/** Days with range bars on a shared scale. A row expands to its details. */
+export function DayList({ days, leadScores, currentC, timezone }: DayListProps): ReactNode {
+  const localization = useLocalization();
+  const { isCompact } = useLayout();
+  const isStacked = useIsRowStacked();
+  const { t, spoken } = localization;
+  const scale = createTemperatureScale(days.flatMap((day) => [day.tMin, day.tMax]));
+  const hasErrors = leadScores.some((score) => score.tMax);
+  return (
+    <RowList>
+      {days.map((day) => {
+        const typicalErrorC = findTypicalErrorC(leadScores, day, "tMax");
+        const errorSentence =
+          typicalErrorC !== null &&
+          t("forecast.spoken.typicalError", {
+            error: spoken.formatTemperatureDifference(typicalErrorC, { decimalCount: 1 }),
+          });
+        return (
+          <ExpandableRow
+            key={day.date}
+            label={joinSentences([describeDay(day, localization), errorSentence])}
+            details={<DayDetails day={day} timezone={timezone} columnCount={isCompact ? 1 : 2} />}
+          >
+            <DayRow
+              day={day}
+              scale={scale}
+              currentC={currentC}
+              typicalErrorC={hasErrors ? typicalErrorC : undefined}
+              isStacked={isStacked}
+            />
+          </ExpandableRow>
+        );
+      })}
+    </RowList>
+  );
+}
+
+interface ExpandableRowProps {
+  label: string;
+  details: ReactNode;
+  children: ReactNode;
+}
+
+function ExpandableRow({ label, details, children }: ExpandableRowProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <Touchable
+        accessibilityLabel={label}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        {children}
+      </Touchable>
+      {isExpanded && <Animated.View entering={FadeIn.duration(motion.transitionMs)}>{details}</Animated.View>}
+    </View>
+  );
+}

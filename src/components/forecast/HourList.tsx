@@ -1,0 +1,91 @@
+import { groups } from "d3-array";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { SectionList, View, type RefreshControlProps } from "react-native";
+import { useLocalization } from "@/contexts";
+import { capitalizeText } from "@/i18n";
+import { colors } from "@/theme";
+import type { ForecastHour, Instant, IsoDate } from "@/types";
+import { getLocalDate, HOUR_MS } from "@/utils";
+import { AppText, CreditLink, Icon, Touchable, useBottomClearance } from "../ui";
+import { HourRow } from "./HourRow";
+import { createTemperatureScale } from "./temperatureScale";
+
+interface HourListProps {
+  hours: ForecastHour[];
+  now: Instant;
+  timezone: string;
+  header: ReactNode;
+  refreshControl: ReactElement<RefreshControlProps>;
+}
+
+/**
+ * A virtualised list with one card per day. It opens at the current hour by folding the earlier ones
+ * away, which keeps `header` in view, where scrolling past them would not.
+ */
+export function HourList({ hours, now, timezone, header, refreshControl }: HourListProps): ReactNode {
+  const { t } = useLocalization();
+  const paddingBottom = useBottomClearance(true);
+  const [isPastShown, setIsPastShown] = useState(false);
+  const scale = createTemperatureScale(hours.map((hour) => hour.tempC));
+  const shownHours = hours.filter(({ time }) => isPastShown || now < time + HOUR_MS);
+  const sections = groups(shownHours, ({ time }) => getLocalDate(time, timezone)).map(([key, data]) => ({
+    key,
+    data,
+  }));
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={({ time }) => String(time)}
+      renderItem={({ item }) => <HourRow hour={item} now={now} timezone={timezone} scale={scale} />}
+      renderSectionHeader={({ section }) => (
+        <DayHeader date={section.key} today={getLocalDate(now, timezone)} />
+      )}
+      renderSectionFooter={DayFooter}
+      stickySectionHeadersEnabled
+      showsVerticalScrollIndicator={false}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={
+        <>
+          {header}
+          <Touchable
+            aria-expanded={isPastShown}
+            onPress={() => setIsPastShown(!isPastShown)}
+            className="flex-row items-center justify-center gap-1.5 py-2"
+          >
+            <Icon name={isPastShown ? "chevron-up" : "history"} size={18} color={colors.secondary} />
+            <AppText variant="secondary" className="shrink">
+              {t(isPastShown ? "forecast.hourly.hidePast" : "forecast.hourly.showPast")}
+            </AppText>
+          </Touchable>
+        </>
+      }
+      ListFooterComponent={<CreditLink />}
+    />
+  );
+}
+
+interface DayHeaderProps {
+  date: IsoDate;
+  today: IsoDate;
+}
+
+function DayHeader({ date, today }: DayHeaderProps): ReactNode {
+  const { display } = useLocalization();
+  return (
+    <View className="bg-canvas">
+      <View
+        accessible
+        accessibilityRole="header"
+        className="flex-row flex-wrap items-baseline justify-between gap-x-3 rounded-t-card border border-b-0 border-line bg-card px-4 pb-2 pt-4"
+      >
+        <AppText variant="cardTitle">{capitalizeText(display.formatRelativeDate(date, today))}</AppText>
+        <AppText variant="secondary">{display.formatDate(date, "dayMonth")}</AppText>
+      </View>
+    </View>
+  );
+}
+
+function DayFooter(): ReactElement {
+  return <View className="mb-3 h-5 rounded-b-card border border-t-0 border-line bg-card" />;
+}

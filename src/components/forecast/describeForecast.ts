@@ -1,0 +1,41 @@
+import { getSkyState, type DayOutlook } from "@/domain/forecast";
+import { capitalizeText, describeSkyState, joinSentences, type Localization } from "@/i18n";
+import type { ForecastHour } from "@/types";
+
+function describeRain(
+  { precipProb, precipMm }: Pick<ForecastHour, "precipProb" | "precipMm">,
+  { t, spoken }: Localization,
+): string {
+  return joinSentences([
+    t("forecast.spoken.rainChance", { chance: spoken.formatPercent(precipProb) }),
+    Boolean(precipMm) && t("forecast.spoken.rainAmount", { amount: spoken.formatRain(precipMm) }),
+  ]);
+}
+
+/** Returns what a screen reader says about `hour`, after the caller has said its time. */
+export function describeHour(hour: ForecastHour, localization: Localization): string {
+  const { t, spoken } = localization;
+  return joinSentences([
+    spoken.formatTemperature(hour.tempC),
+    describeSkyState(getSkyState(hour), hour.isDay, t),
+    describeRain(hour, localization),
+    t("forecast.spoken.wind", {
+      speed: spoken.formatWind(hour.windKmh),
+      direction: spoken.formatDirection(hour.windDirectionDeg),
+    }),
+  ]);
+}
+
+/** Returns what a screen reader says about `day`. */
+export function describeDay(day: DayOutlook, localization: Localization): string {
+  const { t, spoken } = localization;
+  return joinSentences([
+    capitalizeText(day.leadDays === 0 ? t("format.today") : spoken.formatDate(day.date, "weekdayDayMonth")),
+    describeSkyState(day.skyState, true, t),
+    t("forecast.spoken.highAndLow", {
+      high: spoken.formatTemperature(day.tMax),
+      low: spoken.formatTemperature(day.tMin),
+    }),
+    describeRain(day, localization),
+  ]);
+}

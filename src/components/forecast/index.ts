@@ -1,0 +1,5 @@
+export * from "./buildDaysChart";
+export * from "./buildHourlyChart";
+export * from "./DayList";
+export * from "./HourList";
+export * from "./WindArrow";

@@ -1,0 +1,75 @@
+import { max } from "d3-array";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLocalization } from "@/contexts";
+import {
+  findDay,
+  findPeakHour,
+  isRainExpected,
+  listHoursOfDates,
+  listRemainingHoursOfDay,
+} from "@/domain/forecast";
+import type { Phrase } from "@/i18n";
+import type { ForecastHour, Instant } from "@/types";
+import { getLocalDate, HOUR_MS } from "@/utils";
+import { DRAWING_HEIGHT, QuantityTile, type WeatherTileProps } from "./Tile";
+
+/** The scale reaches at least this hourly amount, so that drizzle does not look like a downpour. */
+const MIN_SCALE_TOP_MM = 1.5;
+const MIN_BAR_HEIGHT = 2;
+
+export function RainTile({ forecast, now }: WeatherTileProps): ReactNode {
+  const { t, display, buildPhrase } = useLocalization();
+  const today = getLocalDate(now, forecast.timezone);
+  const totalMm = findDay(forecast, today)?.precipMm ?? null;
+
+  function describeRestOfDay(): Phrase | string | null {
+    const hours = listRemainingHoursOfDay(forecast, now);
+    const wettestHour = findPeakHour(hours, "precipMm");
+    if (wettestHour)
+      return t("today.tiles.rain.heaviest", {
+        time: display.formatTime(wettestHour.time, forecast.timezone),
+      });
+    const likeliestHour = findPeakHour(hours.filter(isRainExpected), "precipProb");
+    if (likeliestHour)
+      return buildPhrase(({ formatPercent }) =>
+        t("forecast.spoken.rainChance", { chance: formatPercent(likeliestHour.precipProb) }),
+      );
+    if (hours.some((hour) => hour.precipMm === null)) return null;
+    return t(totalMm === 0 ? "today.tiles.rain.dryDay" : "today.tiles.rain.dryFromNow");
+  }
+
+  return (
+    <QuantityTile
+      icon="weather-pouring"
+      title={t("today.tiles.rain.title")}
+      kind="rain"
+      value={totalMm}
+      caption={describeRestOfDay()}
+      renderDrawing={() => <RainBars hours={listHoursOfDates(forecast, today)} now={now} />}
+    />
+  );
+}
+
+interface RainBarsProps {
+  hours: ForecastHour[];
+  now: Instant;
+}
+
+function RainBars({ hours, now }: RainBarsProps): ReactNode {
+  const scaleTopMm = Math.max(MIN_SCALE_TOP_MM, max(hours, (hour) => hour.precipMm) ?? 0);
+  return (
+    <View className="flex-row items-end gap-0.5" style={{ height: DRAWING_HEIGHT }}>
+      {hours.map(({ time, precipMm }) => (
+        <View
+          key={time}
+          className={`flex-1 rounded-sm bg-cyan ${precipMm && now < time + HOUR_MS ? "" : "opacity-40"}`}
+          style={{
+            height:
+              precipMm === null ? 0 : Math.max(MIN_BAR_HEIGHT, (precipMm / scaleTopMm) * DRAWING_HEIGHT),
+          }}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export * from "./useSceneState";
+export * from "./useTodayWeather";

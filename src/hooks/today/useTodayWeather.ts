@@ -1,0 +1,19 @@
+import { useNow } from "@/contexts";
+import { findToday, getPresentWeather, type PresentWeather } from "@/domain/forecast";
+import type { Forecast, ForecastDay, Instant } from "@/types";
+import { useForecast } from "../useForecast";
+
+export interface TodayWeather {
+  forecast: Forecast;
+  present: PresentWeather;
+  today: ForecastDay | null;
+  now: Instant;
+}
+
+/** Returns null until a forecast that covers the present is stored. */
+export function useTodayWeather(siteId: string): TodayWeather | null {
+  const now = useNow();
+  const forecast = useForecast(siteId);
+  const present = forecast && getPresentWeather(forecast, now);
+  return forecast && present ? { forecast, present, today: findToday(forecast, now), now } : null;
+}

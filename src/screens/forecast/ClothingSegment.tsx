@@ -1,0 +1,100 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AdviceSummary } from "@/components/clothing";
+import { AppText, Card, Grid } from "@/components/ui";
+import { WeatherIcon } from "@/components/weather";
+import { useLayout, useLocalization, useSettings } from "@/contexts";
+import {
+  computeClothingAdvice,
+  listDayParts,
+  type ClothingPeriod,
+  type DayPartName,
+} from "@/domain/clothing";
+import { getPeriodSkyState, listHoursBetween } from "@/domain/forecast";
+import type { TodayWeather } from "@/hooks/today";
+import { capitalizeText, describeSkyState } from "@/i18n";
+import { describeComfortOffset } from "@/i18n/describeComfortOffset";
+import type { Forecast, Place } from "@/types";
+import { addDays, clampValue, getLocalDate } from "@/utils";
+import { SegmentScrollView } from "./SegmentScrollView";
+
+const LEAD_DAYS = [1, 2];
+const MIN_CARD_WIDTH = 340;
+const MAX_COLUMN_COUNT = 3;
+
+interface ClothingSegmentProps {
+  place: Place;
+  weather: TodayWeather;
+}
+
+export function ClothingSegment({ place, weather: { forecast, now } }: ClothingSegmentProps): ReactNode {
+  const localization = useLocalization();
+  const { comfortOffsetC } = useSettings();
+  const { windowWidth, textScale } = useLayout();
+  const { display } = localization;
+  const today = getLocalDate(now, forecast.timezone);
+  const dates = LEAD_DAYS.map((leadDays) => addDays(today, leadDays));
+  const columnCount = clampValue(Math.floor(windowWidth / textScale / MIN_CARD_WIDTH), 1, MAX_COLUMN_COUNT);
+  return (
+    <SegmentScrollView place={place}>
+      {dates.map((date) => (
+        <View key={date} className="gap-2">
+          <View
+            accessible
+            accessibilityRole="header"
+            className="flex-row flex-wrap items-baseline gap-x-2.5 px-1 pt-1"
+          >
+            <AppText variant="detailTitle">{capitalizeText(display.formatRelativeDate(date, today))}</AppText>
+            <AppText variant="secondary">{display.formatDate(date, "dayMonth")}</AppText>
+          </View>
+          <Grid columnCount={columnCount}>
+            {listDayParts(date, forecast.timezone).map((period) => (
+              <DayPartCard
+                key={period.name}
+                forecast={forecast}
+                period={period}
+                comfortOffsetC={comfortOffsetC}
+              />
+            ))}
+          </Grid>
+        </View>
+      ))}
+      {comfortOffsetC !== 0 && (
+        <AppText
+          variant="label"
+          phrase={describeComfortOffset(comfortOffsetC, localization)}
+          className="text-center"
+        />
+      )}
+    </SegmentScrollView>
+  );
+}
+
+interface DayPartCardProps {
+  forecast: Forecast;
+  period: ClothingPeriod<DayPartName>;
+  comfortOffsetC: number;
+}
+
+function DayPartCard({ forecast, period, comfortOffsetC }: DayPartCardProps): ReactNode {
+  const { t, display } = useLocalization();
+  const { timezone } = forecast;
+  const hours = listHoursBetween(forecast, period.start, period.end);
+  const skyState = getPeriodSkyState(hours);
+  const isDay = hours.filter((hour) => hour.isDay).length >= hours.length / 2;
+  return (
+    <Card isStretched>
+      <View accessible className="flex-row items-center gap-3 border-b border-line pb-3">
+        <View className="flex-1">
+          <AppText variant="cardTitle">{t(`clothing.dayParts.${period.name}`)}</AppText>
+          <AppText variant="label">
+            {display.formatTime(period.start, timezone)}–{display.formatTime(period.end, timezone)} ·{" "}
+            {describeSkyState(skyState, isDay, t)}
+          </AppText>
+        </View>
+        <WeatherIcon skyState={skyState} isDay={isDay} size={44} />
+      </View>
+      <AdviceSummary advice={computeClothingAdvice(forecast, period, comfortOffsetC)} timezone={timezone} />
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import type { MockControls } from "../../../dev/mock-server/types";
+import { addPlace } from "../../support/environment";
+import type { Scenario } from "../scenario";
+
+/** Stores only the forecast. No provider answers in the browser, so nothing else is downloaded. */
+function buildForecastScenario(
+  name: string,
+  cityName: string,
+  controls: Partial<MockControls>,
+  time?: string,
+): Scenario {
+  return {
+    name,
+    time,
+    variants: ["phone"],
+    devState: { faults: { all: "hang" } },
+    isLoadingState: true,
+    async arrangeData(environment) {
+      const { site } = await addPlace(environment, cityName);
+      Object.assign(environment.mockServer.controls, controls);
+      await environment.services.refresh.runTask("forecast", site);
+    },
+  };
+}
+
+const DUSK = "2027-01-09T17:10:00Z";
+const MOONLIT_NIGHT = "2027-01-13T18:40:00Z";
+const DAYS_ROUTE = { name: "Forecast", params: { segment: "days" } } as const;
+const CLOTHING_ROUTE = { name: "Forecast", params: { segment: "clothing" } } as const;
+
+const loadingState: Omit<Scenario, "name"> = {
+  arrangeData: addPlace,
+  devState: { faults: { all: "hang" } },
+  isLoadingState: true,
+};
+const errorState: Omit<Scenario, "name"> = { arrangeData: addPlace, devState: { faults: { all: "500" } } };
+
+export const scenarios: Scenario[] = [
+  { name: "today" },
+  {
+    ...buildForecastScenario("today-feedback", "London", { skyState: "showers" }),
+    variants: ["phone", "german"],
+    performSteps: (page, t) => page.getByRole("radio", { name: t("clothing.feedback.tooCold") }).click(),
+  },
+  buildForecastScenario("today-scene-partly-cloudy", "Sevilla", { skyState: "partlyCloudy" }),
+  buildForecastScenario("today-scene-dusk", "Sevilla", { skyState: "mostlyClear" }, DUSK),
+  buildForecastScenario("today-scene-night", "Sevilla", { skyState: "clear" }, MOONLIT_NIGHT),
+  buildForecastScenario("today-scene-night-rain", "London", { skyState: "rain" }, MOONLIT_NIGHT),
+  buildForecastScenario("today-scene-rain", "London", { skyState: "rain" }),
+  buildForecastScenario("today-scene-fog", "London", { skyState: "fog" }),
+  buildForecastScenario("today-scene-snow", "Berlin", { skyState: "snow", temperatureOffsetC: -8 }),
+  buildForecastScenario("today-scene-thunderstorm", "Dubai", { skyState: "thunderstorm" }),
+  buildForecastScenario("today-heat", "Dubai", { skyState: "clear" }, "2027-07-09T07:20:00Z"),
+  buildForecastScenario("today-polar-night", "Tromsø", { skyState: "clear" }, "2027-01-09T11:00:00Z"),
+  buildForecastScenario("today-midnight-sun", "Tromsø", { skyState: "clear" }, "2027-06-21T21:30:00Z"),
+  buildForecastScenario("today-no-values", "London", { hasOnlyNulls: true }),
+  { name: "today-offline", devState: { isOffline: true }, variants: ["phone"] },
+  { ...loadingState, name: "today-loading" },
+  { ...errorState, name: "today-error" },
+  {
+    name: "today-no-place",
+    arrangeData: ({ services }) => services.settings.updateSettings({ isOnboardingComplete: true }),
+  },
+  {
+    ...buildForecastScenario("today-help", "Sevilla", {}),
+    performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
+  },
+  {
+    ...buildForecastScenario("forecast-hourly", "London", {}),
+    route: { name: "Forecast" },
+    variants: undefined,
+  },
+  {
+    name: "forecast-days",
+    route: DAYS_ROUTE,
+    performSteps: (page) => page.getByRole("button", { expanded: false }).nth(1).click(),
+  },
+  {
+    ...buildForecastScenario("forecast-clothing", "Sevilla", {}),
+    route: CLOTHING_ROUTE,
+    variants: undefined,
+  },
+  { ...buildForecastScenario("forecast-no-values", "London", { hasOnlyNulls: true }), route: DAYS_ROUTE },
+  {
+    ...buildForecastScenario("forecast-offline", "London", {}),
+    route: DAYS_ROUTE,
+    devState: { isOffline: true },
+  },
+  { ...loadingState, name: "forecast-loading", route: DAYS_ROUTE, variants: ["phone"] },
+  { ...errorState, name: "forecast-error", route: DAYS_ROUTE, variants: ["phone"] },
+];

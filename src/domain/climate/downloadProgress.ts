@@ -3,6 +3,7 @@ import type { IsoDate } from "@/types";
 import { NORMAL_PERIOD, type YearRange } from "./calendar";
 import type { Dataset } from "./dailySeries";
 import {
+  DATASET_START_YEARS,
   getHistoryYears,
   hasOverlap,
   listChunks,
@@ -14,7 +15,7 @@ import {
 /** How many requests of each dataset fit the history quota of one minute. */
 const CHUNKS_PER_MINUTE: Record<Dataset, number> = { core: 5, extended: 2, stormsAndFog: 8 };
 
-/** The history that a screen needs. The defaults are the core dataset and every year since 1940. */
+/** The history that a screen needs. The defaults are the core dataset and all of its years. */
 export interface HistoryRequirement extends Partial<YearRange> {
   dataset?: Dataset;
 }
@@ -28,8 +29,11 @@ export interface DownloadProgress {
 }
 
 /** Every requirement includes the essential chunks, and the core dataset of its own years. */
-export function listRequiredChunks({ dataset, ...years }: HistoryRequirement, today: IsoDate): Chunk[] {
-  const requiredYears = { ...getHistoryYears(today), ...years };
+export function listRequiredChunks(
+  { dataset = "core", ...years }: HistoryRequirement,
+  today: IsoDate,
+): Chunk[] {
+  const requiredYears = { ...getHistoryYears(today), startYear: DATASET_START_YEARS[dataset], ...years };
   return listPlannedChunks(today).filter((chunk) =>
     chunk.dataset === "core"
       ? chunk.startYear >= NORMAL_PERIOD.startYear || hasOverlap(chunk, requiredYears)

@@ -18,6 +18,7 @@ export function useHistoryDays(site: Site, range: DateRange): HistoryDay[] | nul
     key: ["days", range],
     siteId: site.id,
     tables: [archiveTable, provisionalDaysTable],
+    keepsPreviousData: true,
     loadData: () => climate.listDays(site.id, range),
   });
 }

@@ -1,2 +1,3 @@
-export * from "./HistoryScreen";
+export * from "./HistoryBoundary";
 export * from "./HistoryDayScreen";
+export * from "./HistoryScreen";

@@ -6,6 +6,7 @@ import {
   type Chunk,
   type ClimateSummary,
   type DailySeries,
+  type Dataset,
   type DateRange,
   type HistoryDay,
   type YearComparison,
@@ -37,10 +38,10 @@ export interface ClimateRepository {
   getCurrentYear(siteId: string): Promise<YearComparison | null>;
   /** Joins consecutive `chunks` of one dataset. Returns null unless all of them are stored. */
   getSeries(siteId: string, chunks: Chunk[]): Promise<DailySeries | null>;
-  /** Lists the years of those `chunks` that are stored. */
+  /** Lists the years of `chunks` that follow the last missing one, so that they are consecutive. */
   listYearTotals(siteId: string, chunks: Chunk[]): Promise<YearTotals[]>;
   /** Returns one row per date, provisional days included. A value that is not stored is null. */
-  listDays(siteId: string, range: DateRange, datasets?: typeof DATASETS): Promise<HistoryDay[]>;
+  listDays(siteId: string, range: DateRange, datasets?: Dataset[]): Promise<HistoryDay[]>;
 }
 
 export function createClimateRepository(store: Store): ClimateRepository {
@@ -88,7 +89,15 @@ export function createClimateRepository(store: Store): ClimateRepository {
       return parts.length === chunks.length ? mergeSeries(chunks[0].startYear, parts) : null;
     },
 
-    listYearTotals: async (siteId, chunks) => (await readChunkRecords(totalsTable, siteId, chunks)).flat(),
+    async listYearTotals(siteId, chunks) {
+      const years: YearTotals[] = [];
+      for (const chunk of [...chunks].reverse()) {
+        const chunkYears = await readChunkRecord(totalsTable, siteId, chunk);
+        if (!chunkYears) break;
+        years.unshift(...chunkYears);
+      }
+      return years;
+    },
 
     async listDays(siteId, { startDate, endDate }, datasets = DATASETS) {
       const years = { startYear: getYear(startDate), endYear: getYear(endDate) };

@@ -1,0 +1,124 @@
+import { range } from "d3-array";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLayout, useLocalization } from "@/contexts";
+import { getMonthRange, getWeekdayIndex } from "@/domain/climate";
+import { colors, spacing } from "@/theme";
+import type { IsoDate } from "@/types";
+import { listDates } from "@/utils";
+import { AppText, Grid, Icon, Touchable, useMeasuredWidth } from "../ui";
+
+const CELL_GAP = 3;
+
+/** The cell width at text size 1 below which only the day's number fits. */
+const MIN_VALUE_CELL_WIDTH = 32;
+const MIN_LARGE_VALUE_CELL_WIDTH = 40;
+
+export interface CalendarDay {
+  spokenLabel: string;
+  /** Shown below the day's number. */
+  valueText?: string;
+  color?: string;
+  isRainy?: boolean;
+  isProvisional?: boolean;
+  isSelected?: boolean;
+}
+
+interface MonthCalendarProps {
+  /** `YYYY-MM`. */
+  yearMonth: string;
+  /** Returns null for a day that cannot be selected. */
+  getDay(date: IsoDate): CalendarDay | null;
+  onSelect(date: IsoDate): void;
+}
+
+/** The days of a month in weeks from Monday. */
+export function MonthCalendar({ yearMonth, getDay, onSelect }: MonthCalendarProps): ReactNode {
+  const { t } = useLocalization();
+  const { windowWidth, textScale } = useLayout();
+  const [width, handleLayout] = useMeasuredWidth(windowWidth - 4 * spacing.page);
+  const scaledCellWidth = (width - 6 * CELL_GAP) / 7 / textScale;
+  const { startDate, endDate } = getMonthRange(yearMonth);
+  return (
+    <View onLayout={handleLayout} className="gap-1">
+      <View aria-hidden>
+        <Grid columnCount={7} gap={CELL_GAP}>
+          {[...t("history.weekdayInitials")].map((initial, index) => (
+            <AppText key={index} variant="caption" className="text-center">
+              {initial}
+            </AppText>
+          ))}
+        </Grid>
+      </View>
+      <Grid columnCount={7} gap={CELL_GAP}>
+        {range(getWeekdayIndex(startDate)).map((index) => (
+          <View key={index} />
+        ))}
+        {listDates(startDate, endDate).map((date, index) => (
+          <DayCell
+            key={date}
+            dayNumber={index + 1}
+            day={getDay(date)}
+            scaledWidth={scaledCellWidth}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </Grid>
+    </View>
+  );
+}
+
+interface DayCellProps {
+  dayNumber: number;
+  day: CalendarDay | null;
+  /** The cell's width divided by the text size. */
+  scaledWidth: number;
+  onPress(): void;
+}
+
+function DayCell({ dayNumber, day, scaledWidth, onPress }: DayCellProps): ReactNode {
+  if (!day) {
+    return (
+      <View aria-hidden className="min-h-12 items-center justify-center">
+        <AppText variant="caption">{dayNumber}</AppText>
+      </View>
+    );
+  }
+  const hasValue = day.valueText !== undefined && scaledWidth >= MIN_VALUE_CELL_WIDTH;
+  const rainIcon = day.isRainy && <Icon name="water" size={12} color={colors.cyan} />;
+  return (
+    <Touchable
+      accessibilityLabel={day.spokenLabel}
+      aria-selected={day.isSelected}
+      onPress={() => onPress()}
+      className={`rounded-[10px] border ${day.isProvisional ? "border-dashed border-secondary" : "border-transparent"}`}
+      style={{ backgroundColor: day.isSelected ? colors.selected : (day.color ?? colors.raised) }}
+    >
+      {hasValue ? (
+        <View className="min-h-[46px] justify-center">
+          <View className="flex-row items-center justify-between pl-1 pr-0.5">
+            <AppText variant="caption" color={colors.primary}>
+              {dayNumber}
+            </AppText>
+            {rainIcon}
+          </View>
+          <AppText
+            variant={scaledWidth >= MIN_LARGE_VALUE_CELL_WIDTH ? "body" : "label"}
+            weight="semiBold"
+            color={colors.primary}
+            className="text-center"
+          >
+            {day.valueText}
+          </AppText>
+        </View>
+      ) : (
+        <View className="min-h-[46px] items-center justify-center">
+          <AppText variant="secondary" color={day.isSelected ? colors.canvas : colors.primary}>
+            {dayNumber}
+          </AppText>
+          <View className="absolute bottom-0">{rainIcon}</View>
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,112 @@
+import { maxIndex, minIndex } from "d3-array";
+import { getDayNormal, summarizePeriod, type HistoryDay, type Normals } from "@/domain/climate";
+import { capitalizeText, joinSentences, type Localization } from "@/i18n";
+import { colors } from "@/theme";
+import type { IsoDate } from "@/types";
+import type { ChartLabel, ChartModel } from "../charts";
+import { describeHistoryDay } from "./describeHistory";
+
+const CHART_HEIGHT = 210;
+const MAX_TICK_COUNT = 8;
+const MIN_RAIN_SCALE_MM = 5;
+
+interface HistoryChartInput {
+  days: HistoryDay[];
+  normals: Normals;
+  /** Gets a marker. */
+  selectedDate?: IsoDate;
+}
+
+/** Highs and lows over the band of their normals, above the rain of each day. */
+export function buildHistoryChart(
+  { days, normals, selectedDate }: HistoryChartInput,
+  localization: Localization,
+): ChartModel {
+  const { t, display, convertValue } = localization;
+  const dayNormals = days.map(({ date }) => getDayNormal(normals, date));
+  const highs = days.map((day) => convertValue("temperature", day.tMax));
+  const lows = days.map((day) => convertValue("temperature", day.tMin));
+  const rain = days.map((day) => convertValue("rain", day.precipMm));
+  const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
+  const tickStep = Math.ceil(days.length / MAX_TICK_COUNT);
+  return {
+    height: CHART_HEIGHT,
+    summary: summarizeDays(days, normals, localization),
+    audioValues: highs,
+    series: [
+      {
+        kind: "band",
+        color: colors.caption,
+        label: t("history.normal"),
+        values: dayNormals.map((normal) => convertValue("temperature", normal.tMin)),
+        upperValues: dayNormals.map((normal) => convertValue("temperature", normal.tMax)),
+      },
+      { kind: "line", color: colors.coral, label: t("common.high"), values: highs },
+      { kind: "line", color: colors.blue, label: t("common.low"), values: lows },
+    ],
+    lowerPanel: {
+      minTopValue: convertValue("rain", MIN_RAIN_SCALE_MM),
+      series: [{ kind: "bars", color: colors.cyan, label: t("common.rain"), values: rain }],
+    },
+    labels: listExtremeLabels(days, localization),
+    marker: selectedIndex >= 0 ? { index: selectedIndex, value: highs[selectedIndex] } : undefined,
+    formatYTick: (value) => `${display.formatNumber(value)}°`,
+    xTicks: days
+      .map(({ date }, index) => ({
+        index,
+        label: String(Number(date.slice(8))),
+        isEmphasized: index === selectedIndex,
+      }))
+      .filter(({ index }) => index % tickStep === 0),
+    describePoint(index) {
+      const { date, tMax, tMin, precipMm } = days[index];
+      const dateText = capitalizeText(display.formatDate(date, "weekdayAndDay"));
+      const temperatures = [tMax, tMin].map((valueC) => display.formatTemperature(valueC)).join(" / ");
+      return {
+        text: `${dateText} · ${temperatures} · ${display.formatRain(precipMm)}`,
+        spoken: describeHistoryDay(days[index], normals, localization),
+      };
+    },
+  };
+}
+
+function summarizeDays(days: HistoryDay[], normals: Normals, { t, spoken }: Localization): string {
+  const { hottestDay, coldestDay, precipMm } = summarizePeriod(days, normals);
+  return joinSentences([
+    hottestDay &&
+      t("history.chart.highest", {
+        value: spoken.formatTemperature(hottestDay.tMax),
+        date: spoken.formatDate(hottestDay.date, "dayMonth"),
+      }),
+    coldestDay &&
+      t("history.chart.lowest", {
+        value: spoken.formatTemperature(coldestDay.tMin),
+        date: spoken.formatDate(coldestDay.date, "dayMonth"),
+      }),
+    t("history.chart.rain", { value: spoken.formatRain(precipMm) }),
+  ]);
+}
+
+function listExtremeLabels(days: HistoryDay[], { display, convertValue }: Localization): ChartLabel[] {
+  const extremes = [
+    { variable: "tMax", kind: "temperature", findIndex: maxIndex, style: { color: colors.coral } },
+    {
+      variable: "tMin",
+      kind: "temperature",
+      findIndex: minIndex,
+      style: { color: colors.blue, isBelow: true },
+    },
+    {
+      variable: "precipMm",
+      kind: "rain",
+      findIndex: maxIndex,
+      style: { color: colors.cyan, isOnLowerPanel: true },
+    },
+  ] as const;
+  return extremes.flatMap(({ variable, kind, findIndex, style }) => {
+    const index = findIndex(days, (day) => day[variable]);
+    const value = days[index]?.[variable] ?? null;
+    if (value === null || (kind === "rain" && value === 0)) return [];
+    return { index, value: convertValue(kind, value), text: display.formatQuantity(kind, value), ...style };
+  });
+}

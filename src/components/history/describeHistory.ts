@@ -1,0 +1,49 @@
+import {
+  getDayAnomaly,
+  getHistorySkyState,
+  type DayNormal,
+  type HistoryDay,
+  type Normals,
+} from "@/domain/climate";
+import { capitalizeText, describeSkyState, joinSentences, type Localization, type Phrase } from "@/i18n";
+import type { Measurement } from "@/types";
+import { roundTo } from "@/utils";
+
+/** Returns "1.2° warmer than normal". */
+export function describeAnomaly(anomalyC: number, { t, buildPhrase, convertValue }: Localization): Phrase {
+  const isZero = roundTo(convertValue("temperatureDifference", anomalyC), 1) === 0;
+  const direction = anomalyC > 0 ? "warmer" : "colder";
+  return buildPhrase((formatter) =>
+    t(`history.anomaly.${isZero ? "none" : direction}`, {
+      difference: formatter.formatTemperatureDifference(Math.abs(anomalyC), { decimalCount: 1 }),
+    }),
+  );
+}
+
+/** Returns "+1.2°". */
+export function formatAnomaly(anomalyC: Measurement, { buildPhrase }: Localization): Phrase {
+  return buildPhrase((formatter) =>
+    formatter.formatTemperatureDifference(anomalyC, { decimalCount: 1, isSigned: true }),
+  );
+}
+
+export function describeDayValues(values: DayNormal, { t, spoken }: Localization, decimalCount = 0): string {
+  return t("history.spokenValues", {
+    high: spoken.formatTemperature(values.tMax, { decimalCount }),
+    low: spoken.formatTemperature(values.tMin, { decimalCount }),
+    rain: spoken.formatRain(values.precipMm),
+  });
+}
+
+export function describeHistoryDay(day: HistoryDay, normals: Normals, localization: Localization): string {
+  const { t, spoken } = localization;
+  const skyState = getHistorySkyState(day);
+  const anomalyC = getDayAnomaly(normals, day);
+  return joinSentences([
+    capitalizeText(spoken.formatDate(day.date, "weekdayDayMonth")),
+    skyState && describeSkyState(skyState, true, t),
+    describeDayValues(day, localization),
+    anomalyC !== null && describeAnomaly(anomalyC, localization).spoken,
+    day.isProvisional && t("history.source.provisional"),
+  ]);
+}

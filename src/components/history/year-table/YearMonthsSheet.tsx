@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { useLocalization } from "@/contexts";
+import { getMonthIndex, type MetricYear } from "@/domain/climate";
+import type { IsoDate } from "@/types";
+import { AppText, Sheet } from "../../ui";
+import { MonthPicker } from "../pickers/MonthPicker";
+import type { TileAppearance } from "../pickers/PickerTile";
+import type { YearTableModel } from "./yearTableModel";
+
+interface YearMonthsSheetProps {
+  row: MetricYear;
+  model: YearTableModel;
+  lastDate: IsoDate;
+  onSelectMonth(yearMonth: string): void;
+  onClose(): void;
+}
+
+/** A row of the table with its months large enough to read and to tap. */
+export function YearMonthsSheet({
+  row,
+  model,
+  lastDate,
+  onSelectMonth,
+  onClose,
+}: YearMonthsSheetProps): ReactNode {
+  const { t, buildPhrase } = useLocalization();
+  const total = row.value === null ? null : model.describeValue(row.value);
+
+  function getAppearance(yearMonth: string): TileAppearance {
+    const value = row.months[getMonthIndex(yearMonth)];
+    return value === null
+      ? { value: buildPhrase((formatter) => formatter.formatNumber(null)) }
+      : { value: model.describeValue(value), color: model.getColor(value) };
+  }
+
+  return (
+    <Sheet title={String(row.year)} onClose={onClose}>
+      {total && (
+        <AppText
+          variant="secondary"
+          className="-mt-2"
+          phrase={{
+            text: t("history.table.wholeYear", { value: total.text }),
+            spoken: t("history.table.wholeYear", { value: total.spoken }),
+          }}
+        />
+      )}
+      <MonthPicker
+        year={row.year}
+        lastDate={lastDate}
+        getAppearance={getAppearance}
+        onSelect={onSelectMonth}
+      />
+    </Sheet>
+  );
+}

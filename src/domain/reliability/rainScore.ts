@@ -1,6 +1,6 @@
-import type { ForecastSnapshot, TrackRecord } from "@/types/reliability";
+import type { IsoDate } from "@/types";
+import type { ForecastSnapshot, Observation } from "@/types/reliability";
 import { MIN_SAMPLE_COUNT, RAIN_DAY_MM, RAIN_FORECAST_PERCENT } from "./constants";
-import { indexObservations } from "./observations";
 
 export interface RainScore {
   /** What counts as a forecast of rain: `RAIN_FORECAST_PERCENT` or `RAIN_DAY_MM`. */
@@ -14,7 +14,7 @@ export interface RainScore {
   unforecastCount: number;
 }
 
-/** Returns null when `snapshot` lacks the value that `basis` needs, as a backfilled probability does. */
+/** Returns null when the snapshot lacks the value that `basis` needs. A backfilled one has no probability. */
 function isRainForecast(
   { precipProb, precipMm }: ForecastSnapshot,
   basis: RainScore["basis"],
@@ -23,18 +23,18 @@ function isRainForecast(
   return precipMm === null ? null : precipMm >= RAIN_DAY_MM;
 }
 
-/** Scores one lead against ERA5: by probability once 7 days were forecast as likely, and by amount until then. */
-export function scoreRain({ snapshots, observations }: TrackRecord, leadDays: number): RainScore {
-  const reanalysisByDate = indexObservations(observations, null);
-  const leadSnapshots = snapshots.filter((snapshot) => snapshot.leadDays === leadDays);
-
+/** Scores the snapshots of one lead: by probability once 7 days were forecast as likely, and by amount until then. */
+export function scoreRain(
+  snapshots: ForecastSnapshot[],
+  reanalysis: ReadonlyMap<IsoDate, Observation>,
+): RainScore {
   function countOutcomes(basis: RainScore["basis"]): RainScore {
-    const outcomes = leadSnapshots.flatMap((snapshot) => {
+    const outcomes = snapshots.flatMap((snapshot) => {
       const isForecast = isRainForecast(snapshot, basis);
-      const observedMm = reanalysisByDate.get(snapshot.targetDate)?.precipMm ?? null;
+      const observedMm = reanalysis.get(snapshot.targetDate)?.precipMm ?? null;
       return isForecast === null || observedMm === null
         ? []
-        : [{ isForecast, hasRained: observedMm >= RAIN_DAY_MM }];
+        : { isForecast, hasRained: observedMm >= RAIN_DAY_MM };
     });
     return {
       basis,

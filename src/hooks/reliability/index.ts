@@ -1,2 +1,4 @@
+export * from "./useBackfillStatus";
+export * from "./useReliabilityReport";
 export * from "./useReliabilitySummary";
 export * from "./useTrackRecord";

@@ -1,5 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import {
+  CalibratedTomorrow,
+  CollectingProgress,
+  LatestHighRow,
+  VerdictSummary,
+} from "@/components/reliability";
+import { Card, Divider, SkeletonCard } from "@/components/ui";
+import { useLocalization, useNow } from "@/contexts";
+import { findDay } from "@/domain/forecast";
+import { getTrustLevel } from "@/domain/reliability";
+import { useForecast } from "@/hooks";
+import { useBackfillStatus, useReliabilitySummary } from "@/hooks/reliability";
 import type { Place } from "@/types";
+import { addDays, getLocalDate } from "@/utils";
 
-export function ReliabilityCard(_props: { place: Place }): null {
-  return null;
+interface ReliabilityCardProps {
+  place: Place;
+}
+
+/** Today's "Can you trust it?" card. It reads only the stored summary. */
+export function ReliabilityCard({ place }: ReliabilityCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocalization();
+  const today = getLocalDate(useNow(), place.site.timezone);
+  const summary = useReliabilitySummary(place.siteId);
+  const forecast = useForecast(place.siteId);
+  const backfill = useBackfillStatus(place.site);
+  if (summary === undefined) return <SkeletonCard height={340} />;
+
+  const { verdict, latestHigh, calibration, leads = [], station = null } = summary ?? {};
+  const tomorrow = calibration?.days.find((day) => day.date === addDays(today, 1));
+  return (
+    <Card title={t("reliability.card.title")} onOpen={() => navigation.navigate("Reliability")}>
+      {verdict ? (
+        <VerdictSummary
+          title={t(`reliability.card.${getTrustLevel(verdict)}`)}
+          verdict={verdict}
+          isEstimated={!station}
+        />
+      ) : (
+        <CollectingProgress variant="inline" leads={leads} statusMessage={backfill.message} />
+      )}
+      {latestHigh && (
+        <>
+          <Divider />
+          <LatestHighRow latestHigh={latestHigh} station={station} today={today} />
+        </>
+      )}
+      {station && calibration && tomorrow && (
+        <CalibratedTomorrow
+          calibration={calibration}
+          day={tomorrow}
+          providerDay={forecast ? findDay(forecast, tomorrow.date) : null}
+          stationName={station.name}
+        />
+      )}
+    </Card>
+  );
 }

@@ -1,3 +1,73 @@
-export function PrivacyScreen(): null {
-  return null;
+import type { ReactNode } from "react";
+import { HeroCard, RecipientRow } from "@/components/settings";
+import { AppText, Card, Icon, ListRow, RowList, ScreenLayout, TwoPaneLayout } from "@/components/ui";
+import { BRIEF_VISIT_RETENTION_DAYS, REGULAR_VISIT_DAY_COUNT } from "@/config";
+import { useLocalization } from "@/contexts";
+import { colors } from "@/theme";
+import { ProviderCards } from "./ProviderCards";
+
+/** The length of 0.01° of latitude, the step to which coordinates are rounded. */
+const ROUNDING_DISTANCE_KM = 1.1;
+
+const RETENTION_VALUES = { visitDays: REGULAR_VISIT_DAY_COUNT, retentionDays: BRIEF_VISIT_RETENTION_DAYS };
+
+const KEPT_DATA = [
+  { name: "data", icon: "cellphone-lock", iconColor: colors.blue },
+  { name: "keys", icon: "key-outline", iconColor: colors.amber },
+  { name: "locations", icon: "map-marker-path", iconColor: colors.violet },
+] as const;
+
+/** Services that the phone's own libraries contact, outside the app's HTTP client. */
+const SYSTEM_RECIPIENTS = ["geocoder", "baseMap"] as const;
+
+export function PrivacyScreen(): ReactNode {
+  const { t, buildPhrase } = useLocalization();
+  return (
+    <ScreenLayout title={t("privacy.title")} help={t("privacy.help")}>
+      <TwoPaneLayout
+        primary={
+          <>
+            <HeroCard
+              color={colors.green}
+              illustration={<Icon name="shield-check-outline" size={52} color={colors.green} />}
+              title={t("privacy.headline")}
+              message={t("privacy.message")}
+            />
+            <Card title={t("privacy.kept.title")}>
+              <RowList>
+                {KEPT_DATA.map(({ name, ...iconProps }) => (
+                  <ListRow
+                    key={name}
+                    {...iconProps}
+                    title={t(`privacy.kept.${name}.title`)}
+                    subtitle={t(`privacy.kept.${name}.subtitle`, RETENTION_VALUES)}
+                  />
+                ))}
+              </RowList>
+            </Card>
+            <Card title={t("privacy.sent.title")}>
+              <AppText
+                variant="secondary"
+                phrase={buildPhrase((formatter) =>
+                  t("privacy.sent.message", {
+                    distance: formatter.formatDistance(ROUNDING_DISTANCE_KM, { decimalCount: 0 }),
+                  }),
+                )}
+              />
+              <RowList>
+                {SYSTEM_RECIPIENTS.map((name) => (
+                  <RecipientRow
+                    key={name}
+                    purpose={t(`privacy.system.${name}.purpose`)}
+                    sentData={t(`privacy.system.${name}.sentData`)}
+                  />
+                ))}
+              </RowList>
+            </Card>
+          </>
+        }
+        secondary={<ProviderCards />}
+      />
+    </ScreenLayout>
+  );
 }

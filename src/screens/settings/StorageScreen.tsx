@@ -1,3 +1,94 @@
-export function StorageScreen(): null {
-  return null;
+import type { ReactNode } from "react";
+import { UsageSummary } from "@/components/settings";
+import { AppText, Banner, Button, Card, ScreenLayout, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { useLocalization, useServices, useShowToast } from "@/contexts";
+import { useStoredQuery } from "@/hooks";
+import type { RootScreenProps } from "@/types";
+import { LoadFailureCard } from "../shared";
+import { ConfirmedAction } from "./ConfirmedAction";
+import { SiteUsageCards } from "./SiteUsageCards";
+
+export function StorageScreen({ navigation }: RootScreenProps<"Storage">): ReactNode {
+  const { t } = useLocalization();
+  const { userData } = useServices();
+  const showToast = useShowToast();
+  const {
+    data: usage,
+    error,
+    refetch,
+  } = useStoredQuery(["storageUsage"], userData.measureStorage, () => true);
+
+  const summary = usage && (
+    <Card>
+      <UsageSummary usage={usage} />
+      {usage.corruptRecordCount > 0 && (
+        <Banner
+          icon="alert-circle-outline"
+          message={t("settings.storage.damaged", { count: usage.corruptRecordCount })}
+        />
+      )}
+      <ConfirmedAction
+        title={t("settings.storage.clear.question")}
+        message={t("settings.storage.clear.message")}
+        confirmLabel={t("settings.storage.clear.confirm")}
+        operation={() =>
+          userData.clearDownloadedData().then(() => showToast(t("settings.storage.clear.done")))
+        }
+        renderButton={(onPress, isRunning) => (
+          <Button
+            variant="secondary"
+            icon="broom"
+            label={t("settings.storage.clear.all")}
+            isBusy={isRunning}
+            isDisabled={usage.downloadedByteCount === 0}
+            onPress={onPress}
+          />
+        )}
+      />
+    </Card>
+  );
+
+  const placeholder = error ? (
+    <LoadFailureCard title={t("settings.storage.failed")} error={error} onRetry={() => void refetch()} />
+  ) : (
+    <SkeletonCard height={296} />
+  );
+
+  // Shown without the sizes too, because erasing is the way out when the storage cannot be read.
+  const eraseCard = (
+    <Card title={t("settings.storage.erase.title")}>
+      <AppText variant="secondary">{t("settings.storage.erase.description")}</AppText>
+      <ConfirmedAction
+        title={t("settings.storage.erase.question")}
+        message={t("settings.storage.erase.message")}
+        confirmLabel={t("settings.storage.erase.confirm")}
+        operation={() =>
+          userData.eraseEverything().then(() => navigation.reset({ routes: [{ name: "Onboarding" }] }))
+        }
+        renderButton={(onPress, isRunning) => (
+          <Button
+            variant="destructive"
+            icon="delete-forever-outline"
+            label={t("settings.storage.erase.action")}
+            isBusy={isRunning}
+            onPress={onPress}
+          />
+        )}
+      />
+    </Card>
+  );
+
+  return (
+    <ScreenLayout title={t("settings.storage.title")} help={t("settings.storage.help")}>
+      <TwoPaneLayout
+        primary={summary ?? placeholder}
+        secondary={
+          <>
+            {usage && <SiteUsageCards sites={usage.sites} />}
+            {(usage || error) && eraseCard}
+          </>
+        }
+      />
+    </ScreenLayout>
+  );
 }

@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { isAnyAlertOn } from "@/domain/user-data";
 import type { Settings, Site } from "@/types";
 import { HOUR_MS, isPresent } from "@/utils";
 import type { ClimateService } from "../climate";
@@ -133,8 +134,7 @@ export function createBackgroundService(
 }
 
 function isTaskNeeded(settings: Settings): boolean {
-  const { backgroundDownloadOn, anomalyAlertsOn, recordAlertsOn, warningAlertsOn } = settings;
-  return backgroundDownloadOn || anomalyAlertsOn || recordAlertsOn || warningAlertsOn;
+  return settings.backgroundDownloadOn || isAnyAlertOn(settings);
 }
 
 /** A rejection handler for a step that every run repeats, and whose failure must not stop the other steps. */

@@ -18,7 +18,7 @@ import {
   type UserRecord,
 } from "./exportFile";
 import { importUserData, previewImport, type ImportPreview } from "./importUserData";
-import { mapInBatches } from "./mapInBatches";
+import { mapInTimeSlices } from "./mapInTimeSlices";
 import { createStorageMeter, type StorageUsage } from "./storageUsage";
 import { findUserTable } from "./userTables";
 
@@ -28,12 +28,18 @@ export interface PendingImport {
   preview: ImportPreview;
 }
 
+export interface ImportRequest {
+  file: ExportFile;
+  /** Replaces the settings with those of the file. Every other record is merged. */
+  shouldRestoreSettings: boolean;
+}
+
 export interface UserDataService {
   /** Opens the share sheet with one file of every user record. */
   shareExport(): Promise<void>;
   /** Opens the document picker. Returns null when the user cancels, and throws a `BackupError` for a bad file. */
   pickImport(): Promise<PendingImport | null>;
-  importFile(file: ExportFile, options: { shouldRestoreSettings: boolean }): Promise<void>;
+  importFile(request: ImportRequest): Promise<void>;
   measureStorage(): Promise<StorageUsage>;
   /** Removes the cache of one site, or the whole cache when `siteId` is omitted. */
   clearDownloadedData(siteId?: string): Promise<void>;
@@ -62,7 +68,7 @@ export function createUserDataService(
     const refs = keys.flatMap(
       ({ tableName, siteId, id }) => findUserTable(tableName)?.getRef({ siteId, id }) ?? [],
     );
-    const records = await mapInBatches(refs, async (ref) => ({ ref, value: await store.read(ref) }));
+    const records = await mapInTimeSlices(refs, async (ref) => ({ ref, value: await store.read(ref) }));
     return records.filter(({ value }) => value !== null);
   }
 
@@ -96,7 +102,7 @@ export function createUserDataService(
       return { file, preview: await previewImport(core, file) };
     },
 
-    async importFile(file, { shouldRestoreSettings }) {
+    async importFile({ file, shouldRestoreSettings }) {
       await places.runExclusive(() => importUserData(core, file, shouldRestoreSettings));
       await rebuildSummaries();
       // A file carries the alert settings, but not the permission that they need.

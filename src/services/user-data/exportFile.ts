@@ -5,7 +5,7 @@ import { placeTable, siteTable } from "../places";
 import { settingsTable } from "../settings";
 import type { RecordRef, Table } from "../storage";
 import { BackupError } from "./BackupError";
-import { mapInBatches } from "./mapInBatches";
+import { mapInTimeSlices } from "./mapInTimeSlices";
 import { findUserTable } from "./userTables";
 
 const FORMAT_NAME = "verimeteo-export";
@@ -13,7 +13,8 @@ const FORMAT_NAME = "verimeteo-export";
 /** Raise it with any change that an earlier release cannot read in full, a new user table included. */
 const FORMAT_VERSION = 1;
 
-export const MAX_IMPORT_BYTE_COUNT = 200_000_000;
+/** A site gains about 0.8 MB a year, so this holds ten years of 30 places. */
+export const MAX_IMPORT_BYTE_COUNT = 250_000_000;
 
 export interface UserRecord<T = unknown> {
   ref: RecordRef<T>;
@@ -41,7 +42,7 @@ const bodySchema = z.object({ exportedAt: z.iso.datetime({ offset: true }), reco
 
 /** Writes one record per line, so that a person can read the file and compare two of them. */
 export async function serializeExportFile({ exportedAt, records }: ExportFile): Promise<string> {
-  const lines = await mapInBatches(records, ({ ref, value }) =>
+  const lines = await mapInTimeSlices(records, ({ ref, value }) =>
     JSON.stringify({ table: ref.table.name, siteId: ref.siteId, id: ref.id, value }),
   );
   const header = `"format":"${FORMAT_NAME}","version":${FORMAT_VERSION},"exportedAt":"${new Date(exportedAt).toISOString()}"`;
@@ -59,7 +60,7 @@ export async function parseExportFile(text: string): Promise<ExportFile> {
   if (!body.success) throw new BackupError("invalidRecord", { cause: body.error });
   return {
     exportedAt: Date.parse(body.data.exportedAt),
-    records: await mapInBatches(body.data.records, parseRecord),
+    records: await mapInTimeSlices(body.data.records, parseRecord),
   };
 }
 

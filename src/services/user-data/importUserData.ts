@@ -15,7 +15,7 @@ import type { Store, Table } from "../storage";
 import { BackupError } from "./BackupError";
 import { listValues, type ExportFile, type UserRecord } from "./exportFile";
 import { isJsonEqual } from "./isJsonEqual";
-import { mapInBatches } from "./mapInBatches";
+import { mapInTimeSlices } from "./mapInTimeSlices";
 
 /** The tables with import rules of their own. Every other table is merged record by record. */
 const PLANNED_TABLES: Table<unknown>[] = [settingsTable, siteTable, placeTable];
@@ -53,7 +53,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const { stored, importedSettings, sites, records, newFavourites } = await planImport(store, file);
   const storedSettings = await settings.getSettings();
-  const changes = await mapInBatches(records, async (record) => {
+  const changes = await mapInTimeSlices(records, async (record) => {
     const storedValue = await store.read(record.ref);
     return mergeRecord(storedValue, record) === storedValue ? null : record.ref;
   });
@@ -88,7 +88,7 @@ export async function importUserData(
       stored ? mergeSites(stored, site) : site,
     );
   }
-  await mapInBatches(records, (record) => {
+  await mapInTimeSlices(records, (record) => {
     // The record of a site can be missing from a file, when it was corrupt at the time of the export.
     if (record.ref.siteId) store.reopenSite(record.ref.siteId);
     return store.update(record.ref, (stored) => mergeRecord(stored, record));

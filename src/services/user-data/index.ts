@@ -1,5 +1,5 @@
-export * from "./BackupError";
 export * from "./createUserDataService";
-export * from "./exportFile";
+export * from "./describeBackupError";
+export { MAX_IMPORT_BYTE_COUNT } from "./exportFile";
 export type { ImportPreview } from "./importUserData";
-export type { SiteUsage, StorageUsage, Usage } from "./storageUsage";
+export type { SiteUsage, Usage } from "./storageUsage";

@@ -1,4 +1,4 @@
-import { group, sum } from "d3-array";
+import { group, sort, sum } from "d3-array";
 import type { Place, Site } from "@/types";
 import type { CoreServices } from "../createCoreServices";
 import type { StorageKey } from "../storage";
@@ -20,7 +20,7 @@ export interface SiteUsage extends Usage {
 }
 
 export interface StorageUsage extends Usage {
-  /** The largest first. */
+  /** In the order of the places, which stays the same while downloads change the sizes. */
   sites: SiteUsage[];
   corruptRecordCount: number;
 }
@@ -62,7 +62,7 @@ export function createStorageMeter({ store, places }: CoreServices): () => Promi
     );
     return {
       ...sumUsage(keys),
-      sites: sites.sort((a, b) => b.totalByteCount - a.totalByteCount),
+      sites: sort(sites, (usage) => usage.places.at(0)?.sortIndex),
       corruptRecordCount: keys.filter((key) => key.category === "corrupt").length,
     };
   };

@@ -6,3 +6,6 @@ export const TEST_KEYS: Record<ApiKeyProvider, string> = {
   france: "test-key-meteo-france",
   openaq: "test-key-openaq",
 };
+
+/** A Météo-France key that is subscribed to the warnings but not to the observations. */
+export const WARNINGS_ONLY_FRANCE_KEY = "test-key-vigilance-only";

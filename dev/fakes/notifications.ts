@@ -1,16 +1,42 @@
-import type { NotificationAdapter, PushGateway } from "@/types/adapters/notifications";
+import type { PermissionStatus } from "@/types";
+import type { NotificationAdapter, PushAlert, PushGateway } from "@/types/adapters/notifications";
+import { createEmitter } from "@/utils";
 
-export type FakePushGateway = PushGateway;
-export type FakeNotifications = NotificationAdapter;
+export interface FakePushGateway extends PushGateway {
+  scheduledAlerts: PushAlert[];
+  cancelledIds: string[];
+}
+
+export interface FakeNotifications extends NotificationAdapter {
+  permission: PermissionStatus;
+  /** The user's answer to the prompt, which appears only while `permission` is undetermined. */
+  promptAnswer: PermissionStatus;
+  tapAlert(alert: PushAlert): void;
+}
 
 export function createFakePushGateway(): FakePushGateway {
-  return {};
+  const scheduledAlerts: PushAlert[] = [];
+  const cancelledIds: string[] = [];
+  return {
+    scheduledAlerts,
+    cancelledIds,
+    schedule: async (alert) => void scheduledAlerts.push(alert),
+    cancel: async (id) => void cancelledIds.push(id),
+  };
 }
 
 export function createFakeNotifications(): FakeNotifications {
-  return {
-    getPermission: async () => "denied",
-    requestPermission: async () => "denied",
-    subscribeToTaps: () => () => {},
+  const taps = createEmitter<string>();
+  const notifications: FakeNotifications = {
+    permission: "granted",
+    promptAnswer: "granted",
+    getPermission: async () => notifications.permission,
+    async requestPermission() {
+      if (notifications.permission === "undetermined") notifications.permission = notifications.promptAnswer;
+      return notifications.permission;
+    },
+    subscribeToTaps: taps.subscribe,
+    tapAlert: ({ url }) => taps.emit(url),
   };
+  return notifications;
 }

@@ -1,1 +1,2 @@
+export * from "./useApiKeyAction";
 export * from "./useApiKeyState";

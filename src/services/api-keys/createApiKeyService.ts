@@ -57,9 +57,7 @@ export function createApiKeyService({ adapters, clock, http }: CoreServices): Ap
       const recordResult = (patch: Partial<ApiKey>): Promise<void> =>
         updateKey(provider, { ...key, ...patch, testedAt: clock.now() });
       try {
-        const result = await operation(key.value);
-        if (key.status === "unreachable") await recordResult({ status: "valid" });
-        return result;
+        return await operation(key.value);
       } catch (error) {
         if (provider === "france" && isProviderError(error, "forbidden"))
           await recordResult({ unsubscribedFeatures: [...key.unsubscribedFeatures, feature] });

@@ -1,14 +1,2 @@
-import type { CoreServices } from "../createCoreServices";
-import type { ApiKeyService } from "../api-keys";
-import type { RefreshTask } from "../refresh";
-
-export interface StationService {
-  refreshStation: RefreshTask;
-}
-
-export function createStationService(
-  _core: CoreServices,
-  _dependencies: { apiKeys: ApiKeyService },
-): StationService {
-  return { refreshStation: async () => {} };
-}
+export * from "./createStationService";
+export { getStationReportRef } from "./tables";

@@ -1,6 +1,12 @@
+import { decode } from "iso-8859-15";
 import { z } from "zod";
 import { getStatusErrorKind, isProviderError, ProviderError } from "../../http";
 import type { KeyedRequest } from "../keyedRequest";
+
+/** The limit of a download, compressed or not. The largest ones have about 3.6 MB. */
+export const MAX_AEMET_BYTES = 16_000_000;
+
+const MAX_ENVELOPE_BYTES = 512;
 
 /** Madrid Retiro. Testing with an observation leaves the rate limit of the warnings endpoint untouched. */
 const KEY_TEST_PATH = "/observacion/convencional/datos/estacion/3195";
@@ -23,6 +29,41 @@ function fetchDataUrl({ http, apiKey, signal }: KeyedRequest, path: string): Pro
     signal,
     parse: parseEnvelope,
   });
+}
+
+/** Runs both steps of a request: `path` answers with a short-lived URL, which serves the data without a key. */
+export async function fetchAemetData<T>(
+  request: KeyedRequest,
+  path: string,
+  parseData: (bytes: Uint8Array) => T | Promise<T>,
+): Promise<T> {
+  function fetchData(url: string): Promise<T> {
+    return request.http.getBytes({
+      providerId: "aemet",
+      url,
+      signal: request.signal,
+      maxBytes: MAX_AEMET_BYTES,
+      parse(bytes) {
+        assertNoErrorEnvelope(bytes);
+        return parseData(bytes);
+      },
+    });
+  }
+
+  const dataUrl = await fetchDataUrl(request, path);
+  try {
+    return await fetchData(dataUrl);
+  } catch (error) {
+    // The URL expires after about 5 minutes, as when the phone suspends the app between the steps.
+    if (!isProviderError(error, "notFound")) throw error;
+    return fetchData(await fetchDataUrl(request, path));
+  }
+}
+
+/** Data is an archive or a JSON array. A JSON object in its place is an envelope that reports a failure. */
+function assertNoErrorEnvelope(bytes: Uint8Array): void {
+  const text = decode(bytes.subarray(0, MAX_ENVELOPE_BYTES));
+  if (text.trimStart().startsWith("{")) parseEnvelope(JSON.parse(text));
 }
 
 /** Rejects unless AEMET accepts the key. "No data" is an answer that only a valid key gets. */

@@ -1,1 +1,3 @@
+export * from "./observations";
 export * from "./subscriptions";
+export * from "./vigilance";

@@ -1,0 +1,3 @@
+export * from "./AlertRow";
+export * from "./StatusRow";
+export * from "./ThresholdSlider";

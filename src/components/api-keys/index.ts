@@ -1,0 +1,3 @@
+export * from "./ApiKeyInstructions";
+export * from "./ApiKeyRow";
+export * from "./ApiKeyStatus";

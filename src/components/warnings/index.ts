@@ -1,0 +1,2 @@
+export * from "./WarningCard";
+export * from "./WarningRow";

@@ -1,0 +1,2 @@
+export * from "./formatStationName";
+export * from "./nearestStations";

@@ -1,0 +1,45 @@
+import type { ZoneOutline } from "@/domain/warnings";
+import { yieldToEventLoop } from "@/utils";
+import type { KeyedRequest } from "../keyedRequest";
+import { readArchive, type ArchiveFile } from "./archive";
+import { listZoneNotices, listZoneOutlines, parseCapMessage, type ZoneNotice } from "./capMessage";
+import { fetchAemetData } from "./transport";
+
+const WARNINGS_PATH = "/avisos_cap/ultimoelaborado/area";
+
+/** A green file lists the zones of one area that have no warning for one phenomenon. */
+const GREEN_FILE_PATTERN = /AFAZ\d\dVV\d\d/;
+
+/** Rain applies to every land zone and coastal weather to every sea zone. Other green files repeat their outlines. */
+const REDUNDANT_GREEN_FILE_PATTERN = /AFAZ\d\dVV\d\d(?!PR|CO)/;
+
+/** Downloads the notices of one area: the first two digits of its zones' codes. */
+export function fetchAreaNotices(request: KeyedRequest, areaCode: string): Promise<ZoneNotice[]> {
+  return fetchAemetData(request, `${WARNINGS_PATH}/${areaCode}`, parseArchiveNotices);
+}
+
+/** Downloads the national archive, the only source of the zones' outlines. */
+export function fetchZoneOutlines(request: KeyedRequest): Promise<ZoneOutline[]> {
+  return fetchAemetData(request, `${WARNINGS_PATH}/esp`, parseArchiveOutlines);
+}
+
+export async function parseArchiveNotices(bytes: Uint8Array): Promise<ZoneNotice[]> {
+  const files = (await readArchive(bytes)).filter(({ name }) => !GREEN_FILE_PATTERN.test(name));
+  return listZoneNotices(await parseFiles(files, parseCapMessage));
+}
+
+export async function parseArchiveOutlines(bytes: Uint8Array): Promise<ZoneOutline[]> {
+  const files = (await readArchive(bytes)).filter(({ name }) => !REDUNDANT_GREEN_FILE_PATTERN.test(name));
+  const outlines = await parseFiles(files, (data) => listZoneOutlines(parseCapMessage(data)));
+  return [...new Map(outlines.flat().map((outline) => [outline.code, outline])).values()];
+}
+
+/** Parses each file in its own task, so that a national archive blocks no frame. */
+async function parseFiles<T>(files: ArchiveFile[], parseFile: (data: Uint8Array) => T): Promise<T[]> {
+  const results: T[] = [];
+  for (const { data } of files) {
+    await yieldToEventLoop();
+    results.push(parseFile(data));
+  }
+  return results;
+}

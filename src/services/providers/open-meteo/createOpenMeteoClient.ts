@@ -58,13 +58,11 @@ export function createOpenMeteoClient(
   store: Store,
 ): OpenMeteoClient {
   const rateLimiter = createRateLimiter(store, clock);
-  // Five slots in total, because the server rejects a sixth concurrent request. Each priority has
-  // its own, so that a hanging archive host cannot delay a forecast.
-  const slots: Record<RequestPriority, Semaphore> = {
-    forecast: new Semaphore(2),
-    standard: new Semaphore(2),
-    history: new Semaphore(1),
-  };
+  // Five slots in total, because the server rejects a sixth concurrent request. The forecast host has
+  // its own, so that another host that hangs cannot delay it.
+  const forecastHostSlots = new Semaphore(2);
+  const otherHostSlots = new Semaphore(2);
+  const historySlot = new Semaphore(1);
 
   function sendMetered<Result>({
     api,
@@ -104,9 +102,10 @@ export function createOpenMeteoClient(
   }
 
   return {
-    sendRequest: (request) =>
-      slots[request.priority].runExclusive(() =>
-        request.priority === "history" ? sendWhenQuotaAllows(request) : sendMetered(request),
-      ),
+    sendRequest(request) {
+      if (request.priority === "history") return historySlot.runExclusive(() => sendWhenQuotaAllows(request));
+      const slots = request.api === "forecast" ? forecastHostSlots : otherHostSlots;
+      return slots.runExclusive(() => sendMetered(request));
+    },
   };
 }

@@ -1,5 +1,7 @@
 import type { MapAdapter } from "@/types/adapters/map";
+import { getDevState } from "../../devState";
+import { SvgMap } from "./SvgMap";
 
 export function createBrowserMap(): MapAdapter {
-  return {};
+  return { isAvailable: () => getDevState().hasMapKey, MapView: SvgMap };
 }

@@ -1,7 +1,1 @@
-import type { CoreServices } from "../createCoreServices";
-
-export type CompareService = object;
-
-export function createCompareService(_core: CoreServices): CompareService {
-  return {};
-}
+export * from "./createCompareService";

@@ -1,0 +1,2 @@
+export * from "./alignForecasts";
+export * from "./mergeForecasts";

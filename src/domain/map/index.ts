@@ -1,0 +1,7 @@
+export * from "./contours";
+export * from "./field";
+export * from "./grid";
+export * from "./layerGeometry";
+export * from "./layers";
+export * from "./mercator";
+export * from "./summarizeLayer";

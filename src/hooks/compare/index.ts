@@ -1,0 +1,2 @@
+export * from "./useComparison";
+export * from "./useComparisonRefresh";

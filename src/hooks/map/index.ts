@@ -1,0 +1,2 @@
+export * from "./useMapLayer";
+export * from "./useSettledCamera";

@@ -1,0 +1,49 @@
+import { useEffect, useState } from "react";
+import { isTileLayer, type MapLayer, type Viewport } from "@/domain/map";
+import type { Instant } from "@/types";
+import { useGridLayer } from "./useGridLayer";
+import type { LayerState } from "./useLayerQuery";
+import { useRadarLayer, useSatelliteLayer } from "./useTileLayers";
+
+const FRAME_DURATION_MS = 800;
+
+export interface MapLayerState extends LayerState {
+  isPlaying: boolean;
+  togglePlayback(): void;
+  /** Stops playback. A time at which the layer has no frame, or null, selects the present. */
+  selectTime(time: Instant | null): void;
+}
+
+/** Loads and animates `layer`. Playback waits while the camera moves or a frame loads. */
+export function useMapLayer(
+  layer: MapLayer,
+  viewport: Viewport | null,
+  isCameraMoving: boolean,
+): MapLayerState {
+  const [selectedTime, setSelectedTime] = useState<Instant | null>(null);
+  const [isPlaying, setIsPlaying] = useState(false);
+  const states = {
+    grid: useGridLayer(isTileLayer(layer) ? null : layer, viewport, selectedTime),
+    radar: useRadarLayer(layer === "radar", viewport, selectedTime),
+    satellite: useSatelliteLayer(layer === "satellite"),
+  };
+  const state = states[isTileLayer(layer) ? layer : "grid"];
+
+  const nextTime = state.frameTimes.at(state.frameIndex + 1) ?? state.frameTimes.at(0) ?? null;
+  const isAdvancing = isPlaying && !isCameraMoving && !state.isLoading;
+  useEffect(() => {
+    if (!isAdvancing) return undefined;
+    const timer = setTimeout(() => setSelectedTime(nextTime), FRAME_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isAdvancing, nextTime]);
+
+  return {
+    ...state,
+    isPlaying,
+    togglePlayback: () => setIsPlaying(!isPlaying),
+    selectTime(time) {
+      setIsPlaying(false);
+      setSelectedTime(time);
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from "react";
+import {
+  ConditionsCard,
+  DailyComparisonCards,
+  HourlyComparisonCard,
+  PlacePairPicker,
+} from "@/components/compare";
+import { Banner, CreditLink, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { useLocalization, useNow, useServices } from "@/contexts";
+import type { Pair } from "@/domain/compare";
+import { useAction } from "@/hooks";
+import { useComparisonRefresh, type Comparison } from "@/hooks/compare";
+import type { Place } from "@/types";
+import { LoadFailureCard, PlaceSwitcherSheet } from "../shared";
+
+interface ComparisonContentProps {
+  place: Place;
+  comparison: Comparison;
+  onChangeLocation(): void;
+}
+
+export function ComparisonContent({
+  place,
+  comparison: { location, isSwapped, places },
+  onChangeLocation,
+}: ComparisonContentProps): ReactNode {
+  const { t, buildPhrase } = useLocalization();
+  const now = useNow();
+  const { error, retryRefresh } = useComparisonRefresh(place.site, location);
+  const { runAction: swapLocations } = useAction(useServices().compare.swapLocations);
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+
+  function orderPair<T>([own, other]: Pair<T>): Pair<T> {
+    return isSwapped ? [other, own] : [own, other];
+  }
+
+  function renderWeather(): ReactNode {
+    if (!places && error)
+      return <LoadFailureCard title={t("compare.failed")} error={error} onRetry={retryRefresh} />;
+    if (!places)
+      return (
+        <TwoPaneLayout primary={<SkeletonCard height={540} />} secondary={<SkeletonCard height={340} />} />
+      );
+
+    const orderedPlaces = orderPair(places);
+    const lastUpdated = buildPhrase(({ formatDayAndTime }) =>
+      t("compare.lastUpdated", {
+        name: location.name,
+        time: formatDayAndTime(places[1].forecast.fetchedAt, now, place.site.timezone),
+      }),
+    );
+    return (
+      <>
+        {error && <Banner icon="cloud-alert-outline" message={lastUpdated} />}
+        <TwoPaneLayout
+          primary={
+            <>
+              <ConditionsCard places={orderedPlaces} now={now} />
+              <HourlyComparisonCard places={orderedPlaces} now={now} />
+            </>
+          }
+          secondary={<DailyComparisonCards places={orderedPlaces} now={now} />}
+        />
+        <CreditLink />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <PlacePairPicker
+        options={orderPair([
+          { name: place.name, onPress: () => setIsSwitcherOpen(true) },
+          { name: location.name, onPress: onChangeLocation },
+        ])}
+        onSwap={() => swapLocations()}
+      />
+      {renderWeather()}
+      {isSwitcherOpen && <PlaceSwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}
+    </>
+  );
+}

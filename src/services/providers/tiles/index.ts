@@ -1,0 +1,3 @@
+export * from "./getSourceDomain";
+export * from "./radar";
+export * from "./satellite";

@@ -1,0 +1,56 @@
+import { searchPlaces } from "@/services/places";
+import type { Place } from "@/types";
+import { HOUR_MS } from "@/utils";
+import { addPlace, type TestEnvironment } from "../../support/environment";
+import { refuseBulkProviders } from "../../support/refuseBulkProviders";
+import type { Scenario } from "../scenario";
+
+async function arrangeFavourites(environment: TestEnvironment): Promise<Place> {
+  const { places, refresh } = environment.services;
+  refuseBulkProviders(environment);
+  await addPlace(environment, "Paris");
+  const place = await addPlace(environment, "Sevilla");
+  await places.selectPlace(place.id);
+  await refresh.refreshSiteForecast(place.site);
+  return place;
+}
+
+function arrangeChoice(cityName: string, { isDownloaded = false } = {}): Scenario["arrangeData"] {
+  return async (environment) => {
+    const { compare, http } = environment.services;
+    const { site } = await arrangeFavourites(environment);
+    const [location] = await searchPlaces(http, cityName, "en");
+    await compare.chooseLocation(location);
+    if (!isDownloaded) return;
+    await compare.refreshForecasts(site, location);
+    environment.clock.advanceTime(3 * HOUR_MS);
+  };
+}
+
+const base: Omit<Scenario, "name"> = { route: { name: "Compare" }, arrangeData: arrangeChoice("Paris") };
+const phoneOnly: Omit<Scenario, "name"> = { ...base, variants: ["phone"] };
+
+export const scenarios: Scenario[] = [
+  { ...base, name: "compare" },
+  {
+    ...base,
+    name: "compare-time-zones",
+    arrangeData: arrangeChoice("Sydney"),
+    performSteps: (page, t) => page.getByRole("button", { name: t("compare.swap") }).click(),
+  },
+  { ...base, name: "compare-empty", arrangeData: arrangeFavourites },
+  {
+    ...phoneOnly,
+    name: "compare-picker",
+    arrangeData: arrangeFavourites,
+    performSteps: (page, t) => page.getByRole("button", { name: t("compare.choose") }).click(),
+  },
+  { ...phoneOnly, name: "compare-loading", devState: { faults: { all: "hang" } }, isLoadingState: true },
+  { ...phoneOnly, name: "compare-failed", devState: { faults: { all: "500" } } },
+  {
+    ...phoneOnly,
+    name: "compare-offline",
+    arrangeData: arrangeChoice("Tromsø", { isDownloaded: true }),
+    devState: { isOffline: true },
+  },
+];

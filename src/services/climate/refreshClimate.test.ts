@@ -1,29 +1,119 @@
-import { getDayNormal } from "@/domain/climate";
+import { DAY_MS } from "@/utils";
+import { createEnvironmentAfter } from "../../../tests/support/climateEnvironment";
 import { addPlace, createTestEnvironment, listRequests } from "../../../tests/support/environment";
+import { archiveTable, currentYearTable, manifestTable, summaryTable } from "./tables";
 
-test("requests the normal period and the years since, a decade at a time", async () => {
+function listArchiveRanges(environment) {
+  return listRequests(environment, "archive").map(({ query }) => [query.start_date, query.end_date]);
+}
+
+test("the first run requests the normal period and the years since, a decade at a time", async () => {
   const environment = createTestEnvironment();
   const { site } = await addPlace(environment);
 
   await environment.services.climate.refreshClimate(site, {});
 
-  expect(listRequests(environment, "archive").map(({ query }) => [query.start_date, query.end_date])).toEqual(
-    [
-      ["1991-01-01", "2000-12-31"],
-      ["2001-01-01", "2010-12-31"],
-      ["2011-01-01", "2020-12-31"],
-      ["2021-01-01", "2027-01-08"],
-    ],
-  );
+  expect(listArchiveRanges(environment)).toEqual([
+    ["1991-01-01", "2000-12-31"],
+    ["2001-01-01", "2010-12-31"],
+    ["2011-01-01", "2020-12-31"],
+    ["2021-01-01", "2027-01-08"],
+  ]);
 });
 
-test("adds the records to the summary when the history is complete", async () => {
+test("a second run on the same day reads only the manifest and sends nothing", async () => {
+  const { services, site, adapters, mockServer } = await createEnvironmentAfter("refreshClimate");
+
+  await services.climate.refreshClimate(site, {});
+
+  expect(adapters.keyValueStore.reads.map(({ key }) => key)).toEqual([
+    manifestTable.getRef({ siteId: site.id }).key,
+  ]);
+  expect(mockServer.requests).toEqual([]);
+});
+
+test("the next day requests only the last two weeks", async () => {
+  const environment = await createEnvironmentAfter("refreshClimate");
+  environment.clock.advanceTime(DAY_MS);
+
+  await environment.services.climate.refreshClimate(environment.site, {});
+
+  expect(listArchiveRanges(environment)).toEqual([["2026-12-27", "2027-01-09"]]);
+});
+
+test("a run after a year of disuse fills the whole gap", async () => {
+  const { services, site, clock } = await createEnvironmentAfter("refreshClimate");
+  clock.setTime("2028-01-20T12:00:00Z");
+
+  await services.climate.refreshClimate(site, {});
+
+  const years = await services.climate.listMetricYears(site, "meanTemperature");
+  expect(years.find(({ year }) => year === 2027).value).toEqual(expect.any(Number));
+});
+
+test("the days that the reanalysis lacks are provisional", async () => {
+  const { services, site } = await createEnvironmentAfter("refreshClimate");
+
+  const days = await services.climate.listDays(site.id, { startDate: "2027-01-03", endDate: "2027-01-04" });
+
+  expect(days).toMatchObject([
+    { isProvisional: false, tMax: expect.any(Number) },
+    { isProvisional: true, tMax: expect.any(Number) },
+  ]);
+});
+
+test("the reanalysis replaces a provisional day a week later", async () => {
+  const { services, site, clock } = await createEnvironmentAfter("refreshClimate");
+  clock.advanceTime(7 * DAY_MS);
+
+  await services.climate.refreshClimate(site, {});
+
+  const days = await services.climate.listDays(site.id, { startDate: "2027-01-08", endDate: "2027-01-08" });
+  expect(days).toMatchObject([{ isProvisional: false, tMax: expect.any(Number) }]);
+});
+
+test("this year's accumulation reaches yesterday and is read without the archive", async () => {
+  const { services, site, adapters } = await createEnvironmentAfter("refreshClimate");
+
+  const currentYear = await services.climate.getCurrentYear(site.id);
+
+  expect(currentYear).toMatchObject({ year: 2027, endDate: "2027-01-08" });
+  expect(adapters.keyValueStore.reads.map(({ key }) => key)).toEqual([
+    currentYearTable.getRef({ siteId: site.id }).key,
+  ]);
+});
+
+test("a corrupt decade is downloaded again", async () => {
+  const environment = await createEnvironmentAfter("refreshClimate");
+  const { services, site, adapters } = environment;
+  adapters.keyValueStore.entries.set(archiveTable.getRef({ siteId: site.id, id: "core-2001" }).key, "{");
+  await services.climate.listDays(site.id, { startDate: "2005-03-01", endDate: "2005-03-31" });
+
+  await services.climate.refreshClimate(site, {});
+
+  expect(listArchiveRanges(environment)).toEqual([["2001-01-01", "2010-12-31"]]);
+});
+
+test("a corrupt summary is rebuilt from the stored archive", async () => {
+  const environment = await createEnvironmentAfter("refreshClimate");
+  const { services, site, adapters } = environment;
+  adapters.keyValueStore.entries.set(summaryTable.getRef({ siteId: site.id }).key, "{");
+  await services.climate.getSummary(site.id);
+
+  await services.climate.refreshClimate(site, {});
+
+  expect(await services.climate.getSummary(site.id)).not.toBeNull();
+  expect(listArchiveRanges(environment)).toEqual([]);
+});
+
+test("a decade of nulls is a failure, and is not stored", async () => {
   const environment = createTestEnvironment();
   const { site } = await addPlace(environment);
+  environment.mockServer.controls.hasOnlyNulls = true;
 
-  await environment.services.climate.downloadHistory(site, {});
+  await expect(environment.services.climate.refreshClimate(site, {})).rejects.toMatchObject({
+    kind: "invalidResponse",
+  });
 
-  const summary = await environment.services.climate.getSummary(site.id);
-  expect(getDayNormal(summary.normals, "2027-07-15").tMax).toBeGreaterThan(30);
-  expect(summary.records.hottest.values).not.toContain(null);
+  expect(await environment.services.store.readAll(archiveTable)).toEqual([]);
 });

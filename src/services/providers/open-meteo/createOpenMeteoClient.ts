@@ -58,10 +58,15 @@ export function createOpenMeteoClient(
   store: Store,
 ): OpenMeteoClient {
   const rateLimiter = createRateLimiter(store, clock);
-  // Five slots in total, because the server rejects a sixth concurrent request. The forecast host has
-  // its own, so that another host that hangs cannot delay it.
-  const forecastHostSlots = new Semaphore(2);
-  const otherHostSlots = new Semaphore(2);
+  // A server rejects a sixth concurrent request, and some of these hosts share one. Each host has
+  // its own slots, so that one that hangs cannot delay another.
+  const hostSlots = {
+    forecast: new Semaphore(2),
+    archive: new Semaphore(1),
+    previousRuns: new Semaphore(1),
+    historicalForecast: new Semaphore(1),
+    airQuality: new Semaphore(1),
+  };
   const historySlot = new Semaphore(1);
 
   function sendMetered<Result>({
@@ -104,8 +109,7 @@ export function createOpenMeteoClient(
   return {
     sendRequest(request) {
       if (request.priority === "history") return historySlot.runExclusive(() => sendWhenQuotaAllows(request));
-      const slots = request.api === "forecast" ? forecastHostSlots : otherHostSlots;
-      return slots.runExclusive(() => sendMetered(request));
+      return hostSlots[request.api].runExclusive(() => sendMetered(request));
     },
   };
 }

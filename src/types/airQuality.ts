@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Instant } from "./common";
+import type { Coordinates, Instant, IsoDate, Measurement } from "./common";
 
 /** The European index leaves out carbon monoxide. */
 export const EUROPEAN_POLLUTANTS = ["pm25", "pm10", "o3", "no2", "so2"] as const;
@@ -76,4 +76,44 @@ export const airQualityYearSchema = z.object({
 export type AirQualityYear = z.infer<typeof airQualityYearSchema>;
 
 /** Columns of 24 values per day, from 1 January 00:00. */
-export type AnnualAirHours = Record<"europeanIndex" | "dust" | Pollutant, (number | null)[]>;
+export type AnnualAirHours = Record<"europeanIndex" | "dust" | Pollutant, Measurement[]>;
+
+const stationYearSchema = z.object({
+  year: z.int(),
+  /** The annual mean in µg/m³ of each pollutant that was measured for enough hours, and its sensor. */
+  means: z.array(z.object({ pollutant: z.enum(POLLUTANTS), sensorId: z.int(), value: z.number() })),
+  /** Absent until the daily values are downloaded. Null when no pollutant of the European index was measured. */
+  badAirDayCount: measurementSchema.optional(),
+});
+
+export type AirStationYear = z.infer<typeof stationYearSchema>;
+
+export const airStationSchema = z.object({
+  id: z.int(),
+  name: z.string().nullable(),
+  providerName: z.string(),
+  distanceKm: z.number(),
+  /** Oldest first. */
+  years: z.array(stationYearSchema),
+});
+
+export type AirStation = z.infer<typeof airStationSchema>;
+
+/** A station as OpenAQ lists it. The dates are null when it has never reported. */
+export interface AirStationListing extends Pick<AirStation, "id" | "name" | "providerName">, Coordinates {
+  firstDate: IsoDate | null;
+  lastDate: IsoDate | null;
+  /** Only the sensors of `POLLUTANTS` whose unit can be converted. */
+  sensorIds: number[];
+}
+
+/** One sensor's hourly values over a day or a year, in µg/m³. */
+export interface SensorAggregate {
+  sensorId: number;
+  pollutant: Pollutant;
+  /** The first local date of the period. */
+  date: IsoDate;
+  mean: Measurement;
+  max: Measurement;
+  percentComplete: number;
+}

@@ -36,7 +36,7 @@ function computeBellCurve(distance: number, width: number): number {
 function simulateDailyMeans(location: Coordinates, dayIndex: number): Record<AirComponent, number> {
   const yearsSince1970 = dayIndex / DAYS_PER_YEAR;
   const winterLevel = cos(2 * PI * yearsSince1970) * sign(location.lat);
-  const stagnation = exp(0.95 * sampleSystems(71, location, dayIndex, 3));
+  const stagnation = exp(0.95 * sampleSystems(74, location, dayIndex, 2));
   const emissions =
     (1 + 6 * computeBellCurve(computeDistanceKm(location, GANGES_PLAIN), 2000)) *
     (1 + 0.12 * sampleSystems(72, location, dayIndex, 300)) *

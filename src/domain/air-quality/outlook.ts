@@ -1,7 +1,7 @@
-import { greatest, max } from "d3-array";
+import { greatest, max, mode } from "d3-array";
 import type { Instant, IsoDate, WeatherLocation } from "@/types";
 import type { AirQualityDay, AirQualityHour, IndexScale } from "@/types/airQuality";
-import { addDays, getLocalDate, getLocalInstant, listDates } from "@/utils";
+import { addDays, getLocalDate, getLocalInstant, HOUR_MS, listDates } from "@/utils";
 import { getIndexScale } from "./coverage";
 import { rateAqi, type AqiRating } from "./indices";
 
@@ -16,7 +16,7 @@ export interface AirOutlook {
   scale: IndexScale;
   /** From today's midnight. */
   hours: AirQualityHour[];
-  /** The peak of each day that has values. */
+  /** The peak of each day that has values. Today's leaves out the hours that have passed. */
   days: RatedDay[];
   /** The worst day when its band is above today's, else the first day with a lower band. */
   change: { direction: "worse" | "better"; date: IsoDate } | null;
@@ -46,7 +46,7 @@ export function listDailyPeaks(
 }
 
 /** Leaves out the days without a value. */
-export function rateDays(days: AirQualityDay[], scale: IndexScale): RatedDay[] {
+function rateDays(days: AirQualityDay[], scale: IndexScale): RatedDay[] {
   return days.flatMap(({ date, peakAqi }) =>
     peakAqi === null ? [] : [{ date, ...rateAqi(scale, peakAqi) }],
   );
@@ -60,7 +60,8 @@ export function buildAirOutlook(
   const scale = getIndexScale(location);
   const today = getLocalDate(now, location.timezone);
   const dates = listDates(today, addDays(today, AIR_FORECAST_DAY_COUNT - 1));
-  const days = rateDays(listDailyPeaks(hours, location, dates), scale);
+  const upcomingHours = hours.filter(({ time }) => time + HOUR_MS > now);
+  const days = rateDays(listDailyPeaks(upcomingHours, location, dates), scale);
   return {
     scale,
     hours: days.flatMap(({ date }) => listAirHoursOfDate(hours, date, location.timezone)),
@@ -74,4 +75,16 @@ function findBandChange([firstDay, ...laterDays]: RatedDay[]): AirOutlook["chang
   if (worstDay && worstDay.bandIndex > firstDay.bandIndex) return { direction: "worse", date: worstDay.date };
   const betterDay = laterDays.find((day) => day.bandIndex < firstDay.bandIndex);
   return betterDay ? { direction: "better", date: betterDay.date } : null;
+}
+
+/** Returns the most frequent category and the day with the highest peak, or null when no day has a value. */
+export function summarizeAirHistory(
+  days: AirQualityDay[],
+  scale: IndexScale,
+): { usualCategory: AqiRating["category"]; worstDay: RatedDay } | null {
+  const ratedDays = rateDays(days, scale);
+  const usualBandIndex = mode(ratedDays, (day) => day.bandIndex);
+  const usualDay = ratedDays.find((day) => day.bandIndex === usualBandIndex);
+  const worstDay = greatest(ratedDays, (day: RatedDay) => day.aqi);
+  return usualDay && worstDay ? { usualCategory: usualDay.category, worstDay } : null;
 }

@@ -1,1 +1,3 @@
+export * from "./useAirQuality";
+export * from "./useAirStation";
 export * from "./useAnnualAirQuality";

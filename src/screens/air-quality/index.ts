@@ -1,3 +1,4 @@
-export * from "./AirQualityScreen";
 export * from "./AirQualityCard";
+export * from "./AirQualityScreen";
 export * from "./AnnualAirQualityReport";
+export * from "./useAnnualAirQualityHelp";

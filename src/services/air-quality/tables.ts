@@ -3,6 +3,7 @@ import {
   airQualityDaySchema,
   airQualityHourSchema,
   airQualityYearSchema,
+  airStationSchema,
   type AirQualityForecast,
 } from "@/types/airQuality";
 import { convertRowsToColumns, createColumnsSchema, defineTable } from "../storage";
@@ -30,4 +31,11 @@ export const airQualityYearsTable = defineTable({
   name: "airQualityYears",
   category: "cache",
   schema: z.array(airQualityYearSchema),
+});
+
+/** The result of the last search. `station` is null when none nearby has enough data. */
+export const airStationTable = defineTable({
+  name: "airStation",
+  category: "cache",
+  schema: z.object({ searchedAt: z.number(), station: airStationSchema.nullable() }),
 });

@@ -1,0 +1,105 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLayout, useLocalization, useNow } from "@/contexts";
+import { rateHour, type AirOutlook, type RatedDay } from "@/domain/air-quality";
+import { capitalizeText, joinSentences, type Localization } from "@/i18n";
+import type { IsoDate } from "@/types";
+import { addDays, getLocalDate, getLocalInstant, HOUR_MS } from "@/utils";
+import { ChartCard, type ChartModel } from "../charts";
+import { AppText, RowList, SpokenGroup } from "../ui";
+import { getRatingColor } from "./bandColors";
+import { buildAqiBars } from "./buildAqiBars";
+import { ColorDot } from "./ColorDot";
+import { formatCategory, formatRating } from "./formatRating";
+
+const NOON_HOUR = 12;
+
+interface AirForecastCardProps {
+  outlook: AirOutlook;
+  timezone: string;
+}
+
+export function AirForecastCard({ outlook, timezone }: AirForecastCardProps): ReactNode {
+  const localization = useLocalization();
+  const now = useNow();
+  const { t, display, buildPhrase } = localization;
+  const { scale, hours, days } = outlook;
+  const today = getLocalDate(now, timezone);
+  const title = describeChange(outlook, today, localization);
+  const caption = t("airQuality.forecast.caption", { index: t(`airQuality.metrics.${scale}`) });
+  const findHourIndex = (instant: number): number => hours.findIndex(({ time }) => instant < time + HOUR_MS);
+  const values = hours.map((hour) => hour[scale]);
+  const nowIndex = findHourIndex(now);
+
+  const chart: ChartModel = {
+    ...buildAqiBars({ scale, values, dimmedBarCount: nowIndex }, display),
+    summary: joinSentences([caption, title, ...days.map((day) => describeDay(day, today, localization))]),
+    marker: { index: nowIndex, value: values[nowIndex] },
+    xTicks: days.map(({ date }) => ({
+      index: findHourIndex(getLocalInstant(date, NOON_HOUR, timezone)),
+      label: capitalizeText(date === today ? t("format.today") : display.formatDate(date, "weekdayShort")),
+      isEmphasized: date === today,
+    })),
+    describePoint: (index) =>
+      buildPhrase((formatter) =>
+        t("airQuality.point", {
+          name: capitalizeText(formatter.formatDayAndTime(hours[index].time, now, timezone)),
+          value: formatRating(rateHour(hours[index], scale), formatter, t),
+        }),
+      ),
+  };
+
+  return (
+    <ChartCard title={title} chart={chart} header={<AppText variant="secondary">{caption}</AppText>}>
+      <RowList>
+        {days.map((day) => (
+          <DayRow key={day.date} day={day} today={today} />
+        ))}
+      </RowList>
+    </ChartCard>
+  );
+}
+
+function describeChange({ days, change }: AirOutlook, today: IsoDate, { t, display }: Localization): string {
+  if (!change) return t(days.length > 1 ? "airQuality.forecast.steady" : "airQuality.forecast.todayOnly");
+  return change.date === addDays(today, 1)
+    ? t(`airQuality.forecast.${change.direction}Tomorrow`)
+    : t(`airQuality.forecast.${change.direction}`, { weekday: display.formatDate(change.date, "weekday") });
+}
+
+function describeDay(day: RatedDay, today: IsoDate, { t, spoken }: Localization): string {
+  return t("airQuality.forecast.day", {
+    day: capitalizeText(spoken.formatRelativeDate(day.date, today)),
+    value: formatRating(day, spoken, t),
+  });
+}
+
+interface DayRowProps {
+  day: RatedDay;
+  today: IsoDate;
+}
+
+function DayRow({ day, today }: DayRowProps): ReactNode {
+  const localization = useLocalization();
+  const { isCompact } = useLayout();
+  const { t, display } = localization;
+  return (
+    <SpokenGroup
+      label={describeDay(day, today, localization)}
+      className={isCompact ? "py-2.5" : "flex-row items-center py-2.5"}
+    >
+      <AppText weight="medium" className={isCompact ? "" : "w-[38%]"}>
+        {capitalizeText(display.formatRelativeDate(day.date, today))}
+      </AppText>
+      <View className={`flex-row items-center gap-2 ${isCompact ? "" : "flex-1"}`}>
+        <ColorDot color={getRatingColor(day)} />
+        <AppText variant="secondary" className="flex-1">
+          {formatCategory(day, t)}
+        </AppText>
+        <AppText variant="label">
+          {t("airQuality.forecast.peak", { value: display.formatNumber(day.aqi) })}
+        </AppText>
+      </View>
+    </SpokenGroup>
+  );
+}

@@ -1,0 +1,2 @@
+export * from "./createOpenAqClient";
+export * from "./responses";

@@ -1,2 +1,12 @@
+export * from "./attitude";
+export * from "./bodies";
+export * from "./computeSky";
+export * from "./guidance";
+export type { HorizonCrossing, TimeInterval } from "./horizon";
 export * from "./moonPhase";
+export * from "./night";
+export * from "./projectFigure";
+export * from "./riseAndSet";
 export * from "./solarSystem";
+export * from "./stars";
+export * from "./starField";

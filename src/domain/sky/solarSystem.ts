@@ -1,10 +1,8 @@
-import { Body, Equator, Horizon, Observer, SearchRiseSet } from "astronomy-engine";
+import { Body, Equator, Horizon, Illumination } from "astronomy-engine";
 import type { Coordinates, Instant } from "@/types";
+import { createObserver, type HorizontalPosition } from "./horizon";
 
-/** Covers a whole year, because at a pole the Sun rises and sets once in it. */
-const MAX_SEARCH_DAY_COUNT = 370;
-
-const ENGINE_BODIES = {
+export const ENGINE_BODIES = {
   sun: Body.Sun,
   moon: Body.Moon,
   mercury: Body.Mercury,
@@ -14,24 +12,13 @@ const ENGINE_BODIES = {
   saturn: Body.Saturn,
 };
 
-const SEARCH_DIRECTIONS = { rise: 1, set: -1 };
+/** The planets that the naked eye can see. */
+export const PLANET_IDS = ["mercury", "venus", "mars", "jupiter", "saturn"] as const;
 
 export type SolarSystemBodyId = keyof typeof ENGINE_BODIES;
 
-export interface HorizontalPosition {
-  /** Above the horizon, with atmospheric refraction. */
-  altitudeDeg: number;
-  /** Clockwise from true north. */
-  azimuthDeg: number;
-}
-
-export interface HorizonCrossing {
-  direction: keyof typeof SEARCH_DIRECTIONS;
-  time: Instant;
-}
-
-function createObserver({ lat, lon }: Coordinates): Observer {
-  return new Observer(lat, lon, 0);
+export function isSolarSystemBodyId(id: string): id is SolarSystemBodyId {
+  return id in ENGINE_BODIES;
 }
 
 export function computeBodyPosition(
@@ -46,19 +33,6 @@ export function computeBodyPosition(
   return { altitudeDeg: altitude, azimuthDeg: azimuth };
 }
 
-/** Returns the first rise or set after `time`, which at a polar place can be months away. */
-export function findNextCrossingTime(
-  bodyId: SolarSystemBodyId,
-  direction: HorizonCrossing["direction"],
-  coordinates: Coordinates,
-  time: Instant,
-): Instant | null {
-  const crossing = SearchRiseSet(
-    ENGINE_BODIES[bodyId],
-    createObserver(coordinates),
-    SEARCH_DIRECTIONS[direction],
-    new Date(time),
-    MAX_SEARCH_DAY_COUNT,
-  );
-  return crossing && crossing.date.getTime();
+export function computeBodyMagnitude(bodyId: SolarSystemBodyId, time: Instant): number {
+  return Illumination(ENGINE_BODIES[bodyId], new Date(time)).mag;
 }

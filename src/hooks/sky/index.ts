@@ -1,0 +1,3 @@
+export * from "./useCompass";
+export * from "./useDevicePosition";
+export * from "./useThrottledAnnouncement";

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AltitudeGauge, BodyIcon, CompassDial, describeGuidance } from "@/components/sky";
+import { AppText, Banner, useScaledFont } from "@/components/ui";
+import { useLayout, useLocalization } from "@/contexts";
+import { canBeLookedAt, computeGuidance, isOnTarget, type MoonPhase, type SkyBody } from "@/domain/sky";
+import { useCompass, useThrottledAnnouncement } from "@/hooks/sky";
+import { colors, spacing } from "@/theme";
+import { clampValue } from "@/utils";
+
+/** Lets a screen reader finish one instruction before the next. */
+const ANNOUNCEMENT_INTERVAL_MS = 4_000;
+
+const MAX_DIAL_SIZE = 420;
+const MIN_DIAL_SIZE = 200;
+const MAX_WINDOW_HEIGHT_RATIO = 0.4;
+
+interface LiveCompassProps {
+  body: SkyBody;
+  moonPhase: MoonPhase;
+}
+
+/** The only component that follows the sensors, so that a heading update renders nothing else. */
+export function LiveCompass({ body, moonPhase }: LiveCompassProps): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { windowWidth, windowHeight, isTablet } = useLayout();
+  const { lineHeight } = useScaledFont("valueSmall");
+  const { attitude, needsCalibration } = useCompass();
+  const guidance = attitude && computeGuidance(attitude, body);
+  const instruction = guidance && describeGuidance(guidance, localization);
+  useThrottledAnnouncement(instruction && instruction.spoken, ANNOUNCEMENT_INTERVAL_MS);
+
+  const color = guidance && isOnTarget(guidance) ? colors.green : colors.amber;
+  const paneWidth = windowWidth / (isTablet ? 2 : 1) - 2 * spacing.page;
+  const size = Math.min(
+    paneWidth,
+    clampValue(windowHeight * MAX_WINDOW_HEIGHT_RATIO, MIN_DIAL_SIZE, MAX_DIAL_SIZE),
+  );
+  return (
+    <View className="mb-2 gap-3">
+      <CompassDial
+        size={size}
+        headingDeg={attitude?.headingDeg ?? 0}
+        arrowAzimuthDeg={attitude && body.azimuthDeg}
+        arrowColor={color}
+      >
+        <BodyIcon bodyId={body.id} moonPhase={moonPhase} size={size / 5} />
+      </CompassDial>
+      {/* Two lines are reserved, so that the page does not move as the instruction changes. */}
+      <View className="justify-center" style={{ minHeight: 2 * lineHeight }}>
+        <AppText
+          variant="valueSmall"
+          phrase={instruction ?? t("sky.compass.waiting")}
+          className="text-center"
+        />
+      </View>
+      {canBeLookedAt(body) && (
+        <AltitudeGauge
+          deviceAltitudeDeg={attitude?.altitudeDeg ?? 0}
+          targetAltitudeDeg={body.altitudeDeg}
+          targetColor={color}
+        />
+      )}
+      {needsCalibration && <Banner icon="infinity" message={t("sky.compass.calibrate")} />}
+    </View>
+  );
+}

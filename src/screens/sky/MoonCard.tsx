@@ -1,0 +1,47 @@
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { MoonDisc, MoonSummary } from "@/components/sky";
+import { AppText, Card, Divider, Grid, SpokenGroup } from "@/components/ui";
+import { useLayout, useLocalization, useNow } from "@/contexts";
+import { computeMoonPhase, listNextNewAndFullMoon } from "@/domain/sky";
+import { capitalizeText } from "@/i18n";
+import type { Site } from "@/types";
+import { getLocalDate } from "@/utils";
+
+interface MoonCardProps {
+  site: Site;
+}
+
+export function MoonCard({ site }: MoonCardProps): ReactNode {
+  const { t, display } = useLocalization();
+  const { isCompact } = useLayout();
+  const now = useNow();
+  const today = getLocalDate(now, site.timezone);
+  const phaseTimes = useMemo(() => listNextNewAndFullMoon(now), [now]);
+  return (
+    <Card title={t("sky.bodies.moon")}>
+      <MoonSummary phase={computeMoonPhase(site, now)} discSize={72} />
+      <Divider />
+      <Grid columnCount={isCompact ? 1 : 2}>
+        {phaseTimes.map((time) => {
+          const phase = computeMoonPhase(site, time);
+          const caption = t(phase.name === "full" ? "sky.moon.nextFull" : "sky.moon.nextNew");
+          const date = display.formatRelativeDate(getLocalDate(time, site.timezone), today, "dayMonth");
+          return (
+            <SpokenGroup
+              key={phase.name}
+              label={`${caption}: ${date}.`}
+              className="flex-row items-center gap-2.5"
+            >
+              <MoonDisc phase={phase} size={28} />
+              <View className="flex-1">
+                <AppText variant="caption">{caption}</AppText>
+                <AppText weight="medium">{capitalizeText(date)}</AppText>
+              </View>
+            </SpokenGroup>
+          );
+        })}
+      </Grid>
+    </Card>
+  );
+}

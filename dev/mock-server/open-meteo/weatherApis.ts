@@ -1,8 +1,9 @@
 import type { IsoDate } from "@/types";
 import { addDays, DAY_MS, HOUR_MS, roundTo } from "@/utils";
-import { createSimulator } from "../simulation/createSimulator";
+import { createSimulator, type ModelRun, type Simulator } from "../simulation/createSimulator";
 import type { MockHandler } from "../types";
 import { createApiHandler, type CellReader, type MockApi, type VariableContext } from "./createApiHandler";
+import type { QueryLocation } from "./parseQuery";
 import type { Quota } from "./quota";
 import { DAILY_VARIABLES, HOURLY_VARIABLES } from "./weatherVariables";
 
@@ -33,18 +34,29 @@ function getDataPeriod(isReanalysis: boolean, { request, model }: VariableContex
     : [HISTORICAL_FORECAST_START, utcMidnight + MODEL_HORIZON_DAYS[model] * DAY_MS];
 }
 
+const simulatorsByLocation = new WeakMap<QueryLocation, Map<string, Simulator>>();
+
+/** The variables of one request share a simulator, so that each day is simulated once. */
+function getSimulator({ request, location }: VariableContext, run?: ModelRun): Simulator {
+  const simulators = simulatorsByLocation.get(location) ?? new Map<string, Simulator>();
+  const key = [run?.model, run?.leadDays].join();
+  const simulator = simulators.get(key) ?? createSimulator(location, request, run);
+  simulatorsByLocation.set(location, simulators.set(key, simulator));
+  return simulator;
+}
+
 function createCellReader(
   isReanalysis: boolean,
   name: string,
   context: VariableContext,
 ): CellReader | undefined {
-  const { request, location, model, section } = context;
+  const { location, model, section } = context;
   const [, variable, leadText] = (section === "daily" ? null : /^(.+)_previous_day([1-7])$/.exec(name)) ?? [
     name,
     name,
   ];
   const leadDays = leadText ? Number(leadText) : undefined;
-  const simulator = createSimulator(location, request, isReanalysis ? undefined : { model, leadDays });
+  const simulator = getSimulator(context, isReanalysis ? undefined : { model, leadDays });
   const [dataStart, dataEnd] = getDataPeriod(isReanalysis, context);
   const isUnavailable = isReanalysis
     ? VARIABLES_WITHOUT_REANALYSIS.test(variable)

@@ -9,7 +9,7 @@ import { useIsRowStacked } from "../forecast/useIsRowStacked";
 import { AppText } from "../ui";
 
 /** Column widths at text size 1. */
-const LABEL_WIDTH = 88;
+const LABEL_WIDTH = 92;
 const RAIN_WIDTH = 52;
 const TEMPERATURE_WIDTH = 32;
 const DECIMAL_WIDTH = 12;

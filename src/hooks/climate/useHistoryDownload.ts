@@ -41,6 +41,7 @@ export function useHistoryDownload(site: Site, requirement: HistoryRequirement):
   useRetryWhenPossible(error, refetch);
 
   const resumeAt = isProviderError(error, "rateLimited") ? error.retryAt : null;
-  const status = isReading ? "reading" : isReady ? "ready" : "downloading";
+  const pendingStatus = isReading ? "reading" : "downloading";
+  const status = isReady ? "ready" : pendingStatus;
   return { ...progress, status, error, resumeAt, retryDownload: () => void refetch() };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { ChartCard } from "@/components/charts";
 import {
   buildHistoryChart,
@@ -41,7 +41,7 @@ export function MonthSegment({ site, selectedMonth, onSelectMonth }: MonthSegmen
       ? { days, normals, summary: summarizePeriod(days, normals) }
       : null;
   const isLoading = !history && !download.error;
-  const openDay = (date: IsoDate): void => navigation.navigate("HistoryDay", { date });
+  const openDay = useCallback((date: IsoDate) => navigation.navigate("HistoryDay", { date }), [navigation]);
 
   const primary = (
     <>
@@ -62,7 +62,7 @@ export function MonthSegment({ site, selectedMonth, onSelectMonth }: MonthSegmen
       )}
     </>
   );
-  const secondary = history && (
+  const secondary = history?.summary.hottestDay && (
     <>
       <ChartCard
         title={buildPhrase((formatter) =>

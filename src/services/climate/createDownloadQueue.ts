@@ -53,10 +53,12 @@ export function createDownloadQueue(): RunDownloadJob {
   return (job) =>
     new Promise((resolve, reject) => {
       const queuedJob = { ...job, resolve, reject };
-      job.signal?.addEventListener("abort", () => {
+      function cancelJob(): void {
         removeJobs((other) => other === queuedJob);
         reject(new ProviderError("archive", "cancelled"));
-      });
+      }
+      if (job.signal?.aborted) return cancelJob();
+      job.signal?.addEventListener("abort", cancelJob);
       jobs.unshift(queuedJob);
       if (!isRunning) void runNextStep();
     });

@@ -46,7 +46,7 @@ export function DateRecordsCard({ date, records, onSelectDate }: DateRecordsCard
               <AppText variant="caption" color={colors.secondary} className="text-center">
                 {label}
               </AppText>
-              <AppText variant="valueSmall" color={color}>
+              <AppText variant="cardTitle" color={color}>
                 {display.formatQuantity(quantity, record.value, options)}
               </AppText>
               <AppText variant="secondary" color={colors.primary}>

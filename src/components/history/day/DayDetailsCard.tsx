@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
-import { DATASET_VARIABLES, type HistoryDay } from "@/domain/climate";
+import type { DATASET_VARIABLES, HistoryDay } from "@/domain/climate";
 import type { QuantityKind } from "@/domain/units";
 import { colors } from "@/theme";
 import { HOUR_MS } from "@/utils";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
-import { getDayAnomaly, getDayNormal, NORMAL_PERIOD, type HistoryDay, type Normals } from "@/domain/climate";
+import { getDayAnomaly, getDayNormal, type HistoryDay, type Normals } from "@/domain/climate";
 import { Card } from "../../ui";
 import { ComparisonRows } from "../ComparisonRows";
 import { describeAnomaly } from "../describeHistory";
@@ -20,7 +20,7 @@ export function DayNormalCard({ day, normals }: DayNormalCardProps): ReactNode {
         isDetailed
         rows={[
           { label: t("history.day.thisDay"), values: day, isEmphasized: true },
-          { label: t("history.day.normal", NORMAL_PERIOD), values: getDayNormal(normals, day.date) },
+          { label: t("history.normal"), values: getDayNormal(normals, day.date) },
         ]}
       />
     </Card>

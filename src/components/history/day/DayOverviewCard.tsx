@@ -22,11 +22,12 @@ interface DayOverviewCardProps {
 
 export function DayOverviewCard({ date, lastDate, day, onSelectDate }: DayOverviewCardProps): ReactNode {
   const { t, display } = useLocalization();
+  const { isCompact } = useLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Card>
       <PeriodStepper
-        title={display.formatDate(date, "date")}
+        title={display.formatDate(date, isCompact ? "dateShort" : "date")}
         pickerLabel={t("history.picker.day")}
         onOpenPicker={() => setIsPickerOpen(true)}
         previous={{
@@ -40,7 +41,7 @@ export function DayOverviewCard({ date, lastDate, day, onSelectDate }: DayOvervi
           onPress: () => onSelectDate(addDays(date, 1)),
         }}
       />
-      {day && <DayWeather day={day} />}
+      {day && day.tMax !== null && <DayWeather day={day} />}
       {isPickerOpen && (
         <DatePickerSheet
           precision="day"

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import { getHistorySkyState, type HistoryDay, type Normals } from "@/domain/climate";
@@ -17,7 +17,11 @@ interface HistoryDayListProps {
   onSelect(date: IsoDate): void;
 }
 
-export function HistoryDayList({ days, normals, onSelect }: HistoryDayListProps): ReactNode {
+export const HistoryDayList = memo(function HistoryDayList({
+  days,
+  normals,
+  onSelect,
+}: HistoryDayListProps): ReactNode {
   const localization = useLocalization();
   const { t, display } = localization;
   const scale = createTemperatureScale(days.flatMap((day) => [day.tMin, day.tMax]));
@@ -47,4 +51,4 @@ export function HistoryDayList({ days, normals, onSelect }: HistoryDayListProps)
       </RowList>
     </Card>
   );
-}
+});

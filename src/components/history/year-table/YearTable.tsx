@@ -4,7 +4,7 @@ import { useLayout } from "@/contexts";
 import type { MetricYear } from "@/domain/climate";
 import { spacing } from "@/theme";
 import type { IsoDate } from "@/types";
-import { getYear } from "@/utils";
+import { getYear, isPresent } from "@/utils";
 import { AppText, Card, useBottomClearance, useMeasuredWidth } from "../../ui";
 import { DatePickerSheet } from "../pickers/DatePickerSheet";
 import { YearPicker } from "../pickers/YearPicker";
@@ -49,7 +49,8 @@ export function YearTable({ model, header, footer, lastDate, onSelectMonth }: Ye
       model && {
         model,
         layout: computeTableLayout(model, listWidth - 2 * spacing.page, textScale),
-        rows: [...model.years].reverse(),
+        // The running year gets its row with its first complete month.
+        rows: [...model.years].reverse().filter(({ months }, index) => index > 0 || months.some(isPresent)),
         startYear: model.years[0].year,
         endYear: model.years[model.years.length - 1].year,
       },
@@ -101,6 +102,8 @@ export function YearTable({ model, header, footer, lastDate, onSelectMonth }: Ye
           keyExtractor={(item) => (item === "columnHeader" ? item : String(item.year))}
           getItemLayout={getItemLayout}
           stickyHeaderIndices={STICKY_INDEXES}
+          // Android's default clipping can detach a sticky header.
+          removeClippedSubviews={false}
           initialNumToRender={14}
           windowSize={5}
           contentContainerStyle={{ paddingHorizontal: spacing.page, paddingBottom }}

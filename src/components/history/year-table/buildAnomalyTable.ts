@@ -1,4 +1,4 @@
-import { NORMAL_PERIOD, type MetricYear } from "@/domain/climate";
+import type { MetricYear } from "@/domain/climate";
 import type { Localization } from "@/i18n";
 import { getAnomalyColor } from "@/utils";
 import { describeAnomaly } from "../describeHistory";
@@ -14,7 +14,7 @@ export function buildAnomalyTable(anomalies: MetricYear[], localization: Localiz
     display.formatTemperatureDifference(anomalyC, { decimalCount: 1, isSigned: true });
   return {
     title: t("history.table.title", { year: anomalies[0].year }),
-    description: t("history.anomalyTable.description", NORMAL_PERIOD),
+    description: t("history.anomalyTable.description"),
     years: anomalies,
     cellLength: 5,
     totalLength: 5,

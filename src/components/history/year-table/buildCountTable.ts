@@ -1,6 +1,6 @@
 import { max } from "d3-array";
 import { computeAnnualNormal, FIRST_HISTORY_YEAR, type MetricYear } from "@/domain/climate";
-import { joinSentences, type Formatter, type Localization } from "@/i18n";
+import type { Formatter, Localization } from "@/i18n";
 import { colors } from "@/theme";
 import { applyOpacity, HOUR_MS } from "@/utils";
 import { getMeasureStyle, type CountMeasure } from "./countMeasures";
@@ -34,15 +34,17 @@ export function buildCountTable(
   }
 
   return {
-    title: t("history.table.title", { year: years[0].year }),
+    title:
+      normal === null
+        ? t("history.table.title", { year: years[0].year })
+        : buildPhrase((formatter) =>
+            t("history.countTable.normal", { value: formatValue(formatter, normal) }),
+          ),
     description: buildPhrase((formatter) =>
-      joinSentences([
-        t(
-          `history.measures.${measure}.definition`,
-          threshold && { threshold: formatter.formatQuantity(...threshold) },
-        ),
-        normal !== null && t("history.countTable.normal", { value: formatValue(formatter, normal) }),
-      ]),
+      t(
+        `history.measures.${measure}.definition`,
+        threshold && { threshold: formatter.formatQuantity(...threshold) },
+      ),
     ),
     years,
     cellLength: formatCell(maxMonthValue).length,

@@ -3,7 +3,7 @@ import type { Phrase } from "@/i18n";
 
 /** A table of years by months, as data. */
 export interface YearTableModel {
-  title: string;
+  title: Phrase | string;
   /** What the table shows, with its threshold. */
   description: Phrase | string;
   /** Oldest first. */

@@ -1,13 +1,21 @@
 import { maxIndex, minIndex } from "d3-array";
-import { getDayNormal, summarizePeriod, type HistoryDay, type Normals } from "@/domain/climate";
+import {
+  getDayNormal,
+  getHistorySkyState,
+  summarizePeriod,
+  type HistoryDay,
+  type Normals,
+} from "@/domain/climate";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
 import { colors } from "@/theme";
 import type { IsoDate } from "@/types";
 import type { ChartLabel, ChartModel } from "../charts";
+import { WeatherIcon } from "../weather";
 import { describeHistoryDay } from "./describeHistory";
 
 const CHART_HEIGHT = 210;
 const MAX_TICK_COUNT = 8;
+const MAX_ICON_COUNT = 7;
 const MIN_RAIN_SCALE_MM = 5;
 
 interface HistoryChartInput {
@@ -29,6 +37,10 @@ export function buildHistoryChart(
   const rain = days.map((day) => convertValue("rain", day.precipMm));
   const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
   const tickStep = Math.ceil(days.length / MAX_TICK_COUNT);
+  const rainPanel: ChartModel["lowerPanel"] = {
+    minTopValue: convertValue("rain", MIN_RAIN_SCALE_MM),
+    series: [{ kind: "bars", color: colors.cyan, label: t("common.rain"), values: rain }],
+  };
   return {
     height: CHART_HEIGHT,
     summary: summarizeDays(days, normals, localization),
@@ -44,10 +56,8 @@ export function buildHistoryChart(
       { kind: "line", color: colors.coral, label: t("common.high"), values: highs },
       { kind: "line", color: colors.blue, label: t("common.low"), values: lows },
     ],
-    lowerPanel: {
-      minTopValue: convertValue("rain", MIN_RAIN_SCALE_MM),
-      series: [{ kind: "bars", color: colors.cyan, label: t("common.rain"), values: rain }],
-    },
+    lowerPanel: rain.some(Boolean) ? rainPanel : undefined,
+    icons: days.length <= MAX_ICON_COUNT ? listIcons(days) : undefined,
     labels: listExtremeLabels(days, localization),
     marker: selectedIndex >= 0 ? { index: selectedIndex, value: highs[selectedIndex] } : undefined,
     formatYTick: (value) => `${display.formatNumber(value)}°`,
@@ -68,6 +78,13 @@ export function buildHistoryChart(
       };
     },
   };
+}
+
+function listIcons(days: HistoryDay[]): ChartModel["icons"] {
+  return days.flatMap((day, index) => {
+    const skyState = getHistorySkyState(day);
+    return skyState ? { index, node: <WeatherIcon skyState={skyState} size={32} /> } : [];
+  });
 }
 
 function summarizeDays(days: HistoryDay[], normals: Normals, { t, spoken }: Localization): string {

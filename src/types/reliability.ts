@@ -93,7 +93,7 @@ const leadScoreSchema = z.object({
 export type LeadScore = z.infer<typeof leadScoreSchema>;
 
 const verdictSchema = z.object({
-  /** The longest lead up to which the typical error stays within `TOLERANCE_C`, or 0. */
+  /** The longest lead up to which the typical errors of highs and lows stay within `TOLERANCE_C`, or 0. */
   goodLeadDays: z.number(),
   /** No scored lead exceeds the tolerance, so the forecast can be good for longer. */
   isLowerBound: z.boolean(),

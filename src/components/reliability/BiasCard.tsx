@@ -5,7 +5,7 @@ import { getBiasDirection } from "@/domain/reliability";
 import type { Phrase } from "@/i18n";
 import type { LeadScore, TemperatureVariable } from "@/types/reliability";
 import { AppText, Card } from "../ui";
-import { formatErrorSize, VARIABLE_STYLES } from "./temperatureStyles";
+import { formatErrorSize, VARIABLE_STYLES } from "./presentation";
 
 /** The bias at which a bar reaches the edge. */
 const FULL_SCALE_C = 3;
@@ -66,11 +66,9 @@ function BiasBar({ variable, biasC }: BiasBarProps): ReactNode {
   const rounding = isTooLow ? "rounded-l-full" : "rounded-r-full";
   return (
     <View className={`items-center ${direction}`}>
-      <View className={`w-1/2 px-2.5 ${isTooLow ? "items-start" : "items-end"}`}>
-        <AppText variant="label" color={color}>
-          {t(labelKey)} {display.formatTemperatureDifference(biasC, { decimalCount: 1, isSigned: true })}
-        </AppText>
-      </View>
+      <AppText variant="label" color={color} className={`w-1/2 ${isTooLow ? "pl-2" : "pr-2 text-right"}`}>
+        {t(labelKey)} {display.formatTemperatureDifference(biasC, { decimalCount: 1, isSigned: true })}
+      </AppText>
       <View className={`h-2 w-1/2 bg-track ${direction} ${rounding}`}>
         <View
           className={rounding}

@@ -7,7 +7,7 @@ import { colors } from "@/theme";
 import type { ForecastDay } from "@/types";
 import type { CalibratedDay, CalibratedValue, TemperatureVariable } from "@/types/reliability";
 import { AppText, Icon, SpokenGroup } from "../ui";
-import { VARIABLE_STYLES } from "./temperatureStyles";
+import { VARIABLE_STYLES } from "./presentation";
 
 export function formatCalibratedValue(
   formatter: Formatter,

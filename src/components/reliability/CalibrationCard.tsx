@@ -10,7 +10,7 @@ import { addDays } from "@/utils";
 import { AppText, Card, RichText } from "../ui";
 import { CalibratedValues, CalibratedValuesHeader, formatCalibratedValue } from "./CalibratedValues";
 import { ErrorReductionTag } from "./ErrorReductionTag";
-import { formatErrorSize } from "./temperatureStyles";
+import { formatErrorSize } from "./presentation";
 import { useRuleValues } from "./useRuleValues";
 
 interface CalibrationCardProps {

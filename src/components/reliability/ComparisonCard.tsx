@@ -5,7 +5,7 @@ import type { ReferenceStation, TemperatureVariable } from "@/types/reliability"
 import { ChartCard } from "../charts";
 import { ChipGroup } from "../ui";
 import { buildComparisonChart } from "./buildComparisonChart";
-import { getSourceKey, VARIABLE_STYLES } from "./temperatureStyles";
+import { getSourceKey, VARIABLE_STYLES } from "./presentation";
 
 interface ComparisonCardProps {
   lead: LeadReport;

@@ -5,7 +5,7 @@ import type { IsoDate } from "@/types";
 import type { ReferenceStation, ReliabilitySummary } from "@/types/reliability";
 import { addDays } from "@/utils";
 import { AppText, RichText } from "../ui";
-import { getSourceKey } from "./temperatureStyles";
+import { getSourceKey } from "./presentation";
 
 interface LatestHighRowProps {
   latestHigh: NonNullable<ReliabilitySummary["latestHigh"]>;

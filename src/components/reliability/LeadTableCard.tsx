@@ -1,4 +1,4 @@
-import { max } from "d3-array";
+import { extent, range } from "d3-array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
@@ -12,11 +12,11 @@ import { joinSentences } from "@/i18n";
 import { colors } from "@/theme";
 import type { LeadScore, TemperatureVariable } from "@/types/reliability";
 import { AudioGraphButton } from "../charts";
-import { AppText, Card, ProgressBar, SpokenGroup } from "../ui";
-import { formatErrorSize, VARIABLE_STYLES } from "./temperatureStyles";
+import { AppText, Card, SpokenGroup } from "../ui";
+import { formatErrorSize, VARIABLE_STYLES } from "./presentation";
 
 /** Widths at text size 1. */
-const LEAD_COLUMN_WIDTH = 60;
+const LEAD_COLUMN_WIDTH = 64;
 const COUNT_COLUMN_WIDTH = 40;
 const ERROR_LABEL_WIDTH = 42;
 
@@ -26,16 +26,21 @@ interface LeadTableCardProps {
 
 /** The typical error of highs and lows for each lead. */
 export function LeadTableCard({ leads }: LeadTableCardProps): ReactNode {
-  const { t } = useLocalization();
+  const { t, spoken } = useLocalization();
   const errorsC = leads.flatMap((lead) => [lead.tMax?.typicalErrorC, lead.tMin?.typicalErrorC]);
-  const fullScaleC = Math.max(TOLERANCE_C, max(errorsC, (errorC) => errorC) ?? 0);
+  const [smallestC = 0, largestC = 0] = extent(errorsC, (errorC) => errorC);
+  const fullScaleC = Math.max(TOLERANCE_C, largestC);
+  const summary = t("reliability.table.summary", {
+    smallest: formatErrorSize(spoken, smallestC),
+    largest: formatErrorSize(spoken, largestC),
+  });
   return (
     <Card
       title={t("reliability.table.title")}
       accessory={<AudioGraphButton values={leads.map((lead) => lead.tMax?.typicalErrorC ?? null)} />}
     >
       <View className="gap-2">
-        <View aria-hidden>
+        <SpokenGroup label={summary}>
           <TableRow
             lead={<AppText variant="caption">{t("reliability.table.ahead")}</AppText>}
             count={<AppText variant="caption">{t("reliability.table.days")}</AppText>}
@@ -46,7 +51,7 @@ export function LeadTableCard({ leads }: LeadTableCardProps): ReactNode {
               </AppText>
             ))}
           </TableRow>
-        </View>
+        </SpokenGroup>
         {leads.map((score) => (
           <LeadRow key={score.leadDays} score={score} fullScaleC={fullScaleC} />
         ))}
@@ -124,8 +129,13 @@ function LeadRow({ score, fullScaleC }: LeadRowProps): ReactNode {
             <ErrorBar key={variable} variable={variable} score={score} fullScaleC={fullScaleC} />
           ))
         ) : (
-          <View className="flex-1 py-2">
-            <ProgressBar fraction={sampleCount / MIN_SAMPLE_COUNT} color={colors.caption} />
+          <View className="flex-row gap-1.5 py-1.5">
+            {range(MIN_SAMPLE_COUNT).map((index) => (
+              <View
+                key={index}
+                className={`h-2 w-2 rounded-full ${index < sampleCount ? "bg-caption" : "bg-track"}`}
+              />
+            ))}
           </View>
         )}
       </TableRow>

@@ -3,13 +3,20 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import { MIN_SAMPLE_COUNT, type RainScore } from "@/domain/reliability";
-import { joinSentences } from "@/i18n";
+import { joinSentences, type Translate } from "@/i18n";
 import { colors } from "@/theme";
 import { AppText, Card, Icon, ProgressBar } from "../ui";
 import { useRuleValues } from "./useRuleValues";
 
 /** More forecasts of rain than this are drawn as a bar instead of one drop each. */
 const MAX_DROP_COUNT = 20;
+
+function describeHits({ forecastCount, hitCount }: RainScore, t: Translate): string {
+  if (forecastCount === 0) return t("reliability.rain.noneForecast");
+  if (forecastCount === 1)
+    return t(hitCount === 1 ? "reliability.rain.singleHit" : "reliability.rain.singleMiss");
+  return t("reliability.rain.hits", { forecastCount, hitCount });
+}
 
 interface RainCardProps {
   rain: RainScore;
@@ -32,13 +39,7 @@ export function RainCard({ rain, leadDays }: RainCardProps): ReactNode {
     );
   }
   return (
-    <Card
-      title={
-        forecastCount === 0
-          ? t("reliability.rain.noneForecast")
-          : t("reliability.rain.hits", { count: forecastCount, hitCount })
-      }
-    >
+    <Card title={describeHits(rain, t)}>
       {forecastCount > 0 && <RainOutcomes rain={rain} />}
       <View className="gap-1">
         <AppText variant="secondary">
@@ -84,9 +85,11 @@ function RainOutcomes({ rain: { forecastCount, hitCount } }: RainOutcomesProps):
           )}
         </View>
       )}
-      <AppText variant="headline" color={colors.cyan}>
-        {display.formatPercent(100 * hitShare)}
-      </AppText>
+      {forecastCount >= MIN_SAMPLE_COUNT && (
+        <AppText variant="headline" color={colors.cyan}>
+          {display.formatPercent(100 * hitShare)}
+        </AppText>
+      )}
     </View>
   );
 }

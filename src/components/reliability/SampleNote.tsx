@@ -4,7 +4,7 @@ import { useLocalization } from "@/contexts";
 import type { SampleCounts } from "@/domain/reliability";
 import type { ReferenceStation } from "@/types/reliability";
 import { AppText } from "../ui";
-import { getSourceKey } from "./temperatureStyles";
+import { getSourceKey } from "./presentation";
 
 interface SampleNoteProps {
   counts: SampleCounts;

@@ -5,7 +5,7 @@ import { colors } from "@/theme";
 import type { ReferenceStation, TemperatureVariable } from "@/types/reliability";
 import { addDays, listDates } from "@/utils";
 import type { ChartModel } from "../charts";
-import { formatErrorSize, getSourceKey, VARIABLE_STYLES } from "./temperatureStyles";
+import { formatErrorSize, getSourceKey, VARIABLE_STYLES } from "./presentation";
 
 /** More dots than this merge into a line on a phone. */
 const MAX_CHART_DAY_COUNT = 90;

@@ -1,4 +1,4 @@
-import { MAX_LEAD_DAYS } from "@/domain/reliability";
+import { getTrustLevel, MAX_LEAD_DAYS } from "@/domain/reliability";
 import type { Translate } from "@/i18n";
 import type { ReliabilityVerdict } from "@/types/reliability";
 
@@ -6,7 +6,10 @@ import type { ReliabilityVerdict } from "@/types/reliability";
 export function describeVerdict(verdict: ReliabilityVerdict | null | undefined, t: Translate): string {
   if (!verdict) return t("reliability.collecting.title");
   const count = verdict.goodLeadDays;
-  if (count === 0) return t("reliability.verdict.poor");
+  if (count === 0)
+    return t(
+      getTrustLevel(verdict) === "high" ? "reliability.verdict.highsOnly" : "reliability.verdict.poor",
+    );
   const isPartial = verdict.isLowerBound && count < MAX_LEAD_DAYS;
   return t(isPartial ? "reliability.verdict.goodAtLeast" : "reliability.verdict.good", { count });
 }

@@ -1,4 +1,3 @@
-import { mean } from "simple-statistics";
 import type {
   LeadScore,
   ReliabilitySummary,
@@ -58,7 +57,7 @@ function isWithinTolerance(errorC: number): boolean {
 }
 
 function isGoodLead({ tMax, tMin }: LeadScore): boolean {
-  return isWithinTolerance(mean([tMax, tMin].filter(isPresent).map((score) => score.typicalErrorC)));
+  return [tMax, tMin].filter(isPresent).every((score) => isWithinTolerance(score.typicalErrorC));
 }
 
 /** Returns null while no lead has enough samples. */

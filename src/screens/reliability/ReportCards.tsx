@@ -10,7 +10,7 @@ import {
   VerdictSummary,
 } from "@/components/reliability";
 import { Card, CreditLink, TwoPaneLayout } from "@/components/ui";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { useForecast } from "@/hooks";
 import { useReliabilitySummary } from "@/hooks/reliability";
 import type { ReliabilityReport } from "@/services/reliability";
@@ -32,10 +32,19 @@ export function ReportCards({
   today,
 }: ReportCardsProps): ReactNode {
   const { t } = useLocalization();
+  const { isTablet } = useLayout();
   const summary = useReliabilitySummary(siteId);
   const forecast = useForecast(siteId) ?? null;
   const [leadDays, setLeadDays] = useState(verdict.leadDays);
   const selectedLead = leads[leadDays - 1];
+  const calibrationCard = summary && (
+    <CalibrationCard
+      calibration={summary.calibration}
+      station={summary.station}
+      forecast={forecast}
+      today={today}
+    />
+  );
   return (
     <>
       <TwoPaneLayout
@@ -45,21 +54,15 @@ export function ReportCards({
               <VerdictSummary title={describeVerdict(verdict, t)} verdict={verdict} isEstimated={!station} />
             </Card>
             <LeadTableCard leads={leads.map((lead) => lead.score)} />
-            <ComparisonCard lead={selectedLead} station={station} onSelectLead={setLeadDays} />
-            <BiasCard score={selectedLead.score} />
+            {isTablet && calibrationCard}
           </>
         }
         secondary={
           <>
+            <ComparisonCard lead={selectedLead} station={station} onSelectLead={setLeadDays} />
+            <BiasCard score={selectedLead.score} />
             <RainCard rain={selectedLead.rain} leadDays={leadDays} />
-            {summary && (
-              <CalibrationCard
-                calibration={summary.calibration}
-                station={summary.station}
-                forecast={forecast}
-                today={today}
-              />
-            )}
+            {!isTablet && calibrationCard}
           </>
         }
       />

@@ -4,7 +4,7 @@ import { useLocalization, useNow } from "@/contexts";
 import type { ClothingAdvice, ClothingNote } from "@/domain/clothing";
 import { colors } from "@/theme";
 import { AppText, Icon, type IconName } from "../ui";
-import { describeOutfit, describeReasons } from "./describeAdvice";
+import { describeOutfit, describeRain, describeWarmth } from "./describeAdvice";
 import { GarmentRow } from "./GarmentRow";
 
 const NOTE_ICONS: Record<ClothingNote, { name: IconName; color: string }> = {
@@ -29,7 +29,8 @@ export function AdviceSummary({ advice, timezone }: AdviceSummaryProps): ReactNo
     <View className="gap-3">
       <View className="gap-0.5">
         <AppText variant="headline">{describeOutfit(advice, t)}</AppText>
-        <AppText variant="secondary" phrase={describeReasons(advice, now, timezone, localization)} />
+        <AppText variant="secondary" phrase={describeWarmth(advice, localization)} />
+        <AppText variant="secondary" phrase={describeRain(advice, now, timezone, localization)} />
       </View>
       <GarmentRow garments={advice.garments} />
       {advice.notes.map((note) => (

@@ -1,10 +1,41 @@
-import type { ClothingAdvice, RainAdvice, TimeRange } from "@/domain/clothing";
-import type { Formatter, Localization, Phrase, Translate } from "@/i18n";
+import type { ClothingAdvice, TimeRange } from "@/domain/clothing";
+import type { Localization, Phrase, Translate } from "@/i18n";
 import type { Instant } from "@/types";
+import { getLocalHour } from "@/utils";
 
 export function describeOutfit({ band, rain }: ClothingAdvice, t: Translate): string {
   const outfit = t(`clothing.outfits.${band}`);
   return rain ? t(`clothing.withGear.${rain.gear}`, { outfit }) : outfit;
+}
+
+export function describeWarmth(
+  { feelsLike, needsLayers }: ClothingAdvice,
+  { t, buildPhrase }: Localization,
+): Phrase {
+  return buildPhrase(({ formatTemperature }) => {
+    const low = formatTemperature(feelsLike.minC);
+    const high = formatTemperature(feelsLike.maxC);
+    if (low === high) return t("clothing.feelsLike.single", { temperature: low });
+    return t(needsLayers ? "clothing.feelsLike.layers" : "clothing.feelsLike.range", { low, high });
+  });
+}
+
+export function describeRain(
+  { rain, isRainKnown }: ClothingAdvice,
+  now: Instant,
+  timezone: string,
+  localization: Localization,
+): Phrase | string {
+  const { t, buildPhrase } = localization;
+  if (!rain) return t(isRainKnown ? "clothing.rain.none" : "clothing.rain.unknown");
+  const ranges = rain.wetRanges.map((range) => describeTimeRange(range, now, timezone, localization));
+  return buildPhrase((formatter) =>
+    t(`clothing.rain.${rain.gear}`, {
+      chance: formatter.formatPercent(rain.maxProbability),
+      times: formatter.formatList(ranges),
+      gust: formatter.formatWind(rain.maxGustKmh),
+    }),
+  );
 }
 
 /** Returns "from 17:00 to 21:00", or "until 21:00" once the range has begun. */
@@ -14,43 +45,8 @@ export function describeTimeRange(
   timezone: string,
   { t, display }: Localization,
 ): string {
-  return t(start <= now ? "clothing.times.until" : "clothing.times.range", {
-    start: display.formatTime(start, timezone),
-    end: display.formatTime(end, timezone),
-  });
-}
-
-/** Gives the reasons for the outfit: when it rains, and how warm it feels. */
-export function describeReasons(
-  advice: ClothingAdvice,
-  now: Instant,
-  timezone: string,
-  localization: Localization,
-): Phrase {
-  const { t, buildPhrase } = localization;
-
-  function describeRain(
-    { gear, wetRanges, maxProbability, maxGustKmh }: RainAdvice,
-    formatter: Formatter,
-  ): string {
-    const ranges = wetRanges.map((range) => describeTimeRange(range, now, timezone, localization));
-    return t(`clothing.rain.${gear}`, {
-      chance: formatter.formatPercent(maxProbability),
-      times: formatter.formatList(ranges),
-      gust: formatter.formatWind(maxGustKmh),
-    });
-  }
-
-  function describeWarmth({ formatTemperature }: Formatter): string {
-    const low = formatTemperature(advice.feelsLike.minC);
-    const high = formatTemperature(advice.feelsLike.maxC);
-    if (low === high) return t("clothing.feelsLike.single", { temperature: low });
-    return t(advice.needsLayers ? "clothing.feelsLike.layers" : "clothing.feelsLike.range", { low, high });
-  }
-
-  return buildPhrase((formatter) =>
-    advice.rain
-      ? `${describeRain(advice.rain, formatter)} ${describeWarmth(formatter)}`
-      : `${describeWarmth(formatter)} ${t(advice.isRainKnown ? "clothing.rain.none" : "clothing.rain.unknown")}`,
-  );
+  const times = { start: display.formatTime(start, timezone), end: display.formatTime(end, timezone) };
+  const endsAtMidnight = getLocalHour(end, timezone) === 0;
+  if (start <= now) return t(endsAtMidnight ? "clothing.times.untilMidnight" : "clothing.times.until", times);
+  return t(endsAtMidnight ? "clothing.times.rangeToMidnight" : "clothing.times.range", times);
 }

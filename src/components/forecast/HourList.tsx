@@ -10,6 +10,8 @@ import { AppText, CreditLink, Icon, Touchable, useBottomClearance } from "../ui"
 import { HourRow } from "./HourRow";
 import { createTemperatureScale } from "./temperatureScale";
 
+const INITIAL_ROW_COUNT = 16;
+
 interface HourListProps {
   hours: ForecastHour[];
   now: Instant;
@@ -41,6 +43,7 @@ export function HourList({ hours, now, timezone, header, refreshControl }: HourL
         <DayHeader date={section.key} today={getLocalDate(now, timezone)} />
       )}
       renderSectionFooter={DayFooter}
+      initialNumToRender={INITIAL_ROW_COUNT}
       stickySectionHeadersEnabled
       showsVerticalScrollIndicator={false}
       refreshControl={refreshControl}

@@ -45,7 +45,7 @@ export function HourRow({ hour, now, timezone, scale }: HourRowProps): ReactNode
         spoken.formatDayAndTime(hour.time, now, timezone),
         describeHour(hour, localization),
       ])}
-      className={`border-x border-line px-4 py-1.5 ${isCurrent ? "bg-raised" : "bg-card"} ${isStacked ? "gap-1" : "flex-row items-center"}`}
+      className={`border-x border-line px-4 py-1.5 ${isCurrent ? "bg-raised" : "bg-card"} ${isStacked ? "gap-1 border-t" : "flex-row items-center"}`}
     >
       <View className="flex-row items-center justify-between gap-1">
         <AppText

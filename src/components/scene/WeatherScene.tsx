@@ -62,7 +62,9 @@ export function WeatherScene({
         style={{ ...size, pointerEvents: "none" }}
       >
         <LinearGradient colors={palette.sky} locations={[0, 0.45, 0.78]} style={StyleSheet.absoluteFill} />
-        {isSkyOpen && sceneKind !== "day" && <Stars {...size} isSparse={sceneKind === "twilight"} />}
+        {isSkyOpen && (sceneKind === "night" || sunAltitudeDeg < 0) && (
+          <Stars {...size} isSparse={sceneKind === "twilight"} />
+        )}
         {areBodiesShown && sceneKind !== "night" && (
           <GlowingBody altitudeDeg={sunAltitudeDeg} color={sunColor} glowOpacity={0.75}>
             <View className="rounded-full" style={{ padding: BODY_RADIUS, backgroundColor: sunColor }} />

@@ -1,7 +1,6 @@
 import { greatest } from "d3-array";
 import { subtractMeasurements } from "@/utils";
 import type { DayOutlook } from "./dayOutlook";
-import { isRainExpected } from "./rain";
 import { isPrecipitation } from "./skyState";
 
 /** Today and six more days, so that a weekday names one date. */
@@ -23,8 +22,7 @@ export interface WeekSummary {
 
 export function summarizeWeek(days: DayOutlook[]): WeekSummary {
   const week = days.filter((day) => day.leadDays < WEEK_DAY_COUNT);
-  const firstWetDay =
-    week.find((day) => isRainExpected(day) || (day.skyState && isPrecipitation(day.skyState))) ?? null;
+  const firstWetDay = week.find((day) => day.skyState !== null && isPrecipitation(day.skyState)) ?? null;
   const knownDayCount = week.filter((day) => day.precipMm !== null).length;
   return {
     firstWetDay,

@@ -15,12 +15,10 @@ import type { TodayWeather } from "@/hooks/today";
 import { capitalizeText, describeSkyState } from "@/i18n";
 import { describeComfortOffset } from "@/i18n/describeComfortOffset";
 import type { Forecast, Place } from "@/types";
-import { addDays, clampValue, getLocalDate } from "@/utils";
+import { addDays, getLocalDate } from "@/utils";
 import { SegmentScrollView } from "./SegmentScrollView";
 
 const LEAD_DAYS = [1, 2];
-const MIN_CARD_WIDTH = 340;
-const MAX_COLUMN_COUNT = 3;
 
 interface ClothingSegmentProps {
   place: Place;
@@ -30,11 +28,10 @@ interface ClothingSegmentProps {
 export function ClothingSegment({ place, weather: { forecast, now } }: ClothingSegmentProps): ReactNode {
   const localization = useLocalization();
   const { comfortOffsetC } = useSettings();
-  const { windowWidth, textScale } = useLayout();
+  const { isTablet } = useLayout();
   const { display } = localization;
   const today = getLocalDate(now, forecast.timezone);
   const dates = LEAD_DAYS.map((leadDays) => addDays(today, leadDays));
-  const columnCount = clampValue(Math.floor(windowWidth / textScale / MIN_CARD_WIDTH), 1, MAX_COLUMN_COUNT);
   return (
     <SegmentScrollView place={place}>
       {dates.map((date) => (
@@ -47,7 +44,7 @@ export function ClothingSegment({ place, weather: { forecast, now } }: ClothingS
             <AppText variant="detailTitle">{capitalizeText(display.formatRelativeDate(date, today))}</AppText>
             <AppText variant="secondary">{display.formatDate(date, "dayMonth")}</AppText>
           </View>
-          <Grid columnCount={columnCount}>
+          <Grid columnCount={isTablet ? 3 : 1}>
             {listDayParts(date, forecast.timezone).map((period) => (
               <DayPartCard
                 key={period.name}

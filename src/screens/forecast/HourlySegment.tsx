@@ -8,7 +8,8 @@ import type { TodayWeather } from "@/hooks/today";
 import type { Place } from "@/types";
 import { usePullToRefresh } from "../shared";
 
-const TABLET_CHART_HEIGHT_SHARE = 0.5;
+/** As a share of the window's width, so that the chart keeps its shape in both orientations. */
+const TABLET_CHART_HEIGHT_SHARE = 0.36;
 
 interface HourlySegmentProps {
   place: Place;
@@ -17,7 +18,7 @@ interface HourlySegmentProps {
 
 export function HourlySegment({ place, weather: { forecast, now } }: HourlySegmentProps): ReactNode {
   const localization = useLocalization();
-  const { isTablet, windowHeight } = useLayout();
+  const { isTablet, windowWidth } = useLayout();
   const refreshControl = usePullToRefresh(place);
   const series = { hours: listFourDayHours(forecast, now), now, timezone: forecast.timezone };
   const title = localization.t("forecast.hourly.title");
@@ -35,7 +36,7 @@ export function HourlySegment({ place, weather: { forecast, now } }: HourlySegme
   return (
     <View className="flex-1 flex-row gap-3">
       <View className="flex-[3]">
-        <ChartCard title={title} chart={{ ...chart, height: windowHeight * TABLET_CHART_HEIGHT_SHARE }} />
+        <ChartCard title={title} chart={{ ...chart, height: windowWidth * TABLET_CHART_HEIGHT_SHARE }} />
       </View>
       <View className="min-w-96 flex-[2]">
         <HourList {...series} header={null} refreshControl={refreshControl} />

@@ -15,7 +15,7 @@ import { TodayHeader } from "./TodayHeader";
 /** Shown while the weather is unknown. */
 const DEFAULT_SCENE = { sceneKind: "day", skyState: "mostlyClear", sunAltitudeDeg: 30 } as const;
 
-const CLOTHING_CARD_HEIGHT = 392;
+const CLOTHING_CARD_HEIGHT = 385;
 const CHART_CARD_HEIGHT = 282;
 
 export function TodayScreen(): ReactNode {

@@ -15,6 +15,11 @@ function buildForecastScenario(
     variants: ["phone"],
     devState: { faults: { all: "hang" } },
     isLoadingState: true,
+    performSteps: (page, t) =>
+      page
+        .getByRole("link", { name: t("common.credit") })
+        .last()
+        .waitFor(),
     async arrangeData(environment) {
       const { site } = await addPlace(environment, cityName);
       Object.assign(environment.mockServer.controls, controls);

@@ -1,0 +1,99 @@
+import { buildForecast } from "../../../tests/support/buildForecast";
+import { computeClothingAdvice } from "./advice";
+import { listUpcomingPeriods } from "./periods";
+
+function parseTime(time) {
+  return Date.parse(`2027-01-09T${time}+01:00`);
+}
+
+function computeAdvice(time, periodName, getHour, comfortOffsetC = 0) {
+  const forecast = buildForecast({ getHour });
+  const period = listUpcomingPeriods(parseTime(time), forecast.timezone).find(
+    ({ name }) => name === periodName,
+  );
+  return computeClothingAdvice(forecast, period, comfortOffsetC);
+}
+
+describe("outfit", () => {
+  test("is for the coldest hour of the next three", () => {
+    expect(computeAdvice("14:00", "now", (hour) => ({ feelsLikeC: hour === 16 ? 10 : 20 })).band).toBe(
+      "cool",
+    );
+  });
+
+  test("ignores a cold hour after the next three", () => {
+    expect(computeAdvice("14:00", "now", (hour) => ({ feelsLikeC: hour === 17 ? 10 : 20 })).band).toBe(
+      "warm",
+    );
+  });
+
+  test("ignores a cold hour of the period that has passed", () => {
+    expect(computeAdvice("07:30", "morning", (hour) => ({ feelsLikeC: hour === 6 ? 2 : 8 })).band).toBe(
+      "cool",
+    );
+  });
+
+  test("treats 0 °C as a temperature", () => {
+    expect(computeAdvice("14:00", "now", () => ({ feelsLikeC: 0 })).band).toBe("cold");
+  });
+
+  test("is null without any feels-like temperature", () => {
+    expect(computeAdvice("14:00", "now", () => ({ feelsLikeC: null }))).toBeNull();
+  });
+});
+
+describe("rain gear", () => {
+  test.each([
+    [{ precipProb: 39 }, undefined],
+    [{ precipProb: 40 }, "umbrella"],
+    [{ precipProb: 80, gustKmh: 49 }, "umbrella"],
+    [{ precipProb: 80, gustKmh: 50 }, "raincoat"],
+    [{ precipProb: 80, weatherCode: 73 }, "boots"],
+  ])("for %j is %s", (conditions, expectedGear) => {
+    expect(computeAdvice("14:00", "now", () => conditions).rain?.gear).toBe(expectedGear);
+  });
+
+  test("stays an umbrella when only the dry hours have gusts", () => {
+    const advice = computeAdvice("14:00", "now", (hour) =>
+      hour === 15 ? { precipProb: 80 } : { gustKmh: 70 },
+    );
+    expect(advice.garments).toContain("umbrella");
+  });
+
+  test("for now includes rain later today", () => {
+    const advice = computeAdvice("09:00", "now", (hour) => ({
+      precipProb: hour === 20 || hour === 21 ? 70 : 0,
+    }));
+    expect(advice.rain.wetRanges).toEqual([{ start: parseTime("20:00"), end: parseTime("22:00") }]);
+  });
+
+  test("for now looks past midnight late in the evening", () => {
+    expect(computeAdvice("23:00", "now", (hour) => ({ precipProb: hour === 1 ? 70 : 0 })).rain.gear).toBe(
+      "umbrella",
+    );
+  });
+
+  test("for the afternoon ignores rain in the evening", () => {
+    expect(
+      computeAdvice("09:00", "afternoon", (hour) => ({ precipProb: hour >= 18 ? 70 : 0 })).rain,
+    ).toBeNull();
+  });
+});
+
+describe("notes", () => {
+  test.each([
+    [{ uvIndex: 2.4 }, []],
+    [{ uvIndex: 2.5 }, ["uv"]],
+    [{ feelsLikeC: -9.9 }, []],
+    [{ feelsLikeC: -10 }, ["hardFrost"]],
+    [{ feelsLikeC: 34.9 }, []],
+    [{ feelsLikeC: 35 }, ["extremeHeat"]],
+    [{ weatherCode: 95, precipMm: 3 }, ["thunderstorm"]],
+  ])("for %j are %j", (conditions, expectedNotes) => {
+    expect(computeAdvice("14:00", "now", () => conditions).notes).toEqual(expectedNotes);
+  });
+
+  test("warn of extreme heat whatever the comfort offset", () => {
+    expect(computeAdvice("14:00", "now", () => ({ feelsLikeC: 35 }), 4).notes).toEqual(["extremeHeat"]);
+  });
+});

@@ -1,0 +1,25 @@
+import { buildForecast } from "../../../tests/support/buildForecast";
+import { findToday, listDayOutlooks } from "./dayOutlook";
+
+const NOW = Date.parse("2027-01-09T14:20+01:00");
+
+test.each([
+  [18.6, { tMax: 18.6, tMin: 12 }],
+  [11.4, { tMax: 18, tMin: 11.4 }],
+  [15, { tMax: 18, tMin: 12 }],
+])("a current temperature of %d makes a day of 12 to 18 %j", (tempC, expectedRange) => {
+  const forecast = buildForecast({ getHour: () => ({ tempC }), getDay: () => ({ tMax: 18, tMin: 12 }) });
+  expect(findToday(forecast, NOW)).toMatchObject(expectedRange);
+});
+
+test("the current temperature does not replace a missing high", () => {
+  expect(findToday(buildForecast({ getDay: () => ({ tMax: null }) }), NOW).tMax).toBeNull();
+});
+
+test("only today's row is widened to the current temperature", () => {
+  const forecast = buildForecast({ getHour: () => ({ tempC: 19 }), getDay: () => ({ tMax: 18 }) });
+  expect(listDayOutlooks(forecast, NOW).slice(0, 2)).toMatchObject([
+    { leadDays: 0, tMax: 19 },
+    { leadDays: 1, tMax: 18 },
+  ]);
+});

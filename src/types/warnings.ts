@@ -72,10 +72,12 @@ export const warningReportSchema = z.object({
 /** The result of the last successful check of a site. */
 export type WarningReport = z.infer<typeof warningReportSchema>;
 
-export const notifiedWindowSchema = warningPeriodSchema.extend({
-  zoneCode: z.string(),
-  phenomenon: phenomenonSchema,
-});
+export const notifiedWindowSchema = warningPeriodSchema
+  .extend({
+    zoneCode: z.string(),
+    phenomenon: phenomenonSchema,
+  })
+  .refine(({ start, end }) => start <= end, "start must not be after end");
 
 /** A window for which the user knows that a phenomenon is at `level` or higher. */
 export type NotifiedWindow = z.infer<typeof notifiedWindowSchema>;

@@ -21,7 +21,10 @@ const STATIONS = [
 ];
 
 /** Lists the hourly rows of one station, or of all without `stationId`, oldest first. */
-export function listObservationRows(request: MockRequest, stationId?: string): object[] {
+export function listObservationRows(
+  request: Pick<MockRequest, "now" | "controls">,
+  stationId?: string,
+): object[] {
   const latestHour = Math.floor(request.now / HOUR_MS);
   return STATIONS.filter(({ idema }) => !stationId || idema === stationId).flatMap((station) => {
     const simulator = createSimulator({ ...station, elevationM: station.alt }, request);

@@ -1,4 +1,5 @@
 import { groups } from "d3-array";
+import type { Instant } from "@/types";
 import { WARNING_LEVELS, type NotifiedWindow, type Warning } from "@/types/warnings";
 import { areWindowsConnected, getEnclosingWindow, getLevelRank, groupConnectedWindows } from "./periods";
 
@@ -32,6 +33,20 @@ export function mergeNotifiedWindows(windows: NotifiedWindow[]): NotifiedWindow[
   return groups(windows, getWindowKey).flatMap(([, keyWindows]) =>
     groupConnectedWindows(keyWindows).map((group) => ({ ...group[0], ...getEnclosingWindow(group) })),
   );
+}
+
+/** Drops the open windows that none of `warnings` covers any more, so that a warning issued again counts as new. */
+export function excludeWithdrawnWindows(
+  windows: NotifiedWindow[],
+  warnings: Warning[],
+  now: Instant,
+): NotifiedWindow[] {
+  const isCovered = (notified: NotifiedWindow): boolean =>
+    warnings.some(
+      ({ phenomenon, periods }) =>
+        phenomenon === notified.phenomenon && areWindowsConnected(notified, getEnclosingWindow(periods)),
+    );
+  return windows.filter((notified) => notified.end <= now || isCovered(notified));
 }
 
 function getWindowKey({ zoneCode, phenomenon, level }: NotifiedWindow): string {

@@ -17,7 +17,7 @@ import { WarningZoneCard } from "./WarningZoneCard";
 export function WarningDetailScreen({ route }: RootScreenProps<"WarningDetail">): ReactNode {
   const { t } = useLocalization();
   return (
-    <PlaceScreenLayout title={t("alerts.channels.warnings")} help={t("alerts.detail.help")}>
+    <PlaceScreenLayout title={t("alerts.detail.title")} help={t("alerts.detail.help")}>
       {({ site }) => {
         const provider = findNationalProvider(site);
         if (!provider) return <NotCoveredRow />;

@@ -29,7 +29,7 @@ export function StationCard({ place: { site } }: StationCardProps): ReactNode {
     return (
       <Card title={t("stations.title")}>
         <AppText variant="secondary">{error ? describeError(error, t) : t("stations.empty")}</AppText>
-        {error && <Button variant="secondary" label={t("stations.retry")} onPress={retryTask} />}
+        {error && <Button variant="secondary" label={t("common.retry")} onPress={retryTask} />}
       </Card>
     );
   }

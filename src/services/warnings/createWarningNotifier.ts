@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import {
+  excludeWithdrawnWindows,
   isNotificationDue,
   listActiveWarnings,
   listLevelWindows,
@@ -19,7 +20,7 @@ const WINDOW_RETENTION_MS = 2 * DAY_MS;
 interface WarningNotifier {
   sendDueNotifications(site: Site, report: WarningReport): Promise<void>;
   /** Removes the notifications of the warnings that ended or were withdrawn between two reports. */
-  cancelEndedNotifications(previous: WarningReport, report: WarningReport): Promise<void>;
+  removeEndedNotifications(siteId: string, previous: WarningReport, report: WarningReport): Promise<void>;
 }
 
 export function createWarningNotifier(core: CoreServices): WarningNotifier {
@@ -61,9 +62,14 @@ export function createWarningNotifier(core: CoreServices): WarningNotifier {
           await notifyOfWarning(site, report, report.zone.code, warning);
       }),
 
-    async cancelEndedNotifications(previous, report) {
+    async removeEndedNotifications(siteId, previous, report) {
       const endedWarnings = previous.warnings.filter(
         ({ id }) => !report.warnings.some((warning) => warning.id === id),
+      );
+      if (endedWarnings.length === 0) return;
+      await store.update(
+        notifiedWindowsTable.getRef({ siteId }),
+        (stored) => stored && excludeWithdrawnWindows(stored, report.warnings, clock.now()),
       );
       // A notification that stays in the list is no reason to report the check as failed.
       await Promise.allSettled(endedWarnings.map(({ id }) => adapters.pushGateway.cancel(id)));

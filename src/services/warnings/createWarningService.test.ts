@@ -90,6 +90,13 @@ describe.each([
     expect(cancelledIds).toEqual([scheduledAlerts[0].id]);
   });
 
+  test("a warning that is withdrawn and issued again is notified again", async () => {
+    await reissueWarnings(place, null);
+    await reissueWarnings(place, "yellow");
+
+    expect(listNotificationTitles(environment)).toEqual([yellowTitle, yellowTitle]);
+  });
+
   test.each(["500", "429", "truncated"] as const)(
     "fault %s fails the check and keeps the warning",
     async (fault) => {

@@ -68,7 +68,7 @@ export function createWarningService(
       if (!report) return;
       await store.write(reportRef, report);
       await notifier.sendDueNotifications(site, report);
-      if (previous) await notifier.cancelEndedNotifications(previous, report);
+      if (previous) await notifier.removeEndedNotifications(site.id, previous, report);
     },
 
     async chooseDepartment(siteId, departmentCode) {

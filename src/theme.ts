@@ -6,7 +6,7 @@ export const colors = {
   raised: "#1D1E24",
   track: "#26272E",
   glass: "rgba(10,12,28,0.56)",
-  tabBar: "rgba(8,8,12,0.96)",
+  tabBar: "#08080C",
   scrim: "rgba(0,0,0,0.6)",
   line: "rgba(255,255,255,0.12)",
   outline: "rgba(255,255,255,0.2)",

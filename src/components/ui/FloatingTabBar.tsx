@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { useLayout, useLocalization } from "@/contexts";
 import { colors, motion, spacing } from "@/theme";
@@ -32,9 +33,14 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View
-      className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + spacing.tabBarInset, pointerEvents: "box-none" }}
+      className="absolute inset-x-0 bottom-0 items-center px-4"
+      style={{ paddingBottom: insets.bottom + spacing.tabBarInset, pointerEvents: "box-none" }}
     >
+      <LinearGradient
+        colors={[applyOpacity(colors.canvas, 0), colors.canvas]}
+        locations={[0, 0.7]}
+        style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
+      />
       <View
         accessibilityRole="tablist"
         className="w-full max-w-[420px] flex-row items-center rounded-full border border-outline bg-tabBar px-2"

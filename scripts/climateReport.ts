@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { z } from "zod";
 import { buildClimateReport } from "./climate-report/buildClimateReport";
 
 const [archivePath] = process.argv.slice(2);
@@ -12,8 +13,7 @@ try {
   const body: unknown = JSON.parse(new TextDecoder().decode(readFileSync(archivePath)));
   console.log(JSON.stringify(buildClimateReport(body), null, 1));
 } catch (error) {
-  console.error(
-    `Cannot read "${archivePath}" as an Open-Meteo archive response: ${(error as Error).message}`,
-  );
+  const cause = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
+  console.error(`Cannot read "${archivePath}" as an Open-Meteo archive response:\n${cause}`);
   process.exitCode = 1;
 }

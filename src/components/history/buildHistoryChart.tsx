@@ -13,7 +13,7 @@ import type { ChartLabel, ChartModel } from "../charts";
 import { WeatherIcon } from "../weather";
 import { describeHistoryDay } from "./describeHistory";
 
-const CHART_HEIGHT = 210;
+const CHART_HEIGHT = 240;
 const MAX_TICK_COUNT = 8;
 const MAX_ICON_COUNT = 7;
 const MIN_RAIN_SCALE_MM = 5;

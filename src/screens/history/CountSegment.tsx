@@ -7,6 +7,7 @@ import {
   MeasurePicker,
   type CountMeasure,
 } from "@/components/history";
+import { CreditLink } from "@/components/ui";
 import { useLocalization } from "@/contexts";
 import { DATASET_START_YEARS, getMetricDataset } from "@/domain/climate";
 import { useAnnualAirQuality } from "@/hooks/air-quality";
@@ -78,7 +79,12 @@ function DustHazeTable(props: TableSegmentProps): ReactNode {
     <DownloadProgressCard fraction={airYears.length / expectedYears.length} />
   );
   return (
-    <TableSegment {...props} model={model} hasFailed={error !== null}>
+    <TableSegment
+      {...props}
+      model={model}
+      hasFailed={error !== null}
+      credit={<CreditLink label={localization.t("airQuality.credit")} />}
+    >
       {!isLoading && airYears.length < expectedYears.length && stateCard}
     </TableSegment>
   );

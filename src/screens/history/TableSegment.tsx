@@ -15,6 +15,7 @@ interface TableContentProps extends TableSegmentProps {
   /** Null until the first years are stored. */
   model: YearTableModel | null;
   hasFailed: boolean;
+  credit?: ReactNode;
   /** The state of the download, shown above the years that are already stored. */
   children: ReactNode;
 }
@@ -24,6 +25,7 @@ export function TableSegment({
   chips,
   model,
   hasFailed,
+  credit = <HistoryCredit />,
   onSelectMonth,
   children,
 }: TableContentProps): ReactNode {
@@ -39,7 +41,7 @@ export function TableSegment({
     <YearTable
       model={model}
       header={header}
-      footer={<HistoryCredit />}
+      footer={credit}
       lastDate={lastDate}
       onSelectMonth={onSelectMonth}
     />

@@ -59,7 +59,7 @@ export function buildCountTable(
             MIN_CELL_OPACITY + ((MAX_CELL_OPACITY - MIN_CELL_OPACITY) * value) / maxMonthValue,
           ),
     footnote:
-      sourceStartYear > FIRST_HISTORY_YEAR
+      sourceStartYear > FIRST_HISTORY_YEAR && years[0].year === sourceStartYear
         ? t("history.countTable.noEarlierData", { year: sourceStartYear })
         : undefined,
   };

@@ -14,7 +14,7 @@ const NULL_VALUE_YEAR = 2024;
 
 const DAILY_PEAK_FACTOR = 1.35;
 
-export interface SensorQuery {
+interface SensorQuery {
   station: MockStation;
   parameter: MockParameter;
   startDate: IsoDate;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLayout, useLocalization, useNow } from "@/contexts";
+import { useLocalization, useNow } from "@/contexts";
 import { rateHour, type AirOutlook, type RatedDay } from "@/domain/air-quality";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
 import type { IsoDate } from "@/types";
@@ -9,7 +9,6 @@ import { ChartCard, type ChartModel } from "../charts";
 import { AppText, RowList, SpokenGroup } from "../ui";
 import { getRatingColor } from "./bandColors";
 import { buildAqiBars } from "./buildAqiBars";
-import { ColorDot } from "./ColorDot";
 import { formatCategory, formatRating } from "./formatRating";
 
 const NOON_HOUR = 12;
@@ -81,24 +80,18 @@ interface DayRowProps {
 
 function DayRow({ day, today }: DayRowProps): ReactNode {
   const localization = useLocalization();
-  const { isCompact } = useLayout();
   const { t, display } = localization;
   return (
-    <SpokenGroup
-      label={describeDay(day, today, localization)}
-      className={isCompact ? "py-2.5" : "flex-row items-center py-2.5"}
-    >
-      <AppText weight="medium" className={isCompact ? "" : "w-[38%]"}>
-        {capitalizeText(display.formatRelativeDate(day.date, today))}
-      </AppText>
-      <View className={`flex-row items-center gap-2 ${isCompact ? "" : "flex-1"}`}>
-        <ColorDot color={getRatingColor(day)} />
-        <AppText variant="secondary" className="flex-1">
-          {formatCategory(day, t)}
-        </AppText>
-        <AppText variant="label">
-          {t("airQuality.forecast.peak", { value: display.formatNumber(day.aqi) })}
-        </AppText>
+    <SpokenGroup label={describeDay(day, today, localization)} className="flex-row gap-3 py-2">
+      <View className="my-1 w-1 rounded-full" style={{ backgroundColor: getRatingColor(day) }} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText weight="medium">{capitalizeText(display.formatRelativeDate(day.date, today))}</AppText>
+          <AppText variant="secondary">
+            {t("airQuality.forecast.peak", { value: display.formatNumber(day.aqi) })}
+          </AppText>
+        </View>
+        <AppText variant="label">{formatCategory(day, t)}</AppText>
       </View>
     </SpokenGroup>
   );

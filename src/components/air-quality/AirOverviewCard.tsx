@@ -6,7 +6,6 @@ import type { IndexScale } from "@/types/airQuality";
 import { AppText, Card, Divider, Grid, Icon, SpokenGroup, type IconName } from "../ui";
 import { AqiGauge } from "./AqiGauge";
 import { getRatingColor } from "./bandColors";
-import { ColorDot } from "./ColorDot";
 import { describeOverallRating, formatCategory, formatRating } from "./formatRating";
 
 /** The longest category that fits inside the gauge at the default text size. */
@@ -79,7 +78,9 @@ function IndexValue({ scale, rating }: IndexValueProps): ReactNode {
         {name}
       </AppText>
       <View className="flex-row items-center justify-center gap-2">
-        {rating && <ColorDot color={getRatingColor(rating)} />}
+        {rating && (
+          <View className="h-2 w-2 rounded-full" style={{ backgroundColor: getRatingColor(rating) }} />
+        )}
         <AppText variant="valueSmall">{display.formatNumber(rating?.aqi)}</AppText>
       </View>
       {rating && (

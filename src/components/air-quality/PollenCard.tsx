@@ -40,14 +40,23 @@ export function PollenCard({ pollen, isInEurope }: PollenCardProps): ReactNode {
   const { t } = localization;
   const unavailableText = t(isInEurope ? "airQuality.pollen.noForecast" : "airQuality.pollen.outsideEurope");
   return (
-    <Card title={t("airQuality.pollen.title")}>
-      <AppText variant="secondary">{pollen ? describePollen(pollen, localization) : unavailableText}</AppText>
-      {pollen && (
-        <Grid columnCount={isCompact ? 1 : 2} gap={8}>
-          {pollen.readings.map((reading) => (
-            <PollenTile key={reading.pollenType} reading={reading} />
-          ))}
-        </Grid>
+    <Card title={t("airQuality.pollen.title")} isStretched>
+      {pollen ? (
+        <>
+          <AppText variant="secondary">{describePollen(pollen, localization)}</AppText>
+          <Grid columnCount={isCompact ? 1 : 2} gap={8}>
+            {pollen.readings.map((reading) => (
+              <PollenTile key={reading.pollenType} reading={reading} />
+            ))}
+          </Grid>
+        </>
+      ) : (
+        <View className="grow items-center justify-center gap-2 rounded-xl bg-raised p-4">
+          <Icon name="flower-pollen-outline" size={28} color={colors.caption} />
+          <AppText variant="secondary" className="self-stretch text-center">
+            {unavailableText}
+          </AppText>
+        </View>
       )}
     </Card>
   );
@@ -83,15 +92,13 @@ function PollenTile({ reading: { pollenType, grainCount, level } }: PollenTilePr
         t("airQuality.namedValue", { name, value: levelName.spoken }),
         hasGrains && t("airQuality.pollen.spokenGrains", { count: grainCount }),
       ])}
-      className="grow gap-2 rounded-control bg-raised p-3"
+      className="grow gap-1 rounded-control bg-raised p-3"
     >
-      <View className="flex-row items-center gap-2">
-        <Icon name={POLLEN_ICONS[pollenType]} size={20} color={color} />
-        <AppText weight="medium" className="flex-1">
-          {name}
-        </AppText>
-      </View>
-      <View className="flex-row gap-1">
+      <AppText weight="medium">{name}</AppText>
+      <View className="flex-row items-center gap-1">
+        <View className="mr-1">
+          <Icon name={POLLEN_ICONS[pollenType]} size={20} color={color} />
+        </View>
         {POLLEN_LEVELS.slice(1).map((segment, index) => (
           <View
             key={segment}

@@ -23,7 +23,7 @@ export function PollutantsCard({ conditions }: PollutantsCardProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
   const { overall, pollutants, dominantPollutant } = conditions;
   return (
-    <Card title={t("airQuality.pollutants.title")}>
+    <Card title={t("airQuality.pollutants.title")} isStretched>
       {dominantPollutant && (
         <RichText
           variant="secondary"
@@ -65,7 +65,10 @@ function PollutantRow({ reading: { pollutant, concentration, rating } }: Polluta
   const rowClassName = isCompact ? "gap-1" : "flex-row items-center gap-3";
   const growClassName = isCompact ? "" : "flex-1";
   return (
-    <SpokenGroup label={joinSentences([t("airQuality.namedValue", { name, value: value.spoken }), category])}>
+    <SpokenGroup
+      className="grow"
+      label={joinSentences([t("airQuality.namedValue", { name, value: value.spoken }), category])}
+    >
       <View className={rowClassName}>
         <AppText weight="medium" className={growClassName}>
           {name}

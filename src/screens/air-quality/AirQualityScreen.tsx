@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import {
   AirForecastCard,
   AirHistoryCard,
@@ -6,8 +7,8 @@ import {
   PollenCard,
   PollutantsCard,
 } from "@/components/air-quality";
-import { AppText, CreditLink, SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { useLocalization, useNow } from "@/contexts";
+import { AppText, CreditLink, Grid, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { useLayout, useLocalization, useNow } from "@/contexts";
 import { buildAirOutlook, getIndexScale, isInEuropeanDomain } from "@/domain/air-quality";
 import { useRecord } from "@/hooks";
 import { useAirQuality } from "@/hooks/air-quality";
@@ -16,7 +17,7 @@ import type { Site } from "@/types";
 import { LoadFailureCard, PlaceScreenLayout } from "../shared";
 import { NoAirDataCard } from "./NoAirDataCard";
 
-const CARD_HEIGHTS = { overview: 315, pollutants: 397, forecast: 414, history: 276 };
+const CARD_HEIGHTS = { overview: 315, pollutants: 397, forecast: 474, history: 276 };
 
 export function AirQualityScreen(): ReactNode {
   const { t } = useLocalization();
@@ -33,6 +34,7 @@ interface AirQualityContentProps {
 
 function AirQualityContent({ site }: AirQualityContentProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
+  const { isTablet } = useLayout();
   const now = useNow();
   const { airQuality, isLoading, error, retryTask } = useAirQuality(site);
   const history = useRecord(airQualityHistoryTable.getRef({ siteId: site.id }));
@@ -45,20 +47,16 @@ function AirQualityContent({ site }: AirQualityContentProps): ReactNode {
   const { conditions, pollen, hours, fetchedAt } = airQuality;
   return (
     <>
-      <TwoPaneLayout
-        primary={
-          <>
-            <AirOverviewCard conditions={conditions} />
-            <PollutantsCard conditions={conditions} />
-          </>
-        }
-        secondary={
-          <>
-            <AirForecastCard outlook={buildAirOutlook(hours, site, now)} timezone={site.timezone} />
-            <PollenCard pollen={pollen} isInEurope={isInEuropeanDomain(site)} />
-          </>
-        }
-      />
+      <Grid columnCount={isTablet ? 2 : 1}>
+        <View className="grow gap-3">
+          <AirOverviewCard conditions={conditions} />
+          <PollutantsCard conditions={conditions} />
+        </View>
+        <View className="grow gap-3">
+          <AirForecastCard outlook={buildAirOutlook(hours, site, now)} timezone={site.timezone} />
+          <PollenCard pollen={pollen} isInEurope={isInEuropeanDomain(site)} />
+        </View>
+      </Grid>
       {history === undefined ? (
         <SkeletonCard height={CARD_HEIGHTS.history} />
       ) : (

@@ -70,7 +70,7 @@ function StationStatus({ state, report, onSelectMetric }: AirStationCardProps): 
         message={t(
           keyProblem === "missing" ? "airQuality.station.needsKey" : "airQuality.station.keyRejected",
         )}
-        action={{ label: t("airQuality.station.addKey"), onPress: () => navigation.navigate("ApiKeys") }}
+        action={{ label: t("alerts.status.addKey"), onPress: () => navigation.navigate("ApiKeys") }}
       />
     );
   }

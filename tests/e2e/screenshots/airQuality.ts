@@ -69,6 +69,14 @@ function listStateScenarios(namePrefix: string, base: Omit<Scenario, "name">): S
 
 export const scenarios: Scenario[] = [
   { ...current, name: "air-quality" },
+  { ...current, name: "air-quality-card", route: undefined, variants: ["phone"] },
+  {
+    name: "air-quality-card-error",
+    performSteps: (page, t) => page.getByRole("heading", { name: t("airQuality.title") }).waitFor(),
+    arrangeData: arrangeCity("Sevilla"),
+    devState: { faults: { ...BULK_FAULTS, airQuality: "500" } },
+    variants: ["phone"],
+  },
   { ...current, name: "air-quality-pollen", time: POLLEN_SEASON_TIME },
   { ...current, name: "air-quality-outside-europe", arrangeData: arrangeCity("Delhi") },
   ...listStateScenarios("air-quality", current),

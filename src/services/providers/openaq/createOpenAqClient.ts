@@ -25,7 +25,7 @@ interface SensorQuery {
   lastYear: number;
 }
 
-export interface OpenAqClient {
+interface OpenAqClient {
   /** Lists the fixed reference monitors near `coordinates`, closed ones included, in id order. */
   fetchStations(request: KeyedRequest, coordinates: Coordinates): Promise<AirStationListing[]>;
   fetchAggregates(request: KeyedRequest, query: SensorQuery): Promise<SensorAggregate[]>;

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocalization } from "@/contexts";
+import { AIM_TOLERANCE_DEG } from "@/domain/sky";
 import { AppText } from "../ui";
 
 interface AltitudeGaugeProps {
@@ -21,12 +22,16 @@ export function AltitudeGauge({
 }: AltitudeGaugeProps): ReactNode {
   const { t } = useLocalization();
   return (
-    <View aria-hidden className="w-full max-w-xs self-center">
-      <View className="mx-3 h-6 justify-center">
+    <View aria-hidden className="w-full max-w-sm self-center px-7">
+      <View className="h-6 justify-center">
         <View className="h-1.5 rounded-full bg-track" />
         <View
-          className="absolute top-0 -ml-3 h-6 w-6 rounded-full border-2 bg-canvas"
-          style={{ left: convertToPercent(targetAltitudeDeg), borderColor: targetColor }}
+          className="absolute top-0 h-6 rounded-full border-2 bg-canvas"
+          style={{
+            left: convertToPercent(targetAltitudeDeg - AIM_TOLERANCE_DEG),
+            width: convertToPercent(2 * AIM_TOLERANCE_DEG),
+            borderColor: targetColor,
+          }}
         />
         <View
           className="absolute top-1.5 -ml-1.5 h-3 w-3 rounded-full bg-primary"

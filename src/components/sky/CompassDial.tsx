@@ -23,7 +23,7 @@ function buildTickPath(stepDeg: number, length: number): string {
 
 interface DialFaceProps {
   size: number;
-  /** Null hides the arrow. */
+  /** Null, while the heading is unknown, hides the arrow and dims the dial. */
   arrowAzimuthDeg: number | null;
   arrowColor: string;
 }
@@ -86,7 +86,9 @@ export function CompassDial({ headingDeg, children, ...faceProps }: CompassDialP
   return (
     <View aria-hidden className="items-center gap-1.5">
       <View className="h-3.5 w-1 rounded-full bg-primary" />
-      <View className="overflow-hidden rounded-full">
+      <View
+        className={`overflow-hidden rounded-full ${faceProps.arrowAzimuthDeg === null ? "opacity-40" : "opacity-100"}`}
+      >
         <Animated.View style={rotationStyle}>
           <DialFace {...faceProps} />
         </Animated.View>

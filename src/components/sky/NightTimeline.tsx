@@ -64,7 +64,7 @@ export function NightTimeline({ night, hours, windows, timezone }: NightTimeline
 /** Evenly spaced hours, each centred on its time. */
 function WeatherStrip({ night, hours, timezone }: Omit<NightTimelineProps, "windows">): ReactNode {
   const { t, display, spoken } = useLocalization();
-  const maxColumnCount = useLayout().isCompact ? 3 : 7;
+  const maxColumnCount = useLayout().isCompact ? 4 : 7;
   const hoursPerColumn = Math.ceil(hours.length / maxColumnCount);
   const halfColumnMs = (hoursPerColumn * HOUR_MS) / 2;
   const columns = hours

@@ -14,7 +14,7 @@ export function buildDottedPhrase(
 /** Formats "east, 92°". The direction is written in full for the eye too. */
 export function formatAzimuth(azimuthDeg: number, formatter: Formatter, { spoken }: Localization): string {
   const angle = formatter.formatQuantity("angle", normalizeDegrees(Math.round(azimuthDeg)));
-  return `${spoken.formatDirection(azimuthDeg)}, ${angle}`;
+  return `${spoken.formatDirection(azimuthDeg)},\u00a0${angle}`;
 }
 
 export function describePosition(body: SkyBody, localization: Localization): Phrase {

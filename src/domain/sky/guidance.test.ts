@@ -36,8 +36,9 @@ test("near the zenith the target is found whatever the heading", () => {
 
 test.each([
   { id: "sun", visibility: "visible", altitudeDeg: 30 },
+  { id: "mercury", visibility: "skyTooBright", altitudeDeg: 30 },
   { id: "venus", visibility: "belowHorizon", altitudeDeg: -30 },
-] as const)("there is no tilt towards $id at altitude $altitudeDeg", (target) => {
+] as const)("there is no tilt towards $id when it is $visibility", (target) => {
   expect(
     computeGuidance({ headingDeg: 0, altitudeDeg: 0 }, { ...target, azimuthDeg: 90 }).tiltDeg,
   ).toBeNull();

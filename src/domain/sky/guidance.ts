@@ -4,12 +4,12 @@ import type { Attitude } from "./attitude";
 import type { SkyBody } from "./bodies";
 
 /** About the error of a phone's compass. */
-const TOLERANCE_DEG = 7.5;
+export const AIM_TOLERANCE_DEG = 7.5;
 const STEP_DEG = 5;
 
 type Target = Pick<SkyBody, "id" | "altitudeDeg" | "azimuthDeg" | "visibility">;
 
-/** Each angle is a multiple of `STEP_DEG`, and 0 within `TOLERANCE_DEG`. */
+/** Each angle is a multiple of `STEP_DEG`, and 0 within `AIM_TOLERANCE_DEG`. */
 export interface Guidance {
   /** Positive to the right. */
   turnDeg: number;
@@ -22,13 +22,13 @@ export function computeTurnDeg(fromDeg: number, toDeg: number): number {
   return normalizeDegrees(toDeg - fromDeg + 180) - 180;
 }
 
-/** The app never tells anyone to look at the Sun, or through the ground. */
+/** The app never tells anyone to look at the Sun, or at an invisible body, which by day can be next to it. */
 export function canBeLookedAt({ id, visibility }: Target): boolean {
-  return id !== "sun" && visibility !== "belowHorizon";
+  return id !== "sun" && visibility === "visible";
 }
 
 function quantizeAngle(angleDeg: number): number {
-  return Math.abs(angleDeg) <= TOLERANCE_DEG ? 0 : Math.round(angleDeg / STEP_DEG) * STEP_DEG;
+  return Math.abs(angleDeg) <= AIM_TOLERANCE_DEG ? 0 : Math.round(angleDeg / STEP_DEG) * STEP_DEG;
 }
 
 export function computeGuidance(attitude: Attitude, target: Target): Guidance {
@@ -39,7 +39,7 @@ export function computeGuidance(attitude: Attitude, target: Target): Guidance {
   const separationDeg =
     geoDistance([attitude.headingDeg, attitude.altitudeDeg], [target.azimuthDeg, target.altitudeDeg]) /
     RADIANS_PER_DEGREE;
-  if (separationDeg <= TOLERANCE_DEG) return { turnDeg: 0, tiltDeg: 0 };
+  if (separationDeg <= AIM_TOLERANCE_DEG) return { turnDeg: 0, tiltDeg: 0 };
   return { turnDeg, tiltDeg: quantizeAngle(target.altitudeDeg - attitude.altitudeDeg) };
 }
 

@@ -21,7 +21,7 @@ export interface ViewingWindow extends TimeInterval {
   bodyId: SolarSystemBodyId;
 }
 
-export interface CloudOutlook {
+interface CloudOutlook {
   category: "clear" | "partlyCloudy" | "cloudy";
   clearestTime: Instant;
 }

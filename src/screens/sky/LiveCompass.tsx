@@ -11,9 +11,9 @@ import { clampValue } from "@/utils";
 /** Lets a screen reader finish one instruction before the next. */
 const ANNOUNCEMENT_INTERVAL_MS = 4_000;
 
-const MAX_DIAL_SIZE = 420;
+const MAX_DIAL_SIZE = 520;
 const MIN_DIAL_SIZE = 200;
-const MAX_WINDOW_HEIGHT_RATIO = 0.4;
+const WINDOW_HEIGHT_RATIOS = { phone: 0.4, tablet: 0.6 };
 
 interface LiveCompassProps {
   body: SkyBody;
@@ -24,7 +24,7 @@ interface LiveCompassProps {
 export function LiveCompass({ body, moonPhase }: LiveCompassProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const { windowWidth, windowHeight, isTablet } = useLayout();
+  const { windowWidth, windowHeight, isTablet, isCompact } = useLayout();
   const { lineHeight } = useScaledFont("valueSmall");
   const { attitude, needsCalibration } = useCompass();
   const guidance = attitude && computeGuidance(attitude, body);
@@ -33,10 +33,8 @@ export function LiveCompass({ body, moonPhase }: LiveCompassProps): ReactNode {
 
   const color = guidance && isOnTarget(guidance) ? colors.green : colors.amber;
   const paneWidth = windowWidth / (isTablet ? 2 : 1) - 2 * spacing.page;
-  const size = Math.min(
-    paneWidth,
-    clampValue(windowHeight * MAX_WINDOW_HEIGHT_RATIO, MIN_DIAL_SIZE, MAX_DIAL_SIZE),
-  );
+  const preferredSize = windowHeight * WINDOW_HEIGHT_RATIOS[isTablet ? "tablet" : "phone"];
+  const size = Math.min(paneWidth, clampValue(preferredSize, MIN_DIAL_SIZE, MAX_DIAL_SIZE));
   return (
     <View className="mb-2 gap-3">
       <CompassDial
@@ -47,8 +45,8 @@ export function LiveCompass({ body, moonPhase }: LiveCompassProps): ReactNode {
       >
         <BodyIcon bodyId={body.id} moonPhase={moonPhase} size={size / 5} />
       </CompassDial>
-      {/* Two lines are reserved, so that the page does not move as the instruction changes. */}
-      <View className="justify-center" style={{ minHeight: 2 * lineHeight }}>
+      {/* The height of the longest instruction keeps the page still as the text changes. */}
+      <View className="justify-center" style={{ minHeight: (isCompact ? 3 : 2) * lineHeight }}>
         <AppText
           variant="valueSmall"
           phrase={instruction ?? t("sky.compass.waiting")}

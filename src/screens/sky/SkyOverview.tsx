@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { SkyChart } from "@/components/sky";
 import { AppText, Button, Card, ChipGroup, CreditLink, TwoPaneLayout } from "@/components/ui";
@@ -35,9 +35,6 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const [requestedId, setRequestedId] = useState<BodyId | null>(null);
 
-  // False on the first render, so that the cards below the list do not delay the opening transition.
-  const areDetailsShown = useDeferredValue(true, false);
-
   const night = useMemo(() => findNight(site, now), [site, now]);
   const eveningTime = night && night.start > now ? getEveningTime(night) : null;
   const time = period === "evening" ? (eveningTime ?? now) : now;
@@ -53,7 +50,7 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
   const chartBodies = [
     ...new Set([selectedBody, ...solarSystem.filter(isVisible), ...featuredBodies]),
   ].filter(isPresent);
-  const moonCard = areDetailsShown && <MoonCard site={site} />;
+  const moonCard = <MoonCard site={site} />;
 
   return (
     <>
@@ -115,9 +112,9 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
                 />
               )}
             </Card>
-            {areDetailsShown && <NightCard site={site} night={night} />}
+            <NightCard site={site} night={night} />
             {!isTablet && moonCard}
-            {areDetailsShown && hiddenSolarSystem.length > 0 && (
+            {hiddenSolarSystem.length > 0 && (
               <Card title={t("sky.list.hidden")}>
                 {hiddenSolarSystem.map((body) => (
                   <SiteBodyRow key={body.id} site={site} sky={sky} body={body} />
@@ -127,7 +124,7 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
           </>
         }
       />
-      <View>
+      <View className="gap-1">
         <CreditLink label={t("sky.credit")} url={STAR_DATA_URL} />
         <CreditLink />
       </View>

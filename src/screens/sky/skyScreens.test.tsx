@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 import { CompassDial } from "@/components/sky";
 import type { DevicePose } from "../../../dev/fakes/orientation";
 import { addPlace, createTestEnvironment, type TestEnvironment } from "../../../tests/support/environment";
@@ -9,6 +9,12 @@ const SEVILLA_AFTERNOON = "2027-01-09T13:20:00Z";
 
 /** Jupiter is at altitude 26° and azimuth 92°. */
 const SEVILLA_NIGHT = "2027-01-09T22:30:00Z";
+
+// Jest's default screen has the size of a tablet.
+beforeAll(() => {
+  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: phone, screen: phone });
+});
 
 /** Offline and without a forecast, because the sky needs neither a network nor stored weather. */
 async function createSevillaEnvironment(time: string) {

@@ -1,4 +1,5 @@
 import type { Page } from "playwright-core";
+import type { Translate } from "@/i18n";
 import { addPlace, type TestEnvironment } from "../../support/environment";
 import type { Scenario } from "../scenario";
 
@@ -22,10 +23,16 @@ function buildScenario(name: string, cityName: string, overrides: Partial<Scenar
   };
 }
 
+async function waitForFirstReading(page: Page, t: Translate): Promise<void> {
+  await page.getByText(t("sky.compass.position")).waitFor();
+  await page.getByText(t("sky.compass.waiting")).waitFor({ state: "hidden" });
+}
+
 function buildCompassScenario(name: string, bodyId: string, overrides: Partial<Scenario> = {}): Scenario {
   return buildScenario(name, "Sevilla", {
     route: { name: "SkyCompass", params: { bodyId } },
     time: SEVILLA_NIGHT,
+    performSteps: waitForFirstReading,
     ...overrides,
   });
 }

@@ -1,3 +1,4 @@
+export * from "./ComfortMeter";
 export * from "./CreditList";
 export * from "./DetailLine";
 export * from "./HeroCard";

@@ -18,7 +18,10 @@ const KEPT_DATA = [
 ] as const;
 
 /** Services that the phone's own libraries contact, outside the app's HTTP client. */
-const SYSTEM_RECIPIENTS = ["geocoder", "baseMap"] as const;
+const SYSTEM_RECIPIENTS = [
+  { name: "geocoder", icon: "navigation-variant-outline", iconColor: colors.blue },
+  { name: "baseMap", icon: "map-outline", iconColor: colors.cyan },
+] as const;
 
 export function PrivacyScreen(): ReactNode {
   const { t, buildPhrase } = useLocalization();
@@ -55,9 +58,10 @@ export function PrivacyScreen(): ReactNode {
                 )}
               />
               <RowList>
-                {SYSTEM_RECIPIENTS.map((name) => (
+                {SYSTEM_RECIPIENTS.map(({ name, ...iconProps }) => (
                   <RecipientRow
                     key={name}
+                    {...iconProps}
                     purpose={t(`privacy.system.${name}.purpose`)}
                     sentData={t(`privacy.system.${name}.sentData`)}
                   />

@@ -18,6 +18,25 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
     refetch,
   } = useStoredQuery(["storageUsage"], userData.measureStorage, () => true);
 
+  const clearButton = (
+    <ConfirmedAction
+      title={t("settings.storage.clear.question")}
+      message={t("settings.storage.clear.message")}
+      confirmLabel={t("settings.storage.clear.confirm")}
+      operation={() => userData.clearDownloadedData().then(() => showToast(t("settings.storage.clear.done")))}
+      renderButton={(onPress, isRunning) => (
+        <Button
+          variant="secondary"
+          icon="broom"
+          label={t("settings.storage.clear.all")}
+          isBusy={isRunning}
+          isDisabled={usage?.downloadedByteCount === 0}
+          onPress={onPress}
+        />
+      )}
+    />
+  );
+
   const summary = usage && (
     <Card>
       <UsageSummary usage={usage} />
@@ -27,34 +46,20 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
           message={t("settings.storage.damaged", { count: usage.corruptRecordCount })}
         />
       )}
-      <ConfirmedAction
-        title={t("settings.storage.clear.question")}
-        message={t("settings.storage.clear.message")}
-        confirmLabel={t("settings.storage.clear.confirm")}
-        operation={() =>
-          userData.clearDownloadedData().then(() => showToast(t("settings.storage.clear.done")))
-        }
-        renderButton={(onPress, isRunning) => (
-          <Button
-            variant="secondary"
-            icon="broom"
-            label={t("settings.storage.clear.all")}
-            isBusy={isRunning}
-            isDisabled={usage.downloadedByteCount === 0}
-            onPress={onPress}
-          />
-        )}
-      />
+      {clearButton}
     </Card>
   );
 
+  // Clearing and erasing stay available, because they also remove a value that cannot be read.
   const placeholder = error ? (
-    <LoadFailureCard title={t("settings.storage.failed")} error={error} onRetry={() => void refetch()} />
+    <>
+      <LoadFailureCard title={t("settings.storage.failed")} error={error} onRetry={() => void refetch()} />
+      {clearButton}
+    </>
   ) : (
     <SkeletonCard height={296} />
   );
 
-  // Shown without the sizes too, because erasing is the way out when the storage cannot be read.
   const eraseCard = (
     <Card title={t("settings.storage.erase.title")}>
       <AppText variant="secondary">{t("settings.storage.erase.description")}</AppText>

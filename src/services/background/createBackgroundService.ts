@@ -26,14 +26,14 @@ const SKIPPED_WITH_DOWNLOAD_OFF: RunStep[] = ["airQuality", "station", "reliabil
 
 interface RunOptions {
   trigger: RunTrigger;
-  skippedSteps?: RunStep[];
+  skippedSteps: RunStep[];
   signal?: AbortSignal;
 }
 
 interface Dependencies {
   refresh: RefreshService;
-  climate: ClimateService;
-  widgets: WidgetService;
+  climate: Pick<ClimateService, "downloadHistory">;
+  widgets: Pick<WidgetService, "updateWidgets">;
 }
 
 export interface BackgroundService {
@@ -65,7 +65,7 @@ export function createBackgroundService(
   }
 
   // Runs can overlap. Each step joins its own run in flight, so that a slow history holds up no later forecast.
-  async function refreshPlaces({ trigger, skippedSteps = [], signal }: RunOptions): Promise<void> {
+  async function refreshPlaces({ trigger, skippedSteps, signal }: RunOptions): Promise<void> {
     const sites = await listSitesByPriority();
     if (sites.length === 0) return;
     const shouldRunStep = (step: RunStep, site: Site): boolean =>
@@ -93,6 +93,13 @@ export function createBackgroundService(
       refreshPlaces({ trigger: "scheduler", skippedSteps, signal }),
     );
     await widgets.updateWidgets();
+  }
+
+  async function runOnOpen(): Promise<void> {
+    const { backgroundDownloadOn, recordAlertsOn } = await settings.getSettings();
+    // Otherwise a history is downloaded only when a screen asks for it.
+    const isHistoryNeeded = backgroundDownloadOn || recordAlertsOn;
+    await refreshPlaces({ trigger: "open", skippedSteps: isHistoryNeeded ? [] : ["history"] });
   }
 
   function updateRegistration(): void {
@@ -124,7 +131,7 @@ export function createBackgroundService(
       const locationUpdate = followCurrentLocation().catch(retryInNextRun);
       await clock.sleep(OTHER_PLACES_DELAY_MS);
       await Promise.allSettled([
-        refreshPlaces({ trigger: "open" }),
+        runOnOpen(),
         // After the location update, so that a site to which the user has just returned is kept.
         locationUpdate.then(places.removeExpiredSites),
       ]);

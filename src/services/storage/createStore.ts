@@ -28,6 +28,7 @@ export interface Store {
   /** Returns the stored text without validation, for measuring its size. */
   readText(key: string): Promise<string | null>;
   subscribeToChanges(listener: (change: StorageKey) => void): Unsubscribe;
+  /** The first listener also gets a corrupt record that was found before it subscribed, as by the background task. */
   subscribeToErrors(listener: (error: StorageError) => void): Unsubscribe;
 }
 
@@ -38,6 +39,8 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
   const memoryCache = new QuickLRU<string, unknown>({ maxSize: MEMORY_CACHE_RECORD_COUNT });
   const locks = new Map<string, Mutex>();
   const removedSiteIds = new Set<string>();
+  let hasErrorListener = false;
+  let lastCorruptionError: StorageError | null = null;
 
   function runLocked<T>(key: string, operation: () => Promise<T>): Promise<T> {
     const lock = locks.get(key) ?? new Mutex();
@@ -53,7 +56,8 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
 
   async function discardCorruptValue(ref: RecordRef<unknown>, text: string): Promise<void> {
     if (ref.table.category === "user") {
-      errors.emit(new StorageError("corrupt", ref.key));
+      lastCorruptionError = new StorageError("corrupt", ref.key);
+      errors.emit(lastCorruptionError);
       const id = [ref.id, clock.now()].filter(isPresent).join("@");
       await storage.setItem(
         buildStorageKey({ siteId: ref.siteId, category: "corrupt", tableName: ref.table.name, id }),
@@ -84,7 +88,12 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
   }
 
   const store: Store = {
-    read: (ref) => runLocked(ref.key, () => loadValue(ref)),
+    read: (ref) =>
+      runLocked(ref.key, () => loadValue(ref)).catch((error: unknown) => {
+        // A full disk has no room to set a corrupt value aside. It stays in place, and still refuses writes.
+        if (error instanceof StorageError && error.kind === "write") return null;
+        throw error;
+      }),
 
     async readAll(table, siteId) {
       const keys = (await store.listKeys()).filter(
@@ -132,7 +141,12 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
     listKeys: async () => [...(await storage.getAllKeys())].sort().map(parseStorageKey).filter(isPresent),
     readText: storage.getItem,
     subscribeToChanges: changes.subscribe,
-    subscribeToErrors: errors.subscribe,
+
+    subscribeToErrors(listener) {
+      if (!hasErrorListener && lastCorruptionError) listener(lastCorruptionError);
+      hasErrorListener = true;
+      return errors.subscribe(listener);
+    },
   };
   return store;
 }

@@ -26,7 +26,7 @@ export interface ExportFile {
   records: UserRecord[];
 }
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.unknown() });
 
 const entrySchema = z.object({
   table: z.string(),
@@ -38,14 +38,18 @@ const entrySchema = z.object({
   value: z.unknown(),
 });
 
-const bodySchema = z.object({ exportedAt: z.iso.datetime({ offset: true }), records: z.array(entrySchema) });
+const bodySchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  exportedAt: z.number(),
+  records: z.array(entrySchema),
+});
 
 /** Writes one record per line, so that a person can read the file and compare two of them. */
 export async function serializeExportFile({ exportedAt, records }: ExportFile): Promise<string> {
   const lines = await mapInTimeSlices(records, ({ ref, value }) =>
     JSON.stringify({ table: ref.table.name, siteId: ref.siteId, id: ref.id, value }),
   );
-  const header = `"format":"${FORMAT_NAME}","version":${FORMAT_VERSION},"exportedAt":"${new Date(exportedAt).toISOString()}"`;
+  const header = `"format":"${FORMAT_NAME}","version":${FORMAT_VERSION},"exportedAt":${exportedAt}`;
   return `{${header},"records":[\n${lines.join(",\n")}\n]}\n`;
 }
 
@@ -54,12 +58,12 @@ export async function parseExportFile(text: string): Promise<ExportFile> {
   const json = parseJson(text);
   const header = headerSchema.safeParse(json);
   if (!header.success) throw new BackupError("notAnExport");
-  if (header.data.version > FORMAT_VERSION) throw new BackupError("newerVersion");
+  if (Number(header.data.version) > FORMAT_VERSION) throw new BackupError("newerVersion");
 
   const body = bodySchema.safeParse(json);
   if (!body.success) throw new BackupError("invalidRecord", { cause: body.error });
   return {
-    exportedAt: Date.parse(body.data.exportedAt),
+    exportedAt: body.data.exportedAt,
     records: await mapInTimeSlices(body.data.records, parseRecord),
   };
 }

@@ -55,7 +55,7 @@ export async function previewImport(
   const storedSettings = await settings.getSettings();
   const changes = await mapInTimeSlices(records, async (record) => {
     const storedValue = await store.read(record.ref);
-    return mergeRecord(storedValue, record) === storedValue ? null : record.ref;
+    return storedValue !== null && mergeRecord(storedValue, record) === storedValue ? null : record.ref;
   });
   const changedRefs = changes.filter(isPresent);
   const knownSiteIds = [...stored.sites.map(({ id }) => id), ...newFavourites.map(({ siteId }) => siteId)];
@@ -136,7 +136,8 @@ async function readPlaceSet(store: Store): Promise<PlaceSet> {
 
 /** Returns `stored` itself when the imported record adds nothing to it. */
 function mergeRecord<T>(stored: T | null, { ref, value }: UserRecord<T>): T {
-  if (stored === null) return value;
+  // Merging a new record with itself sorts its rows and drops the repeated ones of an edited file.
+  if (stored === null) return ref.table.merge?.(value, value) ?? value;
   const merged = ref.table.merge?.(stored, value) ?? stored;
   return isJsonEqual(merged, stored) ? stored : merged;
 }

@@ -1,0 +1,178 @@
+import { sum } from "d3-array";
+import { getCity } from "../../../dev/mock-server/cities";
+import { TEST_KEYS } from "../../../dev/testKeys";
+import {
+  addPlace,
+  createTestEnvironment,
+  restartServices,
+  type TestEnvironment,
+} from "../../../tests/support/environment";
+import {
+  createEnvironmentWithEntries,
+  exportText,
+  importText,
+  readUserEntries,
+} from "../../../tests/support/userData";
+import { reliabilitySummaryTable } from "../reliability";
+
+const SEVILLA_SITE_ID = "37.38_-5.97";
+const MADRID_SITE_ID = "40.42_-3.7";
+
+let storedEntries: [string, string][];
+
+// Sevilla is a favourite with a forecast and reliability scores. Madrid is an earlier location with a forecast.
+beforeAll(async () => {
+  const environment = createTestEnvironment();
+  const { services, adapters } = environment;
+  adapters.location.position = getCity("Madrid");
+  await services.currentLocation.enableCurrentLocation();
+  await services.currentLocation.disableCurrentLocation();
+  const { site } = await addPlace(environment, "Sevilla");
+  await services.refresh.refreshSiteForecast(site);
+  await services.refresh.runTask("reliability", site);
+  storedEntries = [...adapters.keyValueStore.entries];
+});
+
+function createOfflineDevice() {
+  const environment = createEnvironmentWithEntries(storedEntries);
+  environment.adapters.connectivity.setOnline(false);
+  return environment;
+}
+
+function readScores({ services }: TestEnvironment) {
+  return services.store.read(reliabilitySummaryTable.getRef({ siteId: SEVILLA_SITE_ID }));
+}
+
+function listSiteEntries({ adapters }: TestEnvironment, siteId: string) {
+  return [...adapters.keyValueStore.entries].filter(([key]) => key.startsWith(`site/${siteId}/`));
+}
+
+describe("measureStorage", () => {
+  test("gives a place the size of all its site's values", async () => {
+    const device = createOfflineDevice();
+
+    const { sites } = await device.services.userData.measureStorage();
+
+    expect(sites[0].totalByteCount).toBe(
+      sum(listSiteEntries(device, SEVILLA_SITE_ID), ([, text]) => text.length),
+    );
+  });
+
+  test("lists an earlier location as a site without places", async () => {
+    const { sites } = await createOfflineDevice().services.userData.measureStorage();
+
+    expect(sites[1]).toMatchObject({ site: { name: "Madrid" }, places: [] });
+  });
+
+  test("follows a value that grows after the first measurement", async () => {
+    const { userData, places } = createOfflineDevice().services;
+    const before = await userData.measureStorage();
+
+    await places.renamePlace(before.sites[0].places[0].id, "Sevilla1234");
+
+    expect((await userData.measureStorage()).totalByteCount).toBe(before.totalByteCount + 4);
+  });
+});
+
+describe("clearDownloadedData", () => {
+  test("keeps every user record", async () => {
+    const device = createOfflineDevice();
+    const expectedEntries = readUserEntries(device);
+
+    await device.services.userData.clearDownloadedData();
+
+    expect(readUserEntries(device)).toEqual(expectedEntries);
+  });
+
+  test("leaves identical reliability scores, offline and after a restart", async () => {
+    const device = createOfflineDevice();
+    const expectedScores = await readScores(device);
+
+    await device.services.userData.clearDownloadedData();
+    restartServices(device);
+
+    expect(JSON.stringify(expectedScores)).toContain("typicalErrorC");
+    expect(await readScores(device)).toEqual(expectedScores);
+  });
+
+  test("for one site removes only that site's downloads", async () => {
+    const { userData, forecast } = createOfflineDevice().services;
+
+    await userData.clearDownloadedData(MADRID_SITE_ID);
+
+    expect(await forecast.getForecast(MADRID_SITE_ID)).toBeNull();
+    expect(await forecast.getForecast(SEVILLA_SITE_ID)).not.toBeNull();
+  });
+});
+
+test("an import gives a new device the same reliability scores without a connection", async () => {
+  const [source, target] = [createOfflineDevice(), createTestEnvironment()];
+  target.adapters.connectivity.setOnline(false);
+
+  await importText(target, await exportText(source));
+
+  expect(await readScores(target)).toEqual(await readScores(source));
+});
+
+describe("deleteEarlierLocation", () => {
+  test("removes every record of the site", async () => {
+    const device = createOfflineDevice();
+
+    await device.services.userData.deleteEarlierLocation(MADRID_SITE_ID);
+
+    expect(listSiteEntries(device, MADRID_SITE_ID)).toEqual([]);
+  });
+
+  test("keeps a site that a place refers to", async () => {
+    const { userData, places } = createOfflineDevice().services;
+
+    await userData.deleteEarlierLocation(SEVILLA_SITE_ID);
+
+    expect(await places.listPlaces()).toHaveLength(1);
+  });
+});
+
+describe("eraseEverything", () => {
+  test("empties the key-value store, values that were set aside included", async () => {
+    const { services, adapters } = createEnvironmentWithEntries([
+      ...storedEntries,
+      ["corrupt/place/a@1", "{"],
+    ]);
+
+    await services.userData.eraseEverything();
+
+    expect([...adapters.keyValueStore.entries.keys()]).toEqual([]);
+  });
+
+  test("empties the secure store", async () => {
+    const { services, adapters } = createTestEnvironment();
+    await services.apiKeys.saveKey("france", TEST_KEYS.france);
+    expect(adapters.secureStore.entries.size).toBe(1);
+
+    await services.userData.eraseEverything();
+
+    expect(adapters.secureStore.entries.size).toBe(0);
+  });
+
+  test("deletes the export file from the cache directory", async () => {
+    const device = createOfflineDevice();
+    await exportText(device);
+
+    await device.services.userData.eraseEverything();
+
+    expect(device.adapters.documents.sharedFile).toBeNull();
+  });
+
+  test("discards a forecast that arrives afterwards", async () => {
+    const device = createEnvironmentWithEntries(storedEntries);
+    const { userData, refresh, places } = device.services;
+    const [{ site }] = await places.listPlaces();
+    const { handlers } = device.mockServer;
+    const handleForecast = handlers.forecast;
+    handlers.forecast = (request) => userData.eraseEverything().then(() => handleForecast(request));
+
+    await refresh.refreshSiteForecast(site, { isForced: true });
+
+    expect(listSiteEntries(device, SEVILLA_SITE_ID)).toEqual([]);
+  });
+});

@@ -1,16 +1,11 @@
 import { getPresentWeather } from "@/domain/forecast";
-import { createLocalization } from "@/i18n";
 import { buildForecast } from "../../../tests/support/buildForecast";
+import { buildLocalization } from "../../../tests/support/localization";
 import { buildRainChart, buildTemperatureChart } from "./buildDailyCharts";
 import { buildHourlyChart } from "./buildHourlyChart";
 import { describeComparisonPreview, describeTimeDifference } from "./describeDifference";
 
 const NOW = Date.parse("2027-01-09T13:20:00Z");
-
-function buildLocalization(tempUnit = "C") {
-  const settings = { language: "en", tempUnit, windUnit: "kmh", rainUnit: "mm", pressureUnit: "hPa" };
-  return createLocalization(settings, { uses24HourClock: true });
-}
 
 function buildPlace(name, options) {
   const forecast = buildForecast(options);
@@ -31,7 +26,7 @@ test.each([
       buildPlace("Paris", { getHour: () => ({ tempC: secondC }) }),
     ];
 
-    expect(describeComparisonPreview(places, buildLocalization(tempUnit))?.text).toBe(expected);
+    expect(describeComparisonPreview(places, buildLocalization({ tempUnit }))?.text).toBe(expected);
   },
 );
 
@@ -113,7 +108,7 @@ test("a Fahrenheit axis labels its ticks without converting them twice", () => {
     [buildPlace("Sevilla"), buildPlace("Paris")],
     "tempC",
     NOW,
-    buildLocalization("F"),
+    buildLocalization({ tempUnit: "F" }),
   );
 
   expect(chart.formatYTick(50)).toBe("50°");

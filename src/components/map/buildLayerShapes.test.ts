@@ -1,17 +1,9 @@
-import { createLocalization } from "@/i18n";
 import { buildGrid, GRID_TIME } from "../../../tests/support/buildGrid";
+import { buildLocalization } from "../../../tests/support/localization";
 import { buildLayerShapes } from "./buildLayerShapes";
 
 function buildShapes(layer, getValues, units = {}) {
-  const settings = {
-    language: "en",
-    tempUnit: "C",
-    windUnit: "kmh",
-    rainUnit: "mm",
-    pressureUnit: "hPa",
-    ...units,
-  };
-  return buildLayerShapes(layer, buildGrid(getValues), GRID_TIME, createLocalization(settings, {}));
+  return buildLayerShapes(layer, buildGrid(getValues), GRID_TIME, buildLocalization(units));
 }
 
 const getEastwardRise = ({ lon }) => ({ pressureHPa: 1012 + 2 * (lon + 6) });
@@ -42,7 +34,7 @@ test.each([
   { from: "west", windDirectionDeg: 270, eastward: 1, northward: 0 },
   { from: "north", windDirectionDeg: 360, eastward: 0, northward: -1 },
 ])("the arrow of a wind from the $from points away from it", ({ windDirectionDeg, eastward, northward }) => {
-  const [[tail, tip]] = buildShapes("wind", () => ({ windDirectionDeg })).lines;
+  const [tail, tip] = buildShapes("wind", () => ({ windDirectionDeg })).lines[0].points;
 
   const length = Math.hypot(tip.lon - tail.lon, tip.lat - tail.lat);
   expect((tip.lon - tail.lon) / length).toBeCloseTo(eastward);
@@ -52,7 +44,9 @@ test.each([
 test("every arrow between winds from 350° and 10° points south", () => {
   const { lines } = buildShapes("wind", ({ lon }) => ({ windDirectionDeg: lon < -6 ? 350 : 10 }));
 
-  expect(new Set(lines.map(([tail, tip]) => Math.sign(tip.lat - tail.lat)))).toEqual(new Set([-1]));
+  expect(new Set(lines.map(({ points: [tail, tip] }) => Math.sign(tip.lat - tail.lat)))).toEqual(
+    new Set([-1]),
+  );
 });
 
 test("calm air has no arrows", () => {

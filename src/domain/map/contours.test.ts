@@ -1,7 +1,7 @@
 import { cross, range } from "d3-array";
 import { polygonContains } from "d3-polygon";
 import fc from "fast-check";
-import { computeBands, computeIsolines } from "./contours";
+import { computeBands, computeIsolines, traceContours } from "./contours";
 import { interpolateField } from "./field";
 import { projectCoordinates } from "./mercator";
 
@@ -11,6 +11,9 @@ function buildField(getValue) {
   const values = cross(range(9), range(9), (row, column) => getValue(column, row));
   return interpolateField(GRID_WINDOW, values, 6);
 }
+
+const traceBands = (field, thresholds) => computeBands(traceContours(field, thresholds));
+const traceIsolines = (field, thresholds) => computeIsolines(traceContours(field, thresholds));
 
 function getGridPosition(coordinates) {
   const { x, y } = projectCoordinates(coordinates);
@@ -32,14 +35,14 @@ function isInBand({ rings }, position) {
 const paraboloid = buildField((column, row) => (column - 4) ** 2 + (row - 4) ** 2);
 
 test.each([1.5, 2, 2.75])("the isoline of a paraboloid at r² is a circle of radius r = %d", (radius) => {
-  const isolines = computeIsolines(paraboloid, [radius ** 2]);
+  const isolines = traceIsolines(paraboloid, [radius ** 2]);
 
   expect(isolines).toHaveLength(1);
   for (const point of isolines[0].points) expect(getRadius(point)).toBeCloseTo(radius, 2);
 });
 
 test("an isoline that leaves the grid ends at its border instead of following it", () => {
-  const [{ points }] = computeIsolines(
+  const [{ points }] = traceIsolines(
     buildField((column) => column),
     [2.25],
   );
@@ -50,11 +53,11 @@ test("an isoline that leaves the grid ends at its border instead of following it
 });
 
 test("a circle that the border cuts becomes one arc in each corner", () => {
-  expect(computeIsolines(paraboloid, [4.5 ** 2])).toHaveLength(4);
+  expect(traceIsolines(paraboloid, [4.5 ** 2])).toHaveLength(4);
 });
 
 test("the band of a paraboloid between 1.5² and 2.5² is an annulus with those radii", () => {
-  const [{ rings }] = computeBands(paraboloid, [1.5 ** 2, 2.5 ** 2]);
+  const [{ rings }] = traceBands(paraboloid, [1.5 ** 2, 2.5 ** 2]);
 
   expect(rings).toHaveLength(2);
   for (const point of rings[0]) expect(getRadius(point)).toBeCloseTo(2.5, 2);
@@ -69,7 +72,7 @@ test("each sample of any field lies in the band of its value and in no other", (
     fc.property(valuesArbitrary, sampleIndex, sampleIndex, (values, x, y) => {
       const field = interpolateField(GRID_WINDOW, values, 6);
 
-      const bands = computeBands(field, thresholds).filter((band) => isInBand(band, [x / 6, y / 6]));
+      const bands = traceBands(field, thresholds).filter((band) => isInBand(band, [x / 6, y / 6]));
 
       const expected = thresholds.findLast((threshold) => threshold <= field.samples[y * field.width + x]);
       expect(bands.map(({ value }) => value)).toEqual([expected]);
@@ -81,5 +84,5 @@ test("each sample of any field lies in the band of its value and in no other", (
 test("interpolation invents no rain away from a single wet point", () => {
   const field = buildField((column, row) => (column === 4 && row === 4 ? 50 : 0));
 
-  expect(computeBands(field, [0.1])).toHaveLength(1);
+  expect(traceBands(field, [0.1])).toHaveLength(1);
 });

@@ -20,42 +20,51 @@ export interface Band {
   rings: Coordinates[][];
 }
 
-export interface Isoline {
+interface Isoline {
   value: number;
   points: Coordinates[];
 }
 
+/** For each threshold, the polygons in which the field is at least that value. */
+interface Contours {
+  field: Field;
+  levels: { value: number; polygons: Ring[][] }[];
+}
+
+export function traceContours(field: Field, thresholds: number[]): Contours {
+  const generateContours = contours().size([field.width, field.height]).thresholds(thresholds);
+  const levels = generateContours(field.samples).map(({ value, coordinates }) => ({
+    value,
+    polygons: coordinates as Ring[][],
+  }));
+  return { field, levels };
+}
+
 /**
- * Returns the areas between consecutive ascending `thresholds`; the last band has no upper limit.
+ * Returns the areas between consecutive thresholds; the last band has no upper limit.
  * They do not overlap, so that translucent fills keep their colour.
  */
-export function computeBands(field: Field, thresholds: number[]): Band[] {
-  const levels = thresholds.map((threshold, index) =>
-    tracePolygons(field, threshold).map((rings) =>
-      rings.map((ring) => trimBorder(field, ring, (thresholds.length - index) * BORDER_GAP)),
+export function computeBands({ field, levels }: Contours): Band[] {
+  const trimmedLevels = levels.map(({ polygons }, index) =>
+    polygons.map((rings) =>
+      rings.map((ring) => trimBorder(field, ring, (levels.length - index) * BORDER_GAP)),
     ),
   );
-  return thresholds.flatMap((value, index) =>
-    subtractNestedPolygons(levels[index], levels[index + 1] ?? []).map((rings) => ({
+  return levels.flatMap(({ value }, index) =>
+    subtractNestedPolygons(trimmedLevels[index], trimmedLevels[index + 1] ?? []).map((rings) => ({
       value,
       rings: rings.map((ring) => convertToCoordinates(field, ring)),
     })),
   );
 }
 
-export function computeIsolines(field: Field, thresholds: number[]): Isoline[] {
-  return thresholds.flatMap((value) =>
-    tracePolygons(field, value)
+export function computeIsolines({ field, levels }: Contours): Isoline[] {
+  return levels.flatMap(({ value, polygons }) =>
+    polygons
       .flat()
       .flatMap((ring) => splitAtBorder(field, ring))
       .map((line) => ({ value, points: convertToCoordinates(field, line) })),
   );
-}
-
-/** Returns the polygons in which the field is at least `threshold`. */
-function tracePolygons({ width, height, samples, max }: Field, threshold: number): Ring[][] {
-  if (threshold > max) return [];
-  return contours().size([width, height]).contour(samples, threshold).coordinates as Ring[][];
 }
 
 /** Moves the points on the border to `margin` outside the outermost samples. */

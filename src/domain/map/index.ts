@@ -1,5 +1,3 @@
-export * from "./contours";
-export * from "./field";
 export * from "./grid";
 export * from "./layerGeometry";
 export * from "./layers";

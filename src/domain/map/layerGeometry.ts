@@ -1,14 +1,14 @@
 import { range, tickStep } from "d3-array";
 import type { Coordinates, Instant, Units } from "@/types";
 import { convertQuantity } from "../units";
-import { computeBands, computeIsolines, type Band } from "./contours";
+import { computeBands, computeIsolines, traceContours, type Band } from "./contours";
 import { interpolateField } from "./field";
 import { getGridCoordinates, listInnerPositions, readGridValues, type Grid } from "./grid";
 import type { GridLayer } from "./layers";
 import { computeWindArrows, readWindValues } from "./wind";
 
-const SAMPLES_PER_CELL = 6;
-const TARGET_BAND_COUNT = 14;
+const SAMPLES_PER_CELL = 5;
+const TARGET_BAND_COUNT = 12;
 const TARGET_ISOBAR_COUNT = 9;
 
 /** Off the provider's decimals: a threshold equal to a flat area's value would trace rounding noise. */
@@ -70,7 +70,7 @@ export function computeLayerGeometry(
 
 function computeBandGeometry(grid: Grid, values: number[], thresholds: number[]): LayerGeometry {
   const field = interpolateField(grid, values, SAMPLES_PER_CELL);
-  return { bands: computeBands(field, offsetThresholds(thresholds)), lines: [], labels: [] };
+  return { bands: computeBands(traceContours(field, offsetThresholds(thresholds))), lines: [], labels: [] };
 }
 
 /** Isobars lie at round values of the user's unit, and the bands between them share their edges. */
@@ -79,9 +79,10 @@ function computeIsobarGeometry(grid: Grid, valuesHPa: number[], units: Units): L
   const { value: unitsPerHPa, decimalCount } = convertQuantity("pressure", 1, units);
   const step = selectStep((field.max - field.min) * unitsPerHPa, TARGET_ISOBAR_COUNT, 10 ** -decimalCount);
   const thresholdsHPa = offsetThresholds(listMultiples(step / unitsPerHPa, field.min, field.max));
-  const isobars = computeIsolines(field, thresholdsHPa.slice(1));
+  const contours = traceContours(field, thresholdsHPa);
+  const isobars = computeIsolines(contours);
   return {
-    bands: computeBands(field, thresholdsHPa),
+    bands: computeBands(contours),
     lines: isobars.map(({ points }) => points),
     labels: isobars
       .filter(({ points }) => points.length >= MIN_LABELLED_POINT_COUNT)

@@ -34,7 +34,7 @@ export function useLayerQuery<Data extends object>(
   loadData: ((signal: AbortSignal) => Promise<Data>) | null,
 ): LoadState & { data: Data | undefined } {
   const { clock } = useServices();
-  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery<Data>({
+  const { data, error, isPlaceholderData, refetch } = useQuery<Data>({
     queryKey,
     queryFn: loadData ? ({ signal }) => loadData(signal) : skipToken,
     placeholderData: keepPreviousData,
@@ -48,7 +48,7 @@ export function useLayerQuery<Data extends object>(
   return {
     data,
     error,
-    isLoading: isFetching && (isPlaceholderData || !data),
+    isLoading: !error && (isPlaceholderData || !data),
     retryLoad: () => void refetch(),
   };
 }

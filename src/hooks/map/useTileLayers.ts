@@ -23,7 +23,7 @@ export function useRadarLayer(
     isEnabled ? map.loadRadarFrames : null,
   );
   const selectedFrame = frames.find(({ time }) => time === selectedTime) ?? frames.at(-1);
-  const { data: visibleFrame, isLoading: isWaitingForQuota } = useLayerQuery(
+  const { data: visibleFrame, isLoading: isFramePending } = useLayerQuery(
     ["radarFrame", selectedFrame, viewport],
     isEnabled && selectedFrame && viewport
       ? (signal) => map.reserveRadarTiles(selectedFrame, viewport, signal).then(() => selectedFrame)
@@ -32,7 +32,7 @@ export function useRadarLayer(
 
   const state = {
     ...loadState,
-    isLoading: loadState.isLoading || isWaitingForQuota,
+    isLoading: !loadState.error && isFramePending,
     frameTimes: frames.map(({ time }) => time),
     frameIndex: selectedFrame ? frames.indexOf(selectedFrame) : 0,
   };

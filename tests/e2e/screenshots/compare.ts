@@ -1,13 +1,12 @@
 import { searchPlaces } from "@/services/places";
 import type { Place } from "@/types";
 import { HOUR_MS } from "@/utils";
-import { addPlace, type TestEnvironment } from "../../support/environment";
-import { refuseBulkProviders } from "../../support/refuseBulkProviders";
+import { addPlace, suspendBulkProviders, type TestEnvironment } from "../../support/environment";
 import type { Scenario } from "../scenario";
 
 async function arrangeFavourites(environment: TestEnvironment): Promise<Place> {
   const { places, refresh } = environment.services;
-  refuseBulkProviders(environment);
+  suspendBulkProviders(environment);
   await addPlace(environment, "Paris");
   const place = await addPlace(environment, "Sevilla");
   await places.selectPlace(place.id);

@@ -1,13 +1,12 @@
 import type { MapLayer } from "@/domain/map";
-import { addPlace, type TestEnvironment } from "../../support/environment";
-import { refuseBulkProviders } from "../../support/refuseBulkProviders";
+import { addPlace, suspendBulkProviders, type TestEnvironment } from "../../support/environment";
 import type { Scenario } from "../scenario";
 
 const TILE_LOAD_MS = 2_500;
 const RAINY_TIME = "2027-01-12T14:20:00Z";
 
 async function arrangePlaces(environment: TestEnvironment, cityNames: string[]): Promise<void> {
-  refuseBulkProviders(environment);
+  suspendBulkProviders(environment);
   for (const cityName of cityNames) {
     const place = await addPlace(environment, cityName);
     await environment.services.places.selectPlace(place.id);

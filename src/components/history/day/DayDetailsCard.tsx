@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLayout, useLocalization } from "@/contexts";
+import { useLocalization } from "@/contexts";
 import type { DATASET_VARIABLES, HistoryDay } from "@/domain/climate";
 import type { QuantityKind } from "@/domain/units";
 import { colors } from "@/theme";
 import { HOUR_MS } from "@/utils";
+import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { AppText, Card, Grid, IconBadge, SpokenGroup, type IconName } from "../../ui";
 
 type DetailVariable = (typeof DATASET_VARIABLES.extended)[number];
@@ -25,10 +26,10 @@ interface DayDetailsCardProps {
 
 export function DayDetailsCard({ day }: DayDetailsCardProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
-  const { isCompact } = useLayout();
+  const isStacked = useIsRowStacked();
   return (
     <Card title={t("history.details.title")}>
-      <Grid columnCount={isCompact ? 1 : 2}>
+      <Grid columnCount={isStacked ? 1 : 2}>
         {(Object.keys(DETAIL_STYLES) as DetailVariable[]).map((variable) => {
           const { icon, color, kind } = DETAIL_STYLES[variable];
           const value = day[variable];

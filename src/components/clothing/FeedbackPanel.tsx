@@ -7,6 +7,9 @@ import { colors } from "@/theme";
 import { applyOpacity } from "@/utils";
 import { AppText, Icon, Touchable, type IconName } from "../ui";
 
+/** The window width, in units of scaled text, at which three buttons fit with the icon beside the label. */
+const INLINE_ICON_MIN_WIDTH = 384;
+
 const VERDICT_ICONS: Record<Verdict, { name: IconName; color: string }> = {
   tooCold: { name: "snowflake", color: colors.blue },
   right: { name: "thumb-up-outline", color: colors.green },
@@ -73,6 +76,8 @@ interface VerdictButtonProps {
 
 function VerdictButton({ verdict, isSelected, onPress }: VerdictButtonProps): ReactNode {
   const { t } = useLocalization();
+  const { windowWidth, textScale, isCompact } = useLayout();
+  const isIconAbove = !isCompact && windowWidth / textScale < INLINE_ICON_MIN_WIDTH;
   const icon = VERDICT_ICONS[verdict];
   const label = t(`clothing.feedback.${verdict}`);
   return (
@@ -84,7 +89,7 @@ function VerdictButton({ verdict, isSelected, onPress }: VerdictButtonProps): Re
       className="grow"
     >
       <View
-        className="grow flex-row items-center justify-center gap-1 rounded-control border px-1.5 py-2"
+        className={`grow items-center justify-center gap-1 rounded-control border px-1.5 py-2 ${isIconAbove ? "" : "flex-row"}`}
         style={{
           borderColor: isSelected ? icon.color : colors.outline,
           backgroundColor: isSelected ? applyOpacity(icon.color, 0.18) : colors.raised,

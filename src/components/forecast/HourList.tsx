@@ -2,11 +2,11 @@ import { groups } from "d3-array";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { SectionList, View, type RefreshControlProps } from "react-native";
 import { useLocalization } from "@/contexts";
-import { capitalizeText } from "@/i18n";
 import { colors } from "@/theme";
 import type { ForecastHour, Instant, IsoDate } from "@/types";
 import { getLocalDate, HOUR_MS } from "@/utils";
 import { AppText, CreditLink, Icon, Touchable, useBottomClearance } from "../ui";
+import { DateHeading } from "./DateHeading";
 import { HourRow } from "./HourRow";
 import { createTemperatureScale } from "./temperatureScale";
 
@@ -73,18 +73,16 @@ interface DayHeaderProps {
   today: IsoDate;
 }
 
+/** The canvas behind its round corners hides the rows that scroll under it. */
 function DayHeader({ date, today }: DayHeaderProps): ReactNode {
-  const { display } = useLocalization();
   return (
     <View className="bg-canvas">
-      <View
-        accessible
-        accessibilityRole="header"
-        className="flex-row flex-wrap items-baseline justify-between gap-x-3 rounded-t-card border border-b-0 border-line bg-card px-4 pb-2 pt-4"
-      >
-        <AppText variant="cardTitle">{capitalizeText(display.formatRelativeDate(date, today))}</AppText>
-        <AppText variant="secondary">{display.formatDate(date, "dayMonth")}</AppText>
-      </View>
+      <DateHeading
+        date={date}
+        today={today}
+        variant="cardTitle"
+        className="justify-between rounded-t-card border border-b-0 border-line bg-card px-4 pb-2 pt-4"
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AdviceSummary } from "@/components/clothing";
+import { DateHeading } from "@/components/forecast";
 import { AppText, Card, Grid } from "@/components/ui";
 import { WeatherIcon } from "@/components/weather";
 import { useLayout, useLocalization, useSettings } from "@/contexts";
@@ -12,7 +13,7 @@ import {
 } from "@/domain/clothing";
 import { getPeriodSkyState, listHoursBetween } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
-import { capitalizeText, describeSkyState } from "@/i18n";
+import { describeSkyState } from "@/i18n";
 import { describeComfortOffset } from "@/i18n/describeComfortOffset";
 import type { Forecast, Place } from "@/types";
 import { addDays, getLocalDate } from "@/utils";
@@ -29,21 +30,13 @@ export function ClothingSegment({ place, weather: { forecast, now } }: ClothingS
   const localization = useLocalization();
   const { comfortOffsetC } = useSettings();
   const { isTablet } = useLayout();
-  const { display } = localization;
   const today = getLocalDate(now, forecast.timezone);
   const dates = LEAD_DAYS.map((leadDays) => addDays(today, leadDays));
   return (
     <SegmentScrollView place={place}>
       {dates.map((date) => (
         <View key={date} className="gap-2">
-          <View
-            accessible
-            accessibilityRole="header"
-            className="flex-row flex-wrap items-baseline gap-x-2.5 px-1 pt-1"
-          >
-            <AppText variant="detailTitle">{capitalizeText(display.formatRelativeDate(date, today))}</AppText>
-            <AppText variant="secondary">{display.formatDate(date, "dayMonth")}</AppText>
-          </View>
+          <DateHeading date={date} today={today} variant="detailTitle" className="px-1 pt-1" />
           <Grid columnCount={isTablet ? 3 : 1}>
             {listDayParts(date, forecast.timezone).map((period) => (
               <DayPartCard

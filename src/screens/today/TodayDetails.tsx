@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ChartCard } from "@/components/charts";
 import { buildHourlyChart } from "@/components/forecast";
 import { TileGrid } from "@/components/today";
-import { CreditLink, TwoPaneLayout } from "@/components/ui";
+import { CreditLink, Grid } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
 import { listSurroundingHours } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
@@ -22,43 +22,37 @@ interface TodayDetailsProps {
 
 export function TodayDetails({ place, weather, hasTwoColumns }: TodayDetailsProps): ReactNode {
   const narrowTileColumnCount = useLayout().isCompact ? 1 : 2;
-  const chart = weather && <SurroundingHoursCard weather={weather} />;
-  const nextDays = weather && <NextDaysCard siteId={place.siteId} weather={weather} />;
-  const tiles = weather && (
-    <TileGrid {...weather} coordinates={place.site} columnCount={hasTwoColumns ? 3 : narrowTileColumnCount} />
-  );
-
-  if (!hasTwoColumns) {
-    return (
-      <>
-        {chart}
-        <ReliabilityCard place={place} />
-        {nextDays}
-        {tiles}
-        <StationCard place={place} />
-        <AirQualityCard place={place} />
-        <SkyCard place={place} />
-        <CreditLink />
-      </>
-    );
-  }
   return (
     <>
-      {chart}
-      <TwoPaneLayout
-        primary={
-          <>
-            <ReliabilityCard place={place} />
-            <StationCard place={place} />
-          </>
-        }
-        secondary={nextDays}
-      />
-      {tiles}
-      <TwoPaneLayout primary={<AirQualityCard place={place} />} secondary={<SkyCard place={place} />} />
+      {weather && <SurroundingHoursCard weather={weather} />}
+      <CardPair isSideBySide={hasTwoColumns && weather !== null}>
+        <ReliabilityCard place={place} />
+        {weather && <NextDaysCard siteId={place.siteId} weather={weather} />}
+      </CardPair>
+      {weather && (
+        <TileGrid
+          {...weather}
+          coordinates={place.site}
+          columnCount={hasTwoColumns ? 3 : narrowTileColumnCount}
+        />
+      )}
+      <StationCard place={place} />
+      <CardPair isSideBySide={hasTwoColumns}>
+        <AirQualityCard place={place} />
+        <SkyCard place={place} />
+      </CardPair>
       <CreditLink />
     </>
   );
+}
+
+interface CardPairProps {
+  isSideBySide: boolean;
+  children: ReactNode;
+}
+
+function CardPair({ isSideBySide, children }: CardPairProps): ReactNode {
+  return isSideBySide ? <Grid columnCount={2}>{children}</Grid> : children;
 }
 
 interface SurroundingHoursCardProps {

@@ -37,6 +37,7 @@ async function waitUntilSettled(page: Page, { isLoadingState }: Scenario): Promi
     .locator("[aria-busy=true]:visible:not([aria-hidden=true] *)")
     .first()
     .waitFor({ state: "detached" });
+  await page.waitForTimeout(SETTLE_MS);
 }
 
 /** Returns the problems found on the screen. */

@@ -1,6 +1,7 @@
 import "./setupNode";
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 // The test renderer has no native scroll view whose offset Reanimated could observe.
@@ -12,6 +13,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// The preset's default window is as wide as a tablet.
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 configure({ asyncUtilTimeout: 30_000 });
 

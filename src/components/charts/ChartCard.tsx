@@ -11,8 +11,8 @@ import type { ChartModel } from "./chartModel";
 import { ChartPlot } from "./ChartPlot";
 import { computeChartLayout, hasChartValues } from "./computeChartLayout";
 
-/** The page margins, card padding and card borders around a chart on a phone. */
-const PHONE_HORIZONTAL_INSET = 4 * spacing.page + 2;
+/** The page margins, card padding and card borders around a chart. */
+const HORIZONTAL_INSET = 4 * spacing.page + 2;
 
 interface ChartCardProps {
   /** The chart's answer, as a short sentence. */
@@ -27,8 +27,8 @@ interface ChartCardProps {
 /** A chart with its touch cursor, spoken summary, point-by-point navigation, audio graph and empty state. */
 export function ChartCard({ title, chart, header, children }: ChartCardProps): ReactNode {
   const { t } = useLocalization();
-  const { windowWidth, textScale } = useLayout();
-  const [width, handleLayout] = useMeasuredWidth(windowWidth - PHONE_HORIZONTAL_INSET);
+  const { windowWidth, textScale, isTablet } = useLayout();
+  const [width, handleLayout] = useMeasuredWidth(windowWidth / (isTablet ? 2 : 1) - HORIZONTAL_INSET);
   const layout = hasChartValues(chart) ? computeChartLayout(chart, width, textScale) : null;
 
   return (

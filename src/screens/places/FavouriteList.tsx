@@ -61,7 +61,7 @@ export function FavouriteList({ favourites, scrollRef, onSelect }: FavouriteList
         }
         leading={
           <Sortable.Handle>
-            <View className="h-20 w-11 items-center justify-center">
+            <View testID="drag-handle" className="h-20 w-11 items-center justify-center">
               <Icon name="drag-vertical" color={colors.secondary} />
             </View>
           </Sortable.Handle>

@@ -1,4 +1,4 @@
-import { csvParseRows } from "d3-dsv";
+import { dsvFormat } from "d3-dsv";
 import { z } from "zod";
 import { buildForecastKey, MAX_LEAD_DAYS, type ObservedTemperatures } from "@/domain/reliability";
 import type { IsoDate } from "@/types";
@@ -13,7 +13,8 @@ const TEMPERATURE_ERROR = `must be from ${TEMPERATURE_RANGE_C.min} to ${TEMPERAT
 
 const temperatureSchema = z
   .string()
-  .regex(/^([+-]?\d*\.?\d+)?$/, "must be a number such as -3.5, or empty")
+  .overwrite((text) => text.replace(",", ".").replace("−", "-"))
+  .regex(/^([+-]?\d*\.?\d+(e[+-]?\d+)?)?$/i, "must be a number such as -3.5, or empty")
   .transform((text) => (text === "" ? null : Number(text)))
   .pipe(
     z
@@ -26,7 +27,11 @@ const temperatureSchema = z
 const rowSchema = z.object({
   targetDate: z.iso.date("must be a date such as 2026-07-31"),
   leadDays: z.coerce.number(LEAD_ERROR).int(LEAD_ERROR).min(1, LEAD_ERROR).max(MAX_LEAD_DAYS, LEAD_ERROR),
-  model: z.string().min(1, "must not be empty").normalize().toLowerCase(),
+  model: z
+    .string()
+    .normalize()
+    .toLowerCase()
+    .regex(/^[\p{L}\d][\p{L}\d_. -]*$/u, "must be a name such as best_match"),
   forecastMaxC: temperatureSchema,
   forecastMinC: temperatureSchema,
   observedMaxC: temperatureSchema,
@@ -46,17 +51,22 @@ export interface VerificationData {
 function findColumnIndex(header: string[], name: string): number {
   const indexes = header.flatMap((cell, index) => (cell.toLowerCase() === name.toLowerCase() ? [index] : []));
   if (indexes.length === 1) return indexes[0];
-  throw new Error(
-    `the header must have one column "${name}", found ${indexes.length}. ` +
-      `Expected comma-separated UTF-8 text with the columns ${COLUMN_NAMES.join()}`,
-  );
+  throw new Error(`the header must have one column "${name}", found ${indexes.length}`);
+}
+
+/** Returns the non-empty rows from the header on, split at the delimiter that the header uses. */
+function splitTable(text: string): { rowNumber: number; cells: string[] }[] {
+  const headerLine = text.split(/[\r\n]/).find((line) => /targetDate/i.test(line));
+  const rows = dsvFormat(headerLine?.match(/[,;\t]/)?.[0] ?? ",")
+    .parseRows(text, (cells, index) => ({ rowNumber: index + 1, cells: cells.map((cell) => cell.trim()) }))
+    .filter(({ cells }) => cells.some((cell) => cell !== ""));
+  const headerIndex = rows.findIndex(({ cells }) => cells.some((cell) => /^targetDate$/i.test(cell)));
+  if (headerIndex !== -1) return rows.slice(headerIndex);
+  throw new Error(`the file has no header row. Expected UTF-8 text with the columns ${COLUMN_NAMES.join()}`);
 }
 
 function parseRows(text: string): Row[] {
-  const [header, ...records] = csvParseRows(text)
-    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map((cell) => cell.trim()) }))
-    .filter(({ cells }) => cells.some((cell) => cell !== ""));
-  if (!header) throw new Error("the file is empty");
+  const [header, ...records] = splitTable(text);
   const columns = COLUMN_NAMES.map((name) => ({ name, index: findColumnIndex(header.cells, name) }));
 
   return records.map(({ rowNumber, cells }) => {

@@ -27,7 +27,7 @@ interface RainCardProps {
 export function RainCard({ rain, leadDays }: RainCardProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
   const formatRuleValues = useRuleValues();
-  const { basis, sampleCount, forecastCount, hitCount, unforecastCount } = rain;
+  const { basis, sampleCount, forecastCount, unforecastCount } = rain;
 
   if (sampleCount < MIN_SAMPLE_COUNT) {
     const progress = t("reliability.collecting.progress", { sampleCount, minDayCount: MIN_SAMPLE_COUNT });

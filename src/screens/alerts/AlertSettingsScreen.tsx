@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { StatusRow, ThresholdSlider } from "@/components/alerts";
-import { Card, RowList, ScreenLayout, SwitchRow, TwoPaneLayout } from "@/components/ui";
+import { ScreenLayout, TwoPaneLayout } from "@/components/ui";
 import { useLocalization, useSettings } from "@/contexts";
 import { findKeyProblem } from "@/domain/api-keys";
 import { useUpdateSettings } from "@/hooks";
@@ -10,8 +10,7 @@ import { useApiKeyState } from "@/hooks/api-keys";
 import { colors } from "@/theme";
 import type { RootScreenProps } from "@/types";
 import { AlertDeliveryCard } from "./AlertDeliveryCard";
-
-type AlertSwitchName = "anomalyAlertsOn" | "recordAlertsOn" | "warningAlertsOn";
+import { AlertSwitchCard } from "./AlertSwitchCard";
 
 export function AlertSettingsScreen({ navigation }: RootScreenProps<"AlertSettings">): ReactNode {
   const { t } = useLocalization();
@@ -21,11 +20,6 @@ export function AlertSettingsScreen({ navigation }: RootScreenProps<"AlertSettin
   const keyStates = [useApiKeyState("spain"), useApiKeyState("france")];
   const lacksWarningKey = keyStates.every((state) => state && findKeyProblem(state, "warnings"));
   const isAnyAlertOn = anomalyAlertsOn || recordAlertsOn || warningAlertsOn;
-
-  function setSwitch(name: AlertSwitchName, isOn: boolean): void {
-    updateSettings({ [name]: isOn });
-    if (isOn && permission !== "granted") requestPermission();
-  }
 
   return (
     <ScreenLayout
@@ -46,58 +40,27 @@ export function AlertSettingsScreen({ navigation }: RootScreenProps<"AlertSettin
       <TwoPaneLayout
         primary={
           <>
-            <Card>
-              <RowList>
-                <SwitchRow
-                  icon="thermometer-alert"
-                  iconColor={colors.coral}
-                  title={t("alerts.channels.anomalies")}
-                  subtitle={t("alerts.settings.anomaliesSubtitle")}
-                  isOn={anomalyAlertsOn}
-                  onChange={(isOn) => setSwitch("anomalyAlertsOn", isOn)}
-                />
-              </RowList>
+            <AlertSwitchCard channelId="anomalies" onEnable={requestPermission}>
               <ThresholdSlider
                 thresholdC={anomalyThresholdC}
                 onChange={(value) => updateSettings({ anomalyThresholdC: value })}
               />
-            </Card>
-            <Card>
-              <RowList>
-                <SwitchRow
-                  icon="trophy-outline"
-                  iconColor={colors.violet}
-                  title={t("alerts.channels.records")}
-                  subtitle={t("alerts.settings.recordsSubtitle")}
-                  isOn={recordAlertsOn}
-                  onChange={(isOn) => setSwitch("recordAlertsOn", isOn)}
-                />
-              </RowList>
-            </Card>
+            </AlertSwitchCard>
+            <AlertSwitchCard channelId="records" onEnable={requestPermission} />
           </>
         }
         secondary={
           <>
-            <Card>
-              <RowList>
-                <SwitchRow
-                  icon="alert-outline"
-                  iconColor={colors.yellow}
-                  title={t("alerts.channels.warnings")}
-                  subtitle={t("alerts.settings.warningsSubtitle")}
-                  isOn={warningAlertsOn}
-                  onChange={(isOn) => setSwitch("warningAlertsOn", isOn)}
-                />
-              </RowList>
+            <AlertSwitchCard channelId="warnings" onEnable={requestPermission}>
               {lacksWarningKey && (
                 <StatusRow
                   icon="shield-key-outline"
                   title={t("alerts.settings.needsKey")}
                   actionLabel={t("alerts.settings.addKey")}
-                  onPress={() => navigation.navigate("ApiKeys")}
+                  onPress={() => navigation.navigate("ApiKeys", undefined, { pop: true })}
                 />
               )}
-            </Card>
+            </AlertSwitchCard>
             <AlertDeliveryCard />
           </>
         }

@@ -6,7 +6,6 @@ import { KEY_PROVIDERS, WARNING_PAGE_URLS } from "@/config/keyProviders";
 import { useLocalization } from "@/contexts";
 import { findNationalProvider } from "@/domain/warnings";
 import { useWarnings } from "@/hooks/warnings";
-import { colors } from "@/theme";
 import type { RootScreenProps, Site } from "@/types";
 import type { NationalProvider } from "@/types/apiKeys";
 import { PlaceScreenLayout } from "../shared";

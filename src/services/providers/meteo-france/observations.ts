@@ -10,7 +10,7 @@ import type { KeyedRequest } from "../keyedRequest";
 import { buildRequest } from "./buildRequest";
 
 const ZERO_CELSIUS_KELVIN = 273.15;
-const VALIDATION_CHUNK_ROW_COUNT = 250;
+const VALIDATION_CHUNK_ROW_COUNT = 100;
 
 const numberCellSchema = z
   .string()

@@ -1,6 +1,5 @@
 import Slider from "@react-native-community/slider";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 import { CATALOGUES } from "@/i18n/catalogues";
 import type { Settings } from "@/types";
 import { addRefreshedPlace, createTestEnvironment } from "../support/environment";
@@ -10,9 +9,6 @@ import { listRenderedTexts, startTour, TOUR_ROUTES } from "../support/tour";
 function listMessages(node: object): string[] {
   return Object.values(node).flatMap((child) => (typeof child === "string" ? child : listMessages(child)));
 }
-
-// The preset's system text size is 2, at which the app's own setting is already capped.
-beforeAll(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } }));
 
 async function renderSettings(settings: Partial<Settings> = {}) {
   const environment = createTestEnvironment();

@@ -1,5 +1,6 @@
 import { parseStorageKey, type StorageError } from "@/services/storage";
 import { DAY_MS } from "@/utils";
+import type { MockResponse } from "../../dev/mock-server/types";
 import {
   addPlace,
   createTestEnvironment,
@@ -21,8 +22,22 @@ beforeAll(async () => {
   storedEntries = [...environment.adapters.keyValueStore.entries];
 });
 
+// Every device of a test sends the same requests, and simulating the weather is most of the cost.
+const responseCache = new Map<string, Promise<MockResponse>>();
+
+function cacheResponses({ mockServer, clock }: TestEnvironment) {
+  const { handleRequest } = mockServer;
+  mockServer.handleRequest = (url, headers) => {
+    const cacheKey = `${clock.now()} ${url}`;
+    const response = responseCache.get(cacheKey) ?? handleRequest(url, headers);
+    responseCache.set(cacheKey, response);
+    return response;
+  };
+}
+
 function createDevice(entries = storedEntries) {
   const device = createEnvironmentWithEntries(entries);
+  cacheResponses(device);
   const reportedErrors: StorageError[] = [];
   device.services.store.subscribeToErrors((error) => reportedErrors.push(error));
   return Object.assign(device, { reportedErrors });

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { joinSentences } from "@/i18n";
 import { describeByteCount } from "@/i18n/describeByteCount";

@@ -1,10 +1,12 @@
+import { groups } from "d3-array";
 import type { ReactNode } from "react";
 import { HeroCard, RecipientRow } from "@/components/settings";
-import { AppText, Card, Icon, ListRow, RowList, ScreenLayout, TwoPaneLayout } from "@/components/ui";
-import { BRIEF_VISIT_RETENTION_DAYS, REGULAR_VISIT_DAY_COUNT } from "@/config";
-import { useLocalization } from "@/contexts";
+import { AppText, Card, Grid, Icon, ListRow, RowList, ScreenLayout, TwoPaneLayout } from "@/components/ui";
+import { BRIEF_VISIT_RETENTION_DAYS, PROVIDERS, REGULAR_VISIT_DAY_COUNT } from "@/config";
+import { useLayout, useLocalization, useServices } from "@/contexts";
 import { colors } from "@/theme";
-import { ProviderCards } from "./ProviderCards";
+import { PROVIDER_IDS } from "@/types";
+import { OperatorCard } from "./OperatorCard";
 
 /** The length of 0.01° of latitude, the step to which coordinates are rounded. */
 const ROUNDING_DISTANCE_KM = 1.1;
@@ -25,6 +27,21 @@ const SYSTEM_RECIPIENTS = [
 
 export function PrivacyScreen(): ReactNode {
   const { t, buildPhrase } = useLocalization();
+  const { isTablet } = useLayout();
+  const { endpoints } = useServices().adapters.network;
+  // The HTTP client's allowlist. A provider without an endpoint is never contacted.
+  const providers = PROVIDER_IDS.flatMap((providerId) => {
+    const endpoint = endpoints[providerId];
+    return endpoint ? { providerId, endpoint } : [];
+  });
+  const operators = groups(
+    providers,
+    ({ providerId }) => PROVIDERS[providerId].operator ?? t("privacy.tileSources"),
+  );
+  const [firstOperatorCard, ...otherOperatorCards] = operators.map(([operator, operatorProviders]) => (
+    <OperatorCard key={operator} operator={operator} providers={operatorProviders} />
+  ));
+
   return (
     <ScreenLayout title={t("privacy.title")} help={t("privacy.help")}>
       <TwoPaneLayout
@@ -70,8 +87,9 @@ export function PrivacyScreen(): ReactNode {
             </Card>
           </>
         }
-        secondary={<ProviderCards />}
+        secondary={firstOperatorCard}
       />
+      <Grid columnCount={isTablet ? 2 : 1}>{otherOperatorCards}</Grid>
     </ScreenLayout>
   );
 }

@@ -1,14 +1,12 @@
-import { groups } from "d3-array";
 import type { ReactNode } from "react";
 import { RecipientRow } from "@/components/settings";
 import { Card, RowList, type IconName } from "@/components/ui";
-import { PROVIDERS } from "@/config";
-import { useLocalization, useNow, useServices } from "@/contexts";
+import { useLocalization, useNow } from "@/contexts";
 import { useRecord } from "@/hooks";
 import { convertToPhrase } from "@/i18n";
 import { providerStatusTable } from "@/services/http";
 import { colors } from "@/theme";
-import { PROVIDER_IDS, type ProviderId } from "@/types";
+import type { ProviderId } from "@/types";
 
 const PROVIDER_ICONS: Record<ProviderId, { icon: IconName; iconColor: string }> = {
   forecast: { icon: "weather-partly-cloudy", iconColor: colors.blue },
@@ -25,26 +23,22 @@ const PROVIDER_ICONS: Record<ProviderId, { icon: IconName; iconColor: string }> 
   satellite: { icon: "satellite-variant", iconColor: colors.cyan },
 };
 
-/** The HTTP client's allowlist, with one card per operator. A provider without an endpoint is never contacted. */
-export function ProviderCards(): ReactNode {
-  const { t } = useLocalization();
-  const { endpoints } = useServices().adapters.network;
-  const providers = PROVIDER_IDS.flatMap((providerId) => {
-    const endpoint = endpoints[providerId];
-    return endpoint ? { providerId, endpoint } : [];
-  });
-  return groups(
-    providers,
-    ({ providerId }) => PROVIDERS[providerId].operator ?? t("privacy.tileSources"),
-  ).map(([operator, operatorProviders]) => (
-    <Card key={operator} title={operator}>
+interface OperatorCardProps {
+  operator: string;
+  providers: ProviderRowProps[];
+}
+
+/** The providers that one organisation runs. */
+export function OperatorCard({ operator, providers }: OperatorCardProps): ReactNode {
+  return (
+    <Card title={operator} isStretched>
       <RowList>
-        {operatorProviders.map((provider) => (
+        {providers.map((provider) => (
           <ProviderRow key={provider.providerId} {...provider} />
         ))}
       </RowList>
     </Card>
-  ));
+  );
 }
 
 interface ProviderRowProps {

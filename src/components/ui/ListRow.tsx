@@ -70,6 +70,8 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps): ReactNode {
   const control = (
     <Switch
+      accessible
+      aria-checked={isOn}
       accessibilityLabel={convertToPhrase(content.title).spoken}
       value={isOn}
       onValueChange={onChange}

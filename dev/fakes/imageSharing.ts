@@ -1,7 +1,11 @@
+import type { View } from "react-native";
 import type { ImageSharingAdapter } from "@/types/adapters/imageSharing";
 
-export type FakeImageSharing = ImageSharingAdapter;
+export interface FakeImageSharing extends ImageSharingAdapter {
+  sharedViews: View[];
+}
 
 export function createFakeImageSharing(): FakeImageSharing {
-  return {};
+  const sharedViews: View[] = [];
+  return { sharedViews, shareViewAsImage: async (view) => void sharedViews.push(view) };
 }

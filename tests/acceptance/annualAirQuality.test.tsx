@@ -13,6 +13,7 @@ async function arrangeSydney() {
 
 async function openReport(environment: TestEnvironment) {
   await renderApp(environment, { name: "AnnualReports" });
+  fireEvent.press(await screen.findByRole("radio", { name: "Air quality" }));
 }
 
 function readNextChartPoint() {

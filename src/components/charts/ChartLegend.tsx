@@ -8,9 +8,11 @@ interface ChartLegendProps {
 }
 
 export function ChartLegend({ chart }: ChartLegendProps): ReactNode {
-  const labelledSeries = [...chart.series, ...(chart.lowerPanel?.series ?? [])].filter(
-    (series) => series.label,
-  );
+  const labelledSeries = [...chart.series, ...(chart.lowerPanel?.series ?? [])]
+    .flatMap((series): ChartSeries[] =>
+      series.kind === "bars" && series.negative ? [series, { ...series, ...series.negative }] : [series],
+    )
+    .filter((series) => series.label);
   if (labelledSeries.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">

@@ -116,9 +116,10 @@ interface BarMarksProps extends MarkProps<BarSeries> {
 function BarMarks({ series, siblings, layout, yScale }: BarMarksProps): ReactNode {
   const barWidth = Math.min(MAX_BAR_WIDTH, (layout.step * 0.72) / siblings.length);
   const offsetX = (siblings.indexOf(series) - siblings.length / 2) * barWidth;
+  const negativeColor = series.negative?.color ?? series.color;
   const barsByColor = group(
     listPoints(series.values),
-    ({ value, index }) => series.getColor?.(value, index) ?? series.color,
+    ({ value, index }) => series.getColor?.(value, index) ?? (value < 0 ? negativeColor : series.color),
   );
 
   function buildBarPath({ value, index }: { value: number; index: number }): string {

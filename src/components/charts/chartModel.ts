@@ -26,6 +26,8 @@ export interface BarSeries extends SeriesBase {
   values: Measurement[];
   /** Draws only the outline, so that two series differ by more than colour. */
   isHollow?: boolean;
+  /** The colour and the legend entry of the bars below zero. */
+  negative?: SeriesBase;
   getColor?(value: number, index: number): string;
 }
 

@@ -1,14 +1,12 @@
-import { range } from "d3-array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLayout, useLocalization } from "@/contexts";
-import { getMonthRange, getWeekdayIndex } from "@/domain/climate";
+import { useLayout } from "@/contexts";
+import { getMonthRange } from "@/domain/climate";
 import { colors, spacing } from "@/theme";
 import type { IsoDate } from "@/types";
 import { listDates } from "@/utils";
-import { AppText, Grid, Icon, Touchable, useMeasuredWidth } from "../ui";
-
-const CELL_GAP = 3;
+import { AppText, Icon, Touchable, useMeasuredWidth } from "../ui";
+import { WEEK_GRID_GAP, WeekGrid } from "./WeekGrid";
 
 /** The cell width at text size 1 below which only the day's number fits. */
 const MIN_VALUE_CELL_WIDTH = 32;
@@ -34,26 +32,13 @@ interface MonthCalendarProps {
 
 /** The days of a month in weeks from Monday. */
 export function MonthCalendar({ yearMonth, getDay, onSelect }: MonthCalendarProps): ReactNode {
-  const { t } = useLocalization();
   const { windowWidth, textScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth(windowWidth - 4 * spacing.page);
-  const scaledCellWidth = (width - 6 * CELL_GAP) / 7 / textScale;
+  const scaledCellWidth = (width - 6 * WEEK_GRID_GAP) / 7 / textScale;
   const { startDate, endDate } = getMonthRange(yearMonth);
   return (
-    <View onLayout={handleLayout} className="gap-1">
-      <View aria-hidden>
-        <Grid columnCount={7} gap={CELL_GAP}>
-          {[...t("history.weekdayInitials")].map((initial, index) => (
-            <AppText key={index} variant="caption" className="text-center">
-              {initial}
-            </AppText>
-          ))}
-        </Grid>
-      </View>
-      <Grid columnCount={7} gap={CELL_GAP}>
-        {range(getWeekdayIndex(startDate)).map((index) => (
-          <View key={index} />
-        ))}
+    <View onLayout={handleLayout}>
+      <WeekGrid startDate={startDate}>
         {listDates(startDate, endDate).map((date, index) => (
           <DayCell
             key={date}
@@ -63,7 +48,7 @@ export function MonthCalendar({ yearMonth, getDay, onSelect }: MonthCalendarProp
             onPress={() => onSelect(date)}
           />
         ))}
-      </Grid>
+      </WeekGrid>
     </View>
   );
 }

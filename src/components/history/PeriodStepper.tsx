@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { convertToPhrase, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
 import { AppText, Icon, IconButton, Touchable } from "../ui";
 
 interface StepAction {
   label: string;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
 interface PeriodStepperProps {
-  title: string;
+  title: Phrase | string;
   /** Says what pressing the title opens. */
   pickerLabel: string;
   onOpenPicker(): void;
@@ -26,16 +27,17 @@ export function PeriodStepper({
   previous,
   next,
 }: PeriodStepperProps): ReactNode {
+  const { text, spoken } = convertToPhrase(title);
   return (
     <View className="-m-2 flex-row items-center">
       <IconButton icon="chevron-left" variant="plain" {...previous} />
       <Touchable
-        accessibilityLabel={`${title}, ${pickerLabel}`}
+        accessibilityLabel={`${spoken}, ${pickerLabel}`}
         onPress={() => onOpenPicker()}
         className="flex-1 flex-row items-center justify-center"
       >
         <AppText variant="cardTitle" className="shrink text-center">
-          {title}
+          {text}
         </AppText>
         <Icon name="menu-down" color={colors.caption} />
       </Touchable>

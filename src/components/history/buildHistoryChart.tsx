@@ -11,7 +11,7 @@ import { colors } from "@/theme";
 import type { IsoDate } from "@/types";
 import type { ChartLabel, ChartModel } from "../charts";
 import { WeatherIcon } from "../weather";
-import { describeHistoryDay } from "./describeHistory";
+import { describeHistoryDay, formatDayValues } from "./describeHistory";
 
 const CHART_HEIGHT = 240;
 const MAX_TICK_COUNT = 8;
@@ -69,11 +69,9 @@ export function buildHistoryChart(
       }))
       .filter(({ index }) => index % tickStep === 0),
     describePoint(index) {
-      const { date, tMax, tMin, precipMm } = days[index];
-      const dateText = capitalizeText(display.formatDate(date, "weekdayAndDay"));
-      const temperatures = [tMax, tMin].map((valueC) => display.formatTemperature(valueC)).join(" / ");
+      const dateText = capitalizeText(display.formatDate(days[index].date, "weekdayAndDay"));
       return {
-        text: `${dateText} · ${temperatures} · ${display.formatRain(precipMm)}`,
+        text: `${dateText} · ${formatDayValues(days[index], localization)}`,
         spoken: describeHistoryDay(days[index], normals, localization),
       };
     },

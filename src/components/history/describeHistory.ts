@@ -27,6 +27,11 @@ export function formatAnomaly(anomalyC: Measurement, { buildPhrase }: Localizati
   );
 }
 
+/** Returns "16° / 7° · 2 mm". */
+export function formatDayValues({ tMax, tMin, precipMm }: DayNormal, { display }: Localization): string {
+  return `${display.formatTemperature(tMax)} / ${display.formatTemperature(tMin)} · ${display.formatRain(precipMm)}`;
+}
+
 export function describeDayValues(values: DayNormal, { t, spoken }: Localization, decimalCount = 0): string {
   return t("history.spokenValues", {
     high: spoken.formatTemperature(values.tMax, { decimalCount }),

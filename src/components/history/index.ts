@@ -1,3 +1,4 @@
+export * from "./AnomalyLegend";
 export * from "./buildHistoryChart";
 export * from "./day/DateRecordsCard";
 export * from "./day/DayDetailsCard";
@@ -14,6 +15,8 @@ export * from "./MonthCalendar";
 export * from "./PeriodStepper";
 export * from "./pickers/DatePicker";
 export * from "./pickers/DatePickerSheet";
+export * from "./pickers/PickerTile";
+export * from "./WeekGrid";
 export * from "./year-table/buildAnomalyTable";
 export * from "./year-table/buildCountTable";
 export * from "./year-table/YearTable";

@@ -24,5 +24,6 @@ export * from "./TextField";
 export * from "./Toast";
 export * from "./Touchable";
 export * from "./ValueSlider";
+export * from "./ValueTile";
 export * from "./useBottomClearance";
 export * from "./useMeasuredWidth";

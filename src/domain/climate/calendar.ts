@@ -1,4 +1,5 @@
 import type { IsoDate } from "@/types";
+import { addDays } from "@/utils";
 
 export const FIRST_HISTORY_YEAR = 1940;
 export const FIRST_HISTORY_DATE: IsoDate = `${FIRST_HISTORY_YEAR}-01-01`;
@@ -8,6 +9,7 @@ export const NORMAL_PERIOD = { startYear: 1991, endYear: 2020 } as const;
 export const CALENDAR_DAY_COUNT = 366;
 
 const MONTH_START_INDEXES = [0, 31, 60, 91, 121, 152, 182, 213, 244, 274, 305, 335, CALENDAR_DAY_COUNT];
+const LEAP_YEAR_START = "2000-01-01";
 const LEAP_DAY_INDEX = 59;
 const LEAP_YEAR_INDEXES = Uint16Array.from({ length: CALENDAR_DAY_COUNT }, (_, index) => index);
 const COMMON_YEAR_INDEXES = LEAP_YEAR_INDEXES.filter((index) => index !== LEAP_DAY_INDEX);
@@ -62,6 +64,11 @@ export function limitRange({ startDate, endDate }: DateRange, lastDate: IsoDate)
 /** Returns the index of `date` in the 366-day calendar: 1 March is 60 in every year. */
 export function getCalendarIndex(date: IsoDate): number {
   return MONTH_START_INDEXES[getMonthIndex(date)] + Number(date.slice(8, 10)) - 1;
+}
+
+/** Returns the date of `calendarIndex` in a leap year. */
+export function getCalendarDate(calendarIndex: number): IsoDate {
+  return addDays(LEAP_YEAR_START, calendarIndex);
 }
 
 /** Lists the calendar index of each day of `year`. The array is shared: never mutate it. */

@@ -8,6 +8,7 @@ export * from "./isoWeeks";
 export * from "./metrics";
 export * from "./monthlyAnomalies";
 export * from "./normals";
+export * from "./periods";
 export * from "./periodSummary";
 export * from "./records";
 export * from "./spells";

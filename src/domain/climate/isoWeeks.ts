@@ -7,7 +7,8 @@ import { getColumn, getRowIndex, type DailySeries, type DailyVariable } from "./
 import { DAY_THRESHOLDS } from "./metrics";
 import type { DayNormal } from "./normals";
 
-const WEEK_COUNT = 53;
+export const WEEK_COUNT = 53;
+export const DAYS_PER_WEEK = 7;
 
 export interface IsoWeek {
   weekYear: number;

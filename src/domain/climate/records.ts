@@ -1,6 +1,5 @@
 import type { IsoDate } from "@/types";
-import { addDays } from "@/utils";
-import { CALENDAR_DAY_COUNT, getCalendarIndex } from "./calendar";
+import { CALENDAR_DAY_COUNT, getCalendarDate, getCalendarIndex } from "./calendar";
 import { getColumn, listSeriesYears, type DailySeries } from "./dailySeries";
 import type { CalendarColumn } from "./normals";
 
@@ -10,8 +9,6 @@ const RECORD_RULES = {
   coldest: { variable: "tMin", sign: -1 },
   wettest: { variable: "precipMm", sign: 1 },
 } as const;
-
-const LEAP_YEAR_START = "2000-01-01";
 
 export type RecordKind = keyof typeof RECORD_RULES;
 
@@ -62,7 +59,7 @@ export function computeDateRecords(series: DailySeries, known?: DateRecords): Da
 
 function getRecord({ values, years }: RecordColumns, calendarIndex: number): WeatherRecord | null {
   const value = values[calendarIndex];
-  const monthAndDay = addDays(LEAP_YEAR_START, calendarIndex).slice(5);
+  const monthAndDay = getCalendarDate(calendarIndex).slice(5);
   return value === null ? null : { date: `${years[calendarIndex]}-${monthAndDay}`, value };
 }
 

@@ -1,10 +1,11 @@
-import { group, range, sum } from "d3-array";
+import { greatest, group, range, sum } from "d3-array";
 import type { IsoDate } from "@/types";
 import { addDays, getYear } from "@/utils";
 import { CALENDAR_DAY_COUNT, getCalendarIndex, type YearRange } from "./calendar";
 import { getColumn, getRowDate, listSeriesYears, type DailySeries } from "./dailySeries";
 import { DAY_THRESHOLDS } from "./metrics";
 import { computePercentiles, type CalendarColumn, type Normals } from "./normals";
+import type { AnnualValue } from "./trend";
 
 /** `sign` is 1 where a day counts above its threshold and −1 where it counts below. */
 export const SPELL_RULES = {
@@ -76,6 +77,17 @@ export function groupSpellsByYear(spells: Spell[], { startYear, endYear }: YearR
     const yearSpells = spellsByYear.get(year) ?? [];
     return { year, spells: yearSpells, dayCount: sum(yearSpells, (spell) => spell.dayCount) };
   });
+}
+
+/** Returns the days of each year's spells, or null for a year that has no value in `metricYears`. */
+export function listAnnualSpellDays(spellYears: SpellYear[], metricYears: AnnualValue[]): AnnualValue[] {
+  const completeYears = new Set(metricYears.filter(({ value }) => value !== null).map(({ year }) => year));
+  return spellYears.map(({ year, dayCount }) => ({ year, value: completeYears.has(year) ? dayCount : null }));
+}
+
+/** `spells` is ordered from the oldest. A tie goes to the most recent. */
+export function findLongestSpell(spells: Spell[]): Spell | null {
+  return greatest([...spells].reverse(), (spell: Spell) => spell.dayCount) ?? null;
 }
 
 /**

@@ -30,6 +30,7 @@ export function useDateAcrossYears(site: Site, date: IsoDate): HistoryDay[] | nu
     key: ["dateAcrossYears", date],
     siteId: site.id,
     tables: [archiveTable],
+    keepsPreviousData: true,
     loadData: () => climate.listDateAcrossYears(site, date),
   });
 }
@@ -45,6 +46,7 @@ export function useYearComparison(site: Site, year: number): YearComparison | nu
     key: ["yearComparison", range],
     siteId: site.id,
     tables: [archiveTable, provisionalDaysTable, summaryTable],
+    keepsPreviousData: true,
     async loadData() {
       const summary = await climate.getSummary(site.id);
       const days = await climate.listDays(site.id, range, ["core"]);

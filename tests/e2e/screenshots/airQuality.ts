@@ -36,12 +36,15 @@ async function arrangePartialDownload(environment: TestEnvironment): Promise<voi
   );
 }
 
-function selectMetric(metric: AnnualAirMetric): Scenario["performSteps"] {
-  return (page, t) => page.getByRole("radio", { name: t(`airQuality.metrics.${metric}`) }).click();
+function openAnnualReport(page: Page, t: Translate): Promise<void> {
+  return page.getByRole("radio", { name: t("airQuality.title") }).click();
 }
 
-function openHelp(page: Page, t: Translate): Promise<void> {
-  return page.getByRole("button", { name: t("common.help") }).click();
+function selectMetric(metric: AnnualAirMetric): Scenario["performSteps"] {
+  return async (page, t) => {
+    await openAnnualReport(page, t);
+    await page.getByRole("radio", { name: t(`airQuality.metrics.${metric}`) }).click();
+  };
 }
 
 const current: Omit<Scenario, "name"> = {
@@ -49,9 +52,18 @@ const current: Omit<Scenario, "name"> = {
   arrangeData: arrangeCity("Sevilla"),
   devState: { faults: BULK_FAULTS },
 };
-const annual: Omit<Scenario, "name"> = { ...current, route: { name: "AnnualReports" } };
+const annual: Omit<Scenario, "name"> = {
+  ...current,
+  route: { name: "AnnualReports" },
+  performSteps: openAnnualReport,
+};
 
 function listStateScenarios(namePrefix: string, base: Omit<Scenario, "name">): Scenario[] {
+  async function openHelp(page: Page, t: Translate): Promise<void> {
+    await base.performSteps?.(page, t);
+    await page.getByRole("button", { name: t("common.help") }).click();
+  }
+
   const states: Scenario[] = [
     { name: "loading", devState: { faults: { ...BULK_FAULTS, airQuality: "hang" } }, isLoadingState: true },
     { name: "empty", devState: { faults: BULK_FAULTS, hasOnlyNulls: true } },

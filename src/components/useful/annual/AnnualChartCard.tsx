@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useLocalization } from "@/contexts";
+import type { AnnualMetric, AnnualReport } from "@/domain/climate";
+import { ChartCard } from "../../charts";
+import { AppText, ChipGroup } from "../../ui";
+import { ANNUAL_METRIC_STYLES } from "./annualMetrics";
+import { isQuantity } from "./annualUnits";
+import { buildAnnualChart } from "./buildAnnualChart";
+import { describeTrend } from "./describeTrend";
+
+interface AnnualChartCardProps {
+  metric: AnnualMetric;
+  /** The metrics to choose from. */
+  metrics: readonly AnnualMetric[];
+  report: AnnualReport;
+  onSelectMetric(metric: AnnualMetric): void;
+}
+
+export function AnnualChartCard({
+  metric,
+  metrics,
+  report,
+  onSelectMetric,
+}: AnnualChartCardProps): ReactNode {
+  const localization = useLocalization();
+  const { t, buildPhrase } = localization;
+  const style = ANNUAL_METRIC_STYLES[metric];
+  const { unit, definitionKey, threshold } = style;
+  const definition = buildPhrase((formatter) =>
+    t(definitionKey, {
+      ...(threshold && { threshold: formatter.formatQuantity(...threshold) }),
+      ...(isQuantity(unit) && { unit: formatter.formatUnit(unit) }),
+    }),
+  );
+  return (
+    <ChartCard
+      title={describeTrend(report, unit, localization)}
+      header={<AppText variant="secondary" phrase={definition} className="-mt-2" />}
+      chart={buildAnnualChart(report, style, localization)}
+    >
+      {metrics.length > 1 && (
+        <ChipGroup
+          options={metrics.map((value) => ({ value, label: t(ANNUAL_METRIC_STYLES[value].nameKey) }))}
+          selectedValue={metric}
+          onSelect={onSelectMetric}
+        />
+      )}
+    </ChartCard>
+  );
+}

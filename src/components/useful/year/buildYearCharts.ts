@@ -1,0 +1,108 @@
+import { range } from "d3-array";
+import { buildYearMonth, getMonthIndex, getPeriodRange, type YearComparison } from "@/domain/climate";
+import { capitalizeText, type Localization } from "@/i18n";
+import { colors } from "@/theme";
+import type { IsoDate } from "@/types";
+import { addDays, countDaysBetween } from "@/utils";
+import type { ChartModel, ChartTick, LineSeries } from "../../charts";
+import { formatTick } from "../chartAxes";
+
+const CHART_HEIGHT = 200;
+
+/** A chart without its summary, which repeats the sentences of its card. */
+type YearChart = Omit<ChartModel, "summary">;
+
+function getDate({ year }: YearComparison, dayIndex: number): IsoDate {
+  return addDays(`${year}-01-01`, dayIndex);
+}
+
+/** A running year is drawn to the end of its latest month, so that its first weeks are not a sliver. */
+function listDayIndexes({ year, endDate }: YearComparison): number[] {
+  return range(countDaysBetween(`${year}-01-01`, getPeriodRange("month", endDate).endDate) + 1);
+}
+
+function listTicks(comparison: YearComparison, { display }: Localization): ChartTick[] {
+  const monthCount = getMonthIndex(comparison.endDate) + 1;
+  if (monthCount === 1) {
+    return range(0, 31, 7).map((index) => ({
+      index,
+      label: display.formatDate(getDate(comparison, index), "dayMonthShort"),
+    }));
+  }
+  return range(monthCount).map((monthIndex) => {
+    const date = `${buildYearMonth(comparison.year, monthIndex)}-15`;
+    return {
+      index: countDaysBetween(getDate(comparison, 0), date),
+      label: capitalizeText(display.formatDate(date, "monthShort")),
+    };
+  });
+}
+
+function buildNormalLine(values: LineSeries["values"], { t }: Localization): LineSeries {
+  return { kind: "line", color: colors.secondary, isDashed: true, label: t("history.normal"), values };
+}
+
+export function buildAccumulatedRainChart(comparison: YearComparison, localization: Localization): YearChart {
+  const { t, display, buildPhrase, convertValue } = localization;
+  const { year, precipMm, normalPrecipMm } = comparison;
+  const dayIndexes = listDayIndexes(comparison);
+  const values = dayIndexes.map((index) => convertValue("rain", precipMm[index] ?? null));
+  const lastIndex = precipMm.length - 1;
+  return {
+    height: CHART_HEIGHT,
+    series: [
+      buildNormalLine(
+        dayIndexes.map((index) => convertValue("rain", normalPrecipMm[index])),
+        localization,
+      ),
+      { kind: "line", color: colors.cyan, hasFill: true, label: String(year), values },
+    ],
+    includedValues: [0],
+    marker: lastIndex < values.length - 1 ? { index: lastIndex, value: values[lastIndex] } : undefined,
+    audioValues: precipMm,
+    xTicks: listTicks(comparison, localization),
+    formatYTick: (value) => formatTick(value, display),
+    describePoint: (index) =>
+      buildPhrase(({ formatDate, formatRain }) =>
+        t("useful.year.rain.point", {
+          date: formatDate(getDate(comparison, index), "dayMonthShort"),
+          amount: formatRain(precipMm[index]),
+          normal: formatRain(normalPrecipMm[index]),
+        }),
+      ),
+  };
+}
+
+export function buildRunningAnomalyChart(comparison: YearComparison, localization: Localization): YearChart {
+  const { t, display, buildPhrase, convertValue } = localization;
+  const { year, anomalyC } = comparison;
+  const dayIndexes = listDayIndexes(comparison);
+  const values = dayIndexes.map((index) => convertValue("temperatureDifference", anomalyC[index] ?? null));
+  const zeros = dayIndexes.map(() => 0);
+  const limitValues = (limit: typeof Math.max): LineSeries["values"] =>
+    values.map((value) => (value === null ? null : limit(0, value)));
+  return {
+    height: CHART_HEIGHT,
+    series: [
+      { kind: "band", color: colors.coral, values: zeros, upperValues: limitValues(Math.max) },
+      { kind: "band", color: colors.blue, values: limitValues(Math.min), upperValues: zeros },
+      buildNormalLine(zeros, localization),
+      {
+        kind: "line",
+        color: (anomalyC.at(-1) ?? 0) < 0 ? colors.blue : colors.coral,
+        label: String(year),
+        values,
+      },
+    ],
+    audioValues: anomalyC,
+    xTicks: listTicks(comparison, localization),
+    formatYTick: (value) => `${formatTick(value, display, true)}°`,
+    describePoint: (index) =>
+      buildPhrase(({ formatDate, formatTemperatureDifference }) =>
+        t("useful.point", {
+          name: formatDate(getDate(comparison, index), "dayMonthShort"),
+          value: formatTemperatureDifference(anomalyC[index], { decimalCount: 1, isSigned: true }),
+        }),
+      ),
+  };
+}

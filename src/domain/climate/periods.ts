@@ -1,0 +1,24 @@
+import type { IsoDate } from "@/types";
+import { addDays, getYear, getYearMonth } from "@/utils";
+import { getMonthRange, isLeapYear, type DateRange } from "./calendar";
+import { DAYS_PER_WEEK, getIsoWeek, getIsoWeekRange } from "./isoWeeks";
+
+export const PERIOD_KINDS = ["week", "month"] as const;
+
+export type PeriodKind = (typeof PERIOD_KINDS)[number];
+
+/** Returns the ISO week or the month that contains `date`. */
+export function getPeriodRange(kind: PeriodKind, date: IsoDate): DateRange {
+  return kind === "week" ? getIsoWeekRange(getIsoWeek(date)) : getMonthRange(getYearMonth(date));
+}
+
+/** Returns the latest complete ISO week. */
+export function getLastWeekRange(today: IsoDate): DateRange {
+  return getPeriodRange("week", addDays(today, -DAYS_PER_WEEK));
+}
+
+/** 29 February becomes 28 February in a common year. */
+export function subtractYears(date: IsoDate, yearCount: number): IsoDate {
+  const year = getYear(date) - yearCount;
+  return date.endsWith("-02-29") && !isLeapYear(year) ? `${year}-02-28` : `${year}${date.slice(4)}`;
+}

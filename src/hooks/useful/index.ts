@@ -1,0 +1,5 @@
+export * from "./useAnnualReports";
+export * from "./useEntryPreviews";
+export * from "./useStoredDay";
+export * from "./useTripPlan";
+export * from "./useWeekNormals";

@@ -1,0 +1,115 @@
+import type { Page } from "playwright-core";
+import type { Translate, TranslationKey } from "@/i18n";
+import { searchPlaces } from "@/services/places";
+import { addPlace, addRefreshedPlace, type TestEnvironment } from "../../support/environment";
+import { arrangeSevilla, type Scenario } from "../scenario";
+
+type Step = NonNullable<Scenario["performSteps"]>;
+
+const SCREEN_NAMES = {
+  UsefulThings: "tab",
+  AnnualReports: "annual",
+  Records: "records",
+  YearVsNormal: "year",
+  Waves: "waves",
+  AnyDay: "any-day",
+  TripPlanner: "trip",
+  ShareSummary: "share",
+} as const;
+
+type ScreenName = keyof typeof SCREEN_NAMES;
+
+function pressControl(role: "button" | "radio", key: TranslationKey): Step {
+  return (page, t) =>
+    page
+      .getByRole(role, { name: t(key) })
+      .last()
+      .click();
+}
+
+async function expandYear(page: Page): Promise<void> {
+  await page.locator("[aria-expanded]").first().click();
+}
+
+async function openRainReport(page: Page, t: Translate): Promise<void> {
+  await page.getByRole("radio", { name: t("useful.annual.topics.rain"), exact: true }).click();
+}
+
+async function arrangeTripAndComparison(environment: TestEnvironment): Promise<void> {
+  await arrangeSevilla(environment);
+  const { http, places, compare, tripPlanner } = environment.services;
+  const [paris] = await searchPlaces(http, "Paris", "en");
+  const [{ site }] = await places.listPlaces();
+  await tripPlanner.chooseDestination(paris);
+  await tripPlanner.chooseWeek(21);
+  await compare.chooseLocation(paris);
+  await compare.refreshForecasts(site, paris);
+}
+
+function buildScenario(screenName: ScreenName, options: Omit<Scenario, "name"> = {}): Scenario {
+  return { name: `useful-${SCREEN_NAMES[screenName]}`, route: { name: screenName }, ...options };
+}
+
+/** Another state of a screen, shown on the phone only unless `options` has `variants`. */
+function buildState(screenName: ScreenName, stateName: string, options: Omit<Scenario, "name">): Scenario {
+  const scenario = buildScenario(screenName, { variants: ["phone"], ...options });
+  return { ...scenario, name: `${scenario.name}-${stateName}` };
+}
+
+const everyVariant = { variants: undefined };
+const downloading = { arrangeData: addRefreshedPlace, devState: { faults: { archive: "hang" } } } as const;
+const loading = {
+  arrangeData: addPlace,
+  devState: { faults: { all: "hang" } },
+  isLoadingState: true,
+} as const;
+const offline = { arrangeData: addPlace, devState: { isOffline: true } };
+const failing = { arrangeData: addPlace, devState: { faults: { archive: "500" } } } as const;
+
+export const scenarios: Scenario[] = [
+  buildScenario("UsefulThings", { arrangeData: arrangeTripAndComparison }),
+  buildState("UsefulThings", "downloading", downloading),
+  buildState("UsefulThings", "loading", loading),
+  buildState("UsefulThings", "offline", offline),
+  buildScenario("AnnualReports"),
+  buildState("AnnualReports", "rain", { performSteps: openRainReport }),
+  ...(["heat", "snow", "sunshine"] as const).map((topic) =>
+    buildState("AnnualReports", topic, {
+      performSteps: pressControl("radio", `useful.annual.topics.${topic}`),
+    }),
+  ),
+  buildState("AnnualReports", "stripes", {
+    ...everyVariant,
+    performSteps: pressControl("button", "useful.stripes.share"),
+  }),
+  buildState("AnnualReports", "downloading", downloading),
+  buildScenario("Records"),
+  buildState("Records", "picker", {
+    ...everyVariant,
+    performSteps: pressControl("button", "history.picker.day"),
+  }),
+  buildState("Records", "error", failing),
+  buildScenario("YearVsNormal", { performSteps: pressControl("button", "useful.year.previous") }),
+  buildState("YearVsNormal", "current", {}),
+  buildScenario("Waves", { performSteps: expandYear }),
+  buildState("Waves", "dry", { performSteps: pressControl("radio", "useful.waves.drySpell.title") }),
+  buildState("Waves", "help", { performSteps: pressControl("button", "common.help") }),
+  buildScenario("AnyDay"),
+  buildState("AnyDay", "downloading", downloading),
+  buildScenario("TripPlanner", { arrangeData: arrangeTripAndComparison }),
+  buildState("TripPlanner", "picker", {
+    ...everyVariant,
+    performSteps: pressControl("button", "useful.week.choose"),
+  }),
+  buildState("TripPlanner", "empty", {
+    arrangeData: ({ services }) => services.settings.updateSettings({ isOnboardingComplete: true }),
+  }),
+  buildState("TripPlanner", "loading", loading),
+  buildState("TripPlanner", "offline", offline),
+  buildScenario("ShareSummary"),
+  buildState("ShareSummary", "month", {
+    ...everyVariant,
+    route: { name: "ShareSummary", params: { month: "2026-11" } },
+  }),
+  buildState("ShareSummary", "error", failing),
+];

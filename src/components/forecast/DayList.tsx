@@ -4,6 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useLayout, useLocalization } from "@/contexts";
 import type { DayOutlook } from "@/domain/forecast";
 import { joinSentences } from "@/i18n";
+import { describeDay } from "@/i18n/describeForecast";
 import { motion } from "@/theme";
 import type { Measurement } from "@/types";
 import type { LeadScore } from "@/types/reliability";
@@ -11,7 +12,6 @@ import { RowList, Touchable } from "../ui";
 import { findTypicalErrorC } from "./buildDaysChart";
 import { DayDetails } from "./DayDetails";
 import { DayRow } from "./DayRow";
-import { describeDay } from "./describeForecast";
 import { createTemperatureScale } from "./temperatureScale";
 import { useIsRowStacked } from "./useIsRowStacked";
 

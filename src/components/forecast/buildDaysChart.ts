@@ -1,12 +1,12 @@
 import { extent, maxIndex, sum } from "d3-array";
 import type { DayOutlook } from "@/domain/forecast";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
+import { describeDay } from "@/i18n/describeForecast";
 import { colors } from "@/theme";
 import type { Measurement } from "@/types";
 import type { LeadScore, TemperatureVariable } from "@/types/reliability";
 import { isPresent } from "@/utils";
 import type { BandSeries, ChartLabel, ChartModel, LineSeries } from "../charts";
-import { describeDay } from "./describeForecast";
 
 const CHART_HEIGHT = 216;
 const TICK_DAY_STEP = 3;

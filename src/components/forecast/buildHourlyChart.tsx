@@ -3,12 +3,12 @@ import { scaleLinear } from "d3-scale";
 import { View } from "react-native";
 import { findPeakHour, getPeriodSkyState, isRainExpected, listTurningPoints } from "@/domain/forecast";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
+import { describeHour } from "@/i18n/describeForecast";
 import { colors } from "@/theme";
 import type { ForecastHour, Instant } from "@/types";
 import { applyOpacity, getLocalDate, getLocalHour, getTemperatureColor, HOUR_MS } from "@/utils";
 import type { ChartLabel, ChartModel } from "../charts";
 import { WeatherIcon } from "../weather";
-import { describeHour } from "./describeForecast";
 
 const CHART_HEIGHT = 212;
 const UNLIKELY_RAIN_COLOR = applyOpacity(colors.cyan, 0.4);

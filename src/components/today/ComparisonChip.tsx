@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
 import { getDifferenceDirection, type DifferenceDirection } from "@/domain/forecast";
+import { describeComparison } from "@/i18n/describeComparison";
 import { colors } from "@/theme";
 import { AppText, Icon, SpokenGroup, type IconName } from "../ui";
 
@@ -17,13 +18,9 @@ interface ComparisonChipProps {
 }
 
 export function ComparisonChip({ baseline, differenceC }: ComparisonChipProps): ReactNode {
-  const { t, buildPhrase, units } = useLocalization();
-  const direction = getDifferenceDirection(differenceC, units);
-  const { text, spoken } = buildPhrase((formatter) =>
-    t(`today.comparison.${baseline}.${direction}`, {
-      difference: formatter.formatTemperatureDifference(Math.abs(differenceC)),
-    }),
-  );
+  const localization = useLocalization();
+  const direction = getDifferenceDirection(differenceC, localization.units);
+  const { text, spoken } = describeComparison(baseline, differenceC, localization);
   return (
     <SpokenGroup
       label={spoken}

@@ -45,7 +45,7 @@ export function ConditionsPanel({ present, today, now, timezone }: ConditionsPan
         <AppText variant="secondary" color={colors.primary}>
           {dateAndTime.join(isCompact ? "\n" : " · ")}
         </AppText>
-        <AppText variant="temperature" className="-mb-1 mt-0.5">
+        <AppText variant="temperature" numberOfLines={1} adjustsFontSizeToFit className="-mb-1 mt-0.5">
           {display.formatTemperature(present.tempC)}
         </AppText>
         <AppText variant="headline" className="mb-1">

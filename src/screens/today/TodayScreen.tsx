@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { ConditionsPanel, ConditionsSkeleton, TodayLayout } from "@/components/today";
 import { SkeletonCard } from "@/components/ui";
 import { useLocalization } from "@/contexts";
@@ -23,7 +24,9 @@ export function TodayScreen(): ReactNode {
   if (place) return <PlaceWeather key={place.siteId} place={place} />;
   return (
     <TodayLayout scene={DEFAULT_SCENE} hero={<TodayHeader place={null} />}>
-      <NoPlaceCard />
+      <View className="w-full max-w-lg self-center">
+        <NoPlaceCard />
+      </View>
     </TodayLayout>
   );
 }

@@ -2,7 +2,7 @@ import type { MockControls } from "../../../dev/mock-server/types";
 import { addPlace } from "../../support/environment";
 import type { Scenario } from "../scenario";
 
-/** Stores only the forecast. No provider answers in the browser, so nothing else is downloaded. */
+/** Shows a city in the given weather, without its climate or track record, which are slow to download. */
 function buildForecastScenario(
   name: string,
   cityName: string,
@@ -13,7 +13,7 @@ function buildForecastScenario(
     name,
     time,
     variants: ["phone"],
-    devState: { faults: { all: "hang" } },
+    devState: { ...controls, faults: { archive: "hang", previousRuns: "hang" } },
     isLoadingState: true,
     performSteps: (page, t) =>
       page

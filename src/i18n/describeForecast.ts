@@ -1,6 +1,7 @@
 import { getSkyState, type DayOutlook } from "@/domain/forecast";
-import { capitalizeText, describeSkyState, joinSentences, type Localization } from "@/i18n";
 import type { ForecastHour } from "@/types";
+import { capitalizeText, joinSentences, type Localization } from "./createLocalization";
+import { describeSkyState } from "./describeSkyState";
 
 function describeRain(
   { precipProb, precipMm }: Pick<ForecastHour, "precipProb" | "precipMm">,

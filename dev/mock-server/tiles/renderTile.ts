@@ -15,7 +15,7 @@ const CELL_COUNT = 32;
 export type Pixel = ArrayLike<number>;
 
 interface TileSource {
-  area: Omit<Viewport, "zoom">;
+  area: Pick<Viewport, "left" | "top" | "width" | "height">;
   sampleValue(coordinates: Coordinates): number;
   getPixel(value: number): Pixel;
 }

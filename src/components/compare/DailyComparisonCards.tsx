@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
 import type { Pair } from "@/domain/compare";
-import type { Instant } from "@/types";
-import { getLocalDate } from "@/utils";
+import type { IsoDate } from "@/types";
 import { ChartCard } from "../charts";
 import { AppText } from "../ui";
 import { buildRainChart, buildTemperatureChart } from "./buildDailyCharts";
@@ -10,14 +9,13 @@ import type { ComparedPlace } from "./comparedPlace";
 
 interface DailyComparisonCardsProps {
   places: Pair<ComparedPlace>;
-  now: Instant;
+  today: IsoDate;
 }
 
 /** The past and the coming week: one card of highs and lows, and one of rain. */
-export function DailyComparisonCards({ places, now }: DailyComparisonCardsProps): ReactNode {
+export function DailyComparisonCards({ places, today }: DailyComparisonCardsProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const today = getLocalDate(now, places[0].forecast.timezone);
   const cards = [
     { title: t("compare.daily.temperatureTitle"), ...buildTemperatureChart(places, today, localization) },
     { title: t("common.rain"), ...buildRainChart(places, today, localization) },

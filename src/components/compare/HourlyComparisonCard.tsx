@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import type { Pair } from "@/domain/compare";
 import { colors } from "@/theme";
-import type { Instant } from "@/types";
+import type { Instant, IsoDate } from "@/types";
 import { ChartCard } from "../charts";
 import { AppText, ChipGroup, Icon } from "../ui";
 import { buildHourlyChart, HOURLY_METRICS, type HourlyMetric } from "./buildHourlyChart";
@@ -12,10 +12,11 @@ import { describeTimeDifference } from "./describeDifference";
 
 interface HourlyComparisonCardProps {
   places: Pair<ComparedPlace>;
+  today: IsoDate;
   now: Instant;
 }
 
-export function HourlyComparisonCard({ places, now }: HourlyComparisonCardProps): ReactNode {
+export function HourlyComparisonCard({ places, today, now }: HourlyComparisonCardProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const [metric, setMetric] = useState<HourlyMetric>("tempC");
@@ -24,7 +25,7 @@ export function HourlyComparisonCard({ places, now }: HourlyComparisonCardProps)
   return (
     <ChartCard
       title={t("compare.hourly.title")}
-      chart={buildHourlyChart(places, metric, now, localization)}
+      chart={buildHourlyChart(places, metric, { today, now }, localization)}
       header={
         <ChipGroup<HourlyMetric> isScrollable options={options} selectedValue={metric} onSelect={setMetric} />
       }

@@ -8,8 +8,8 @@ import {
 } from "@/domain/compare";
 import type { QuantityKind } from "@/domain/units";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
-import type { Instant } from "@/types";
-import { getLocalDate, getUtcDate, HOUR_MS } from "@/utils";
+import type { Instant, IsoDate } from "@/types";
+import { getUtcDate, HOUR_MS } from "@/utils";
 import type { ChartModel } from "../charts";
 import {
   describeChartPoint,
@@ -33,16 +33,15 @@ const METRIC_AXES: Record<HourlyMetric, { kind: QuantityKind; includedValues: nu
 
 const TICK_INTERVAL_HOURS = 6;
 
-/** Overlays the first place's today and tomorrow with the same dates and local hours of the second. */
+/** Overlays `today` and tomorrow in both places, aligned by local hour. */
 export function buildHourlyChart(
   places: Pair<ComparedPlace>,
   metric: HourlyMetric,
-  now: Instant,
+  { today, now }: { today: IsoDate; now: Instant },
   localization: Localization,
 ): ChartModel {
   const { t, display, convertValue } = localization;
   const { kind, includedValues } = METRIC_AXES[metric];
-  const today = getLocalDate(now, places[0].forecast.timezone);
   const hours = listWallClockHours(today);
   const metricSeries = mapPair(places, ({ forecast }) =>
     alignHoursByWallClock(forecast, today).map((hour) => hour?.[metric] ?? null),

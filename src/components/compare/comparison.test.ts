@@ -36,7 +36,7 @@ test.each(["Asia/Tokyo", "Asia/Kathmandu", "America/Los_Angeles"])(
     const getHour = (localHour) => ({ tempC: localHour });
     const places = [buildPlace("Sevilla", { getHour }), buildPlace("Other", { timezone, getHour })];
 
-    const chart = buildHourlyChart(places, "tempC", NOW, buildLocalization());
+    const chart = buildHourlyChart(places, "tempC", { today: "2027-01-09", now: NOW }, buildLocalization());
 
     expect(chart.describePoint(15).text).toBe("Sat 15:00\nSevilla: 15°\nOther: 15°");
   },
@@ -49,7 +49,7 @@ test("the hour that a DST change skips is a gap, and the later hours stay aligne
   const { series } = buildHourlyChart(
     places,
     "tempC",
-    Date.parse("2027-03-28T10:00:00Z"),
+    { today: "2027-03-28", now: Date.parse("2027-03-28T10:00:00Z") },
     buildLocalization(),
   );
 
@@ -78,7 +78,7 @@ test("the second place is dotted or hollow in every chart", () => {
   const places = [buildPlace("Sevilla"), buildPlace("Paris")];
   const localization = buildLocalization();
   const charts = [
-    buildHourlyChart(places, "tempC", NOW, localization),
+    buildHourlyChart(places, "tempC", { today: "2027-01-09", now: NOW }, localization),
     buildTemperatureChart(places, "2027-01-09", localization).chart,
     buildRainChart(places, "2027-01-09", localization).chart,
   ];
@@ -107,7 +107,7 @@ test("a Fahrenheit axis labels its ticks without converting them twice", () => {
   const chart = buildHourlyChart(
     [buildPlace("Sevilla"), buildPlace("Paris")],
     "tempC",
-    NOW,
+    { today: "2027-01-09", now: NOW },
     buildLocalization({ tempUnit: "F" }),
   );
 

@@ -35,7 +35,7 @@ const CLOUD_SCALE = buildScale("percent", [
 export const LAYER_SCALES: Record<MapLayer, LayerScale> = {
   temperature: buildScale(
     "temperature",
-    temperatureStops.valuesC.map((value, index) => [value, temperatureStops.colors[index], 0.62]),
+    temperatureStops.valuesC.map((value, index) => [value, temperatureStops.colors[index], 0.55]),
   ),
   radar: buildScale(
     "rain",

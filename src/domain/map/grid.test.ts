@@ -1,8 +1,14 @@
 import fc from "fast-check";
 import { roundTo } from "@/utils";
 import { buildGrid, buildViewport, GRID_TIME, SEVILLA } from "../../../tests/support/buildGrid";
-import { listGridCoordinates, listInnerPositions, readGridValues, selectGridWindow } from "./grid";
-import { listVisibleTiles } from "./mercator";
+import {
+  cropCoveredRows,
+  listGridCoordinates,
+  listInnerPositions,
+  readGridValues,
+  selectGridWindow,
+} from "./grid";
+import { computeViewport, listVisibleTiles } from "./mercator";
 
 const viewportArbitrary = fc
   .tuple(
@@ -61,6 +67,22 @@ test("a point has the same coordinates from either side of ±180°", () => {
   );
 
   expect(fromEast).toEqual(fromWest);
+});
+
+test("controls over the lower half of the map leave only points north of its middle to summarise", () => {
+  const viewport = computeViewport(
+    { center: SEVILLA, zoom: 6 },
+    { width: 390, height: 760 },
+    { top: 380, bottom: 380 },
+  );
+
+  const grid = cropCoveredRows(
+    buildGrid(() => ({}), viewport),
+    viewport,
+  );
+
+  const latitudes = listInnerPositions(grid).map(({ index }) => listGridCoordinates(grid)[index].lat);
+  expect(Math.min(...latitudes)).toBeGreaterThan(SEVILLA.lat);
 });
 
 test("one missing value leaves the whole variable without values", () => {

@@ -10,6 +10,9 @@ const MAX_POINT_COUNT = 100;
 const RESOLUTIONS = [3072, 2048, 1536, 1024, 768, 512, 384, 256, 192, 128, 96, 64, 48, 32, 24, 16, 12];
 const COARSEST_RESOLUTION = 8;
 
+/** One inner row, also for a place beyond the projection's limit of 85°. */
+const MIN_ROW_COUNT = 3;
+
 export const GRID_HOUR_COUNT = 12;
 
 export type GridVariable =
@@ -44,15 +47,14 @@ export function selectGridWindow({ left, top, width, height }: Viewport): GridWi
     ) ?? COARSEST_RESOLUTION;
   const firstColumn = Math.floor(left * cellsPerWorld);
   const lastColumn = Math.ceil((left + width) * cellsPerWorld);
-  // At least three rows, also for a place beyond the projection's limit of 85°.
-  const firstRow = clampValue(Math.floor(top * cellsPerWorld), 0, cellsPerWorld - 2);
-  const lastRow = clampValue(Math.ceil((top + height) * cellsPerWorld), firstRow + 2, cellsPerWorld);
+  const firstRow = clampValue(Math.floor(top * cellsPerWorld), 0, cellsPerWorld + 1 - MIN_ROW_COUNT);
+  const lastRow = Math.min(Math.ceil((top + height) * cellsPerWorld), cellsPerWorld);
   return {
     cellsPerWorld,
     firstColumn,
     firstRow,
     columnCount: lastColumn - firstColumn + 1,
-    rowCount: lastRow - firstRow + 1,
+    rowCount: Math.max(MIN_ROW_COUNT, lastRow - firstRow + 1),
   };
 }
 
@@ -79,6 +81,13 @@ export function listInnerPositions({
     row,
     index: row * columnCount + column,
   }));
+}
+
+/** Drops the rows that controls cover, so that a summary describes what the user can see. */
+export function cropCoveredRows(grid: Grid, { uncoveredBottom }: Viewport): Grid {
+  const lastRow = Math.ceil(uncoveredBottom * grid.cellsPerWorld);
+  const rowCount = clampValue(lastRow - grid.firstRow + 1, MIN_ROW_COUNT, grid.rowCount);
+  return { ...grid, rowCount, points: grid.points.slice(0, rowCount * grid.columnCount) };
 }
 
 /** Lists the start of the current hour and of the `GRID_HOUR_COUNT` hours after it. */

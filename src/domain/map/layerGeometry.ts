@@ -7,7 +7,9 @@ import { getGridCoordinates, listInnerPositions, readGridValues, type Grid } fro
 import type { GridLayer } from "./layers";
 import { computeWindArrows, readWindValues } from "./wind";
 
-const SAMPLES_PER_CELL = 5;
+/** A drawn line shows its corners sooner than the edge between two similar colours. */
+const SAMPLES_PER_CELL = { bands: 5, isobars: 7 };
+
 const TARGET_BAND_COUNT = 12;
 const TARGET_ISOBAR_COUNT = 9;
 
@@ -15,7 +17,7 @@ const TARGET_ISOBAR_COUNT = 9;
 const THRESHOLD_OFFSET = 0.001;
 
 /** A shorter isobar only cuts a corner of the grid, which is off screen. */
-const MIN_LABELLED_POINT_COUNT = 2 * SAMPLES_PER_CELL;
+const MIN_LABELLED_POINT_COUNT = 2 * SAMPLES_PER_CELL.isobars;
 
 const RAIN_THRESHOLDS_MM = [0.1, 0.25, 0.5, 1, 1.5, 2, 3, 5, 7, 10, 20];
 const CLOUD_THRESHOLDS_PERCENT = range(10, 100, 10);
@@ -69,13 +71,13 @@ export function computeLayerGeometry(
 }
 
 function computeBandGeometry(grid: Grid, values: number[], thresholds: number[]): LayerGeometry {
-  const field = interpolateField(grid, values, SAMPLES_PER_CELL);
+  const field = interpolateField(grid, values, SAMPLES_PER_CELL.bands);
   return { bands: computeBands(traceContours(field, offsetThresholds(thresholds))), lines: [], labels: [] };
 }
 
 /** Isobars lie at round values of the user's unit, and the bands between them share their edges. */
 function computeIsobarGeometry(grid: Grid, valuesHPa: number[], units: Units): LayerGeometry {
-  const field = interpolateField(grid, valuesHPa, SAMPLES_PER_CELL);
+  const field = interpolateField(grid, valuesHPa, SAMPLES_PER_CELL.isobars);
   const { value: unitsPerHPa, decimalCount } = convertQuantity("pressure", 1, units);
   const step = selectStep((field.max - field.min) * unitsPerHPa, TARGET_ISOBAR_COUNT, 10 ** -decimalCount);
   const thresholdsHPa = offsetThresholds(listMultiples(step / unitsPerHPa, field.min, field.max));

@@ -17,6 +17,8 @@ export interface Viewport {
   top: number;
   width: number;
   height: number;
+  /** The `y` below which controls cover the map. */
+  uncoveredBottom: number;
   zoom: number;
 }
 
@@ -46,11 +48,13 @@ export function unprojectPoint({ x, y }: WorldPoint): Coordinates {
 export function computeViewport({ center, zoom }: MapCamera, size: MapSize, padding: MapPadding): Viewport {
   const worldSize = TILE_SIZE * 2 ** zoom;
   const { x, y } = projectCoordinates(center);
+  const top = y - (size.height + padding.top - padding.bottom) / 2 / worldSize;
   return {
     left: x - size.width / 2 / worldSize,
-    top: y - (size.height + padding.top - padding.bottom) / 2 / worldSize,
+    top,
     width: size.width / worldSize,
     height: size.height / worldSize,
+    uncoveredBottom: top + (size.height - padding.bottom) / worldSize,
     zoom,
   };
 }

@@ -13,7 +13,7 @@ const ARROWHEAD = { length: 0.06, halfWidth: 0.045 };
 const getArrowLength = scaleLinear([0, 60], [0.16, 0.5]).clamp(true);
 
 /** One entry per grid point. The components point the way the air moves. */
-export interface WindValues {
+interface WindValues {
   speedKmh: number[];
   eastwardKmh: number[];
   southwardKmh: number[];

@@ -1,7 +1,14 @@
 import { useMemo } from "react";
 import { buildLayerShapes, describeLayerSummary } from "@/components/map";
 import { useLocalization, useNow, useServices } from "@/contexts";
-import { listGridTimes, selectGridWindow, summarizeLayer, type GridLayer, type Viewport } from "@/domain/map";
+import {
+  cropCoveredRows,
+  listGridTimes,
+  selectGridWindow,
+  summarizeLayer,
+  type GridLayer,
+  type Viewport,
+} from "@/domain/map";
 import type { Instant } from "@/types";
 import { useLayerQuery, type LayerState } from "./useLayerQuery";
 
@@ -14,25 +21,28 @@ export function useGridLayer(
   const { map, adapters } = useServices();
   const localization = useLocalization();
   const frameTimes = listGridTimes(useNow());
-  const time = frameTimes.find((frameTime) => frameTime === selectedTime) ?? frameTimes[0];
+  const time = Math.max(selectedTime ?? 0, frameTimes[0]);
   const gridWindow = viewport && selectGridWindow(viewport);
   const { data: grid, ...loadState } = useLayerQuery(
     ["mapGrid", gridWindow, frameTimes[0]],
     layer && gridWindow && ((signal) => map.loadGrid(gridWindow, signal)),
   );
 
-  const content = useMemo((): Pick<LayerState, "overlay" | "summary"> => {
-    if (!layer || !grid) return { overlay: null, summary: null };
-    const shapes = buildLayerShapes(layer, grid, time, localization);
-    return {
-      overlay: shapes && { kind: "shapes", id: adapters.createId(), ...shapes },
-      summary: describeLayerSummary(layer, shapes && summarizeLayer(layer, grid, time), localization),
-    };
+  const overlay = useMemo((): LayerState["overlay"] => {
+    const shapes = layer && grid && buildLayerShapes(layer, grid, time, localization);
+    return shapes ? { kind: "shapes", id: adapters.createId(), ...shapes } : null;
   }, [layer, grid, time, localization, adapters]);
+
+  function describeVisibleArea(): LayerState["summary"] {
+    if (!layer || !grid || !viewport) return null;
+    const summary = overlay && summarizeLayer(layer, cropCoveredRows(grid, viewport), time);
+    return describeLayerSummary(layer, summary, localization);
+  }
 
   return {
     ...loadState,
-    ...content,
+    overlay,
+    summary: describeVisibleArea(),
     validTime: time,
     frameTimes,
     frameIndex: frameTimes.indexOf(time),

@@ -19,7 +19,7 @@ export interface LayerState extends LoadState {
   overlay: MapOverlay | null;
   /** The time that `overlay` shows, or null when it is unknown. */
   validTime: Instant | null;
-  summary: Phrase | string | null;
+  summary: Phrase | null;
   /** Empty for a still image. */
   frameTimes: Instant[];
   frameIndex: number;

@@ -10,7 +10,7 @@ const FRAME_DURATION_MS = 800;
 export interface MapLayerState extends LayerState {
   isPlaying: boolean;
   togglePlayback(): void;
-  /** Stops playback. A time at which the layer has no frame, or null, selects the present. */
+  /** Stops playback. Null selects the present. */
   selectTime(time: Instant | null): void;
 }
 

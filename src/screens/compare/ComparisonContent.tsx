@@ -11,6 +11,7 @@ import type { Pair } from "@/domain/compare";
 import { useAction } from "@/hooks";
 import { useComparisonRefresh, type Comparison } from "@/hooks/compare";
 import type { Place } from "@/types";
+import { getLocalDate } from "@/utils";
 import { LoadFailureCard, PlaceSwitcherSheet } from "../shared";
 
 interface ComparisonContentProps {
@@ -26,6 +27,7 @@ export function ComparisonContent({
 }: ComparisonContentProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
   const now = useNow();
+  const today = getLocalDate(now, place.site.timezone);
   const { error, retryRefresh } = useComparisonRefresh(place.site, location);
   const { runAction: swapLocations } = useAction(useServices().compare.swapLocations);
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
@@ -56,10 +58,10 @@ export function ComparisonContent({
           primary={
             <>
               <ConditionsCard places={orderedPlaces} now={now} />
-              <HourlyComparisonCard places={orderedPlaces} now={now} />
+              <HourlyComparisonCard places={orderedPlaces} today={today} now={now} />
             </>
           }
-          secondary={<DailyComparisonCards places={orderedPlaces} now={now} />}
+          secondary={<DailyComparisonCards places={orderedPlaces} today={today} />}
         />
         <CreditLink />
       </>

@@ -2,16 +2,16 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useRef, useState, type ReactNode } from "react";
 import { View, type LayoutChangeEvent } from "react-native";
 import { LayerPicker } from "@/components/map";
-import { IconButton, SpokenGroup, useBottomClearance } from "@/components/ui";
+import { IconButton, useBottomClearance } from "@/components/ui";
 import { useLayout, useLocalization, useServices } from "@/contexts";
 import { computeViewport, MAP_ZOOM, type MapLayer, type MapSize } from "@/domain/map";
 import { usePlaces } from "@/hooks";
 import { useMapLayer, useSettledCamera } from "@/hooks/map";
-import { convertToPhrase, joinSentences } from "@/i18n";
 import { colors, spacing } from "@/theme";
 import type { Place } from "@/types";
 import type { MapCamera, MapMarker, MapViewHandle } from "@/types/adapters/map";
 import { LayerPanel } from "./LayerPanel";
+import { SpokenMap } from "./SpokenMap";
 
 /** The layer picker's height, over which the map fades in from the canvas. */
 const TOP_PADDING = 64;
@@ -56,10 +56,6 @@ export function WeatherMap({
     coordinates: { lat, lon },
     isSelected: id === place.id,
   }));
-  const mapLabel = joinSentences([
-    t("map.label", { layer: t(`map.layers.${layer}`) }),
-    state.summary && convertToPhrase(state.summary).spoken,
-  ]);
   const panel = <LayerPanel layer={layer} state={state} timezone={place.site.timezone} />;
 
   function handleMapLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -83,7 +79,7 @@ export function WeatherMap({
 
   return (
     <View testID="map" className="flex-1" onLayout={handleMapLayout}>
-      <SpokenGroup label={mapLabel} accessibilityRole="image" className="absolute inset-0">
+      <SpokenMap place={place} layer={layer} summary={state.summary}>
         <MapView
           ref={mapRef}
           initialCamera={camera}
@@ -93,7 +89,7 @@ export function WeatherMap({
           onMoveStart={onMoveStart}
           onMoveEnd={handleMoveEnd}
         />
-      </SpokenGroup>
+      </SpokenMap>
       <LinearGradient colors={[colors.canvas, colors.transparent]} style={FADE_STYLE} />
       <View
         className="absolute left-4 top-1 gap-3"

@@ -1,7 +1,7 @@
-import { ascending, group, quantileSorted, sort, sum } from "d3-array";
+import { group, quantileSorted, sort } from "d3-array";
 import type { IsoDate, Measurement } from "@/types";
 import type { ModelForecast, TemperatureVariable } from "@/types/reliability";
-import { addDays } from "@/utils";
+import { DAY_MS } from "@/utils";
 
 /** The weight of the newest error in a model's exponentially weighted means. */
 const SMOOTHING_WEIGHT = 0.05;
@@ -42,18 +42,20 @@ function updateSkill({ biasC, meanSquaredError }: ModelSkill, errorC: number): M
 
 /** Averages the bias-corrected models, weighted by inverse squared error. */
 function blendModels(forecastsC: Measurement[], skills: ModelSkill[]): Measurement {
-  const terms = forecastsC.flatMap((forecastC, modelIndex) => {
-    if (forecastC === null) return [];
+  let weightedSum = 0;
+  let totalWeight = 0;
+  forecastsC.forEach((forecastC, modelIndex) => {
+    if (forecastC === null) return;
     const { biasC, meanSquaredError } = skills[modelIndex] ?? UNTRAINED_SKILL;
-    return { value: forecastC - biasC, weight: 1 / meanSquaredError };
+    weightedSum += (forecastC - biasC) / meanSquaredError;
+    totalWeight += 1 / meanSquaredError;
   });
-  if (terms.length === 0) return null;
-  return sum(terms, (term) => term.value * term.weight) / sum(terms, (term) => term.weight);
+  return totalWeight === 0 ? null : weightedSum / totalWeight;
 }
 
 /** `residuals` holds observed − predicted, oldest first. Each bound is the residual at rank p(n + 1). */
 function addInterval(value: number, residuals: number[]): Prediction {
-  const recent = residuals.slice(-INTERVAL_ERROR_COUNT.max).sort(ascending);
+  const recent = residuals.slice(-INTERVAL_ERROR_COUNT.max).sort((a, b) => a - b);
   if (recent.length < INTERVAL_ERROR_COUNT.min) return { value, lower: null, upper: null };
   const getBound = (probability: number): number => {
     const rank = probability * (recent.length + 1);
@@ -89,8 +91,8 @@ function predictSeries(
 
   let trainedCount = 0;
   for (const forecast of forecasts) {
-    const issueDate = addDays(forecast.targetDate, -forecast.leadDays);
-    while (forecasts[trainedCount].targetDate < issueDate) trainOnForecast(trainedCount++);
+    const issueTime = Date.parse(forecast.targetDate) - forecast.leadDays * DAY_MS;
+    while (Date.parse(forecasts[trainedCount].targetDate) < issueTime) trainOnForecast(trainedCount++);
     const value = blendModels(forecast[variable], skills);
     predictions.push(value === null ? null : addInterval(value, residuals));
   }

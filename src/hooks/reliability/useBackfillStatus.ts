@@ -24,7 +24,7 @@ export function useBackfillStatus(site: Site): BackfillStatus {
     if (isProviderError(error, "offline")) return t("reliability.backfill.offline");
     if (error) return joinSentences([t("reliability.backfill.failed"), describeError(error, t)]);
     const isFirstRunPending =
-      successDates !== undefined && !(successDates?.pastSnapshots && successDates.reanalysis);
+      successDates !== undefined && !(successDates?.backfill && successDates.reanalysis);
     return isFirstRunPending ? t("reliability.backfill.running", { dayCount: RECENT_DAY_COUNT }) : null;
   }
 

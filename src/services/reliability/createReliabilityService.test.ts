@@ -1,5 +1,5 @@
 import type { Site } from "@/types";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils";
+import { DAY_MS, HOUR_MS, MINUTE_MS, yieldToEventLoop } from "@/utils";
 import { buildJsonResponse } from "../../../dev/mock-server/types";
 import {
   addPlace,
@@ -9,6 +9,7 @@ import {
   type TestEnvironment,
 } from "../../../tests/support/environment";
 import { buildSnapshot } from "../../../tests/support/trackRecord";
+import { fetchModelForecasts } from "../providers/open-meteo/modelForecasts";
 import {
   loadReliabilityReport,
   modelForecastTable,
@@ -169,6 +170,20 @@ describe("backfill", () => {
       "previousRuns",
     ]);
     expect((await readSummary())?.verdict?.sampleCount).toBe(29);
+  });
+
+  test("a hanging Previous Runs host leaves a request slot for other features", async () => {
+    environment.mockServer.controls.faults = { previousRuns: "hang", archive: "hang" };
+    void refreshReliability();
+    await yieldToEventLoop();
+
+    const rows = await fetchModelForecasts(environment.services.openMeteo, {
+      location: site,
+      issueDate: "2027-01-09",
+    });
+
+    expect(rows).toHaveLength(7);
+    expect(listRequests(environment, "previousRuns")).toHaveLength(1);
   });
 
   test("the verdict does not wait for a hanging archive host", async () => {

@@ -25,61 +25,59 @@ export function createReliabilityService(core: CoreServices): ReliabilityService
   const rebuildSummary = createSummaryBuilder(store, clock);
   const updates = { ...createOpenMeteoUpdates(core), station: createStationUpdate(core) };
 
-  async function getLastSuccessDate(name: DailyUpdateName, siteId: string): Promise<IsoDate | undefined> {
-    return (await store.read(dailyUpdateTable.getRef({ siteId })))?.[name];
-  }
-
   function recordSuccess(name: DailyUpdateName, siteId: string, date: IsoDate): Promise<void> {
     return store.update(dailyUpdateTable.getRef({ siteId }), (dates) => ({ ...dates, [name]: date }));
   }
 
-  async function runUpdate(
-    name: keyof typeof updates,
+  /** Runs those of `names` that are due, in parallel and each to its end, and returns their errors. */
+  async function runUpdates(
+    names: (keyof typeof updates)[],
     site: Site,
     { isForced, signal }: RefreshOptions,
-  ): Promise<void> {
+  ): Promise<unknown[]> {
     const today = getLocalDate(clock.now(), site.timezone);
-    const lastSuccessDate = await getLastSuccessDate(name, site.id);
-    if (lastSuccessDate === today && !isForced) return;
-    try {
-      await updates[name]({ site, today, lastSuccessDate, signal });
-    } catch (error) {
-      // Pages stored before the failure count. Offline attempts repeat every minute, so they skip the rebuild.
-      if (!isProviderError(error, "offline", "cancelled")) await rebuildSummary(site);
-      throw error;
+    const successDates = await store.read(dailyUpdateTable.getRef({ siteId: site.id }));
+    const dueNames = names.filter((name) => isForced || successDates?.[name] !== today);
+    const results = await Promise.allSettled(
+      dueNames.map((name) => updates[name]({ site, today, lastSuccessDate: successDates?.[name], signal })),
+    );
+
+    // A failed update can have stored pages. Offline attempts repeat every minute, so they cause no rebuild.
+    const canHaveNewRows = results.some(
+      (result) => result.status === "fulfilled" || !isProviderError(result.reason, "offline"),
+    );
+    const summary = await store.read(reliabilitySummaryTable.getRef({ siteId: site.id }));
+    if (canHaveNewRows || summary?.date !== today) await rebuildSummary(site);
+
+    for (const [index, { status }] of results.entries()) {
+      if (status === "fulfilled") await recordSuccess(dueNames[index], site.id, today);
     }
-    await rebuildSummary(site);
-    await recordSuccess(name, site.id, today);
+    return results.filter((result) => result.status === "rejected").map((result) => result.reason);
   }
 
   return {
     rebuildSummary,
 
-    async saveSnapshots(site) {
-      const forecast = await core.forecast.getForecast(site.id);
+    async saveSnapshots({ id: siteId, timezone }) {
+      const forecast = await core.forecast.getForecast(siteId);
       if (!forecast) return;
-      const issueDate = getLocalDate(forecast.fetchedAt, site.timezone);
-      if ((await getLastSuccessDate("snapshots", site.id)) === issueDate) return;
+      const issueDate = getLocalDate(forecast.fetchedAt, timezone);
+      if ((await store.read(dailyUpdateTable.getRef({ siteId })))?.snapshots === issueDate) return;
       const snapshots = buildSnapshots(forecast.days, issueDate);
       if (snapshots.length === 0) return;
-      await saveRows(store, snapshotTable, site.id, snapshots);
-      await recordSuccess("snapshots", site.id, issueDate);
+      await saveRows(store, snapshotTable, siteId, snapshots);
+      await recordSuccess("snapshots", siteId, issueDate);
     },
 
     async refreshReliability(site, options) {
-      const summary = await store.read(reliabilitySummaryTable.getRef({ siteId: site.id }));
-      if (summary?.date !== getLocalDate(clock.now(), site.timezone)) await rebuildSummary(site);
-
-      const runs = [
-        runUpdate("pastSnapshots", site, options),
-        runUpdate("modelForecasts", site, options),
-        runUpdate("pastModelForecasts", site, options),
-        // ERA5 comes second, so that a new site with a station does not briefly show estimated scores.
-        runUpdate("station", site, options).finally(() => runUpdate("reanalysis", site, options)),
+      if (!(await store.read(reliabilitySummaryTable.getRef({ siteId: site.id }))))
+        await rebuildSummary(site);
+      const errors = [
+        ...(await runUpdates(["backfill", "station", "modelForecasts"], site, options)),
+        // ERA5 comes last: its host is the slowest, and a new site with a station must not show estimated scores first.
+        ...(await runUpdates(["reanalysis"], site, options)),
       ];
-      // Every update ends before the first failure is reported.
-      await Promise.allSettled(runs);
-      await Promise.all(runs);
+      if (errors.length > 0) throw errors[0];
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   isComparableStation,
   MAX_STATION_DISTANCE_KM,
 } from "@/domain/reliability";
+import type { Measurement, Site } from "@/types";
 import type { Observation, Period, ReferenceStation } from "@/types/reliability";
 import { computeDistanceKm, getLocalInstant, listDates, roundTo } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
@@ -56,13 +57,15 @@ export function createStationUpdate({ store, http, clock, forecast }: CoreServic
     return dayCount;
   }
 
+  async function getTerrainElevation(site: Site, signal?: AbortSignal): Promise<Measurement> {
+    const storedForecast = await forecast.getForecast(site.id);
+    return (storedForecast ?? (await forecast.downloadForecast(site, signal))).elevationM;
+  }
+
   async function listCandidates({ site, signal }: DailyUpdateContext): Promise<AirportReport[]> {
     const query = { radiusKm: MAX_STATION_DISTANCE_KM, lookbackHours: CANDIDATE_LOOKBACK_HOURS, signal };
     const airports = await fetchAreaReports(http, site, query);
-    const { elevationM } =
-      site.elevationM === null
-        ? ((await forecast.getForecast(site.id)) ?? (await forecast.downloadForecast(site, signal)))
-        : site;
+    const elevationM = site.elevationM ?? (await getTerrainElevation(site, signal));
     return airports.filter((airport) => isComparableStation({ ...site, elevationM }, airport));
   }
 

@@ -23,7 +23,6 @@ const TRAINING_DAY_COUNT = 90;
 /** Returns the function that recomputes a site's stored summary from its user data. */
 export function createSummaryBuilder(store: Store, clock: Clock): (site: Site) => Promise<void> {
   const lock = new Mutex();
-  const queuedRebuilds = new Map<string, Promise<void>>();
 
   async function computeCalibration(
     siteId: string,
@@ -55,15 +54,6 @@ export function createSummaryBuilder(store: Store, clock: Clock): (site: Site) =
     });
   }
 
-  // A rebuild that has not started will see every earlier write, so callers share it.
-  return (site) => {
-    const rebuild =
-      queuedRebuilds.get(site.id) ??
-      lock.runExclusive(() => {
-        queuedRebuilds.delete(site.id);
-        return writeSummary(site);
-      });
-    queuedRebuilds.set(site.id, rebuild);
-    return rebuild;
-  };
+  // The lock keeps a slower, earlier rebuild from overwriting a later one.
+  return (site) => lock.runExclusive(() => writeSummary(site));
 }

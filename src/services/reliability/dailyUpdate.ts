@@ -2,22 +2,23 @@ import { z } from "zod";
 import type { IsoDate, Site } from "@/types";
 import { defineTable } from "../storage";
 
-const dailyUpdateNameSchema = z.enum([
-  "snapshots",
-  "pastSnapshots",
-  "modelForecasts",
-  "pastModelForecasts",
-  "station",
-  "reanalysis",
-]);
+const successDate = z.iso.date().optional();
 
-export type DailyUpdateName = z.infer<typeof dailyUpdateNameSchema>;
+const successDatesSchema = z.object({
+  snapshots: successDate,
+  modelForecasts: successDate,
+  backfill: successDate,
+  station: successDate,
+  reanalysis: successDate,
+});
+
+export type DailyUpdateName = keyof z.infer<typeof successDatesSchema>;
 
 /** The local date on which each update last succeeded for a site. */
 export const dailyUpdateTable = defineTable({
   name: "reliabilityUpdates",
   category: "device",
-  schema: z.partialRecord(dailyUpdateNameSchema, z.iso.date()),
+  schema: successDatesSchema,
 });
 
 export interface DailyUpdateContext {

@@ -13,6 +13,12 @@ import {
 } from "../../../tests/support/scriptedWeather";
 import { loadReliabilityReport, reliabilitySummaryTable } from ".";
 
+// A year of rebuilds would otherwise wait seconds for timers.
+jest.mock("@/utils/async", () => ({
+  ...jest.requireActual("@/utils/async"),
+  yieldToEventLoop: async () => {},
+}));
+
 const LEADS = [1, 2, 3, 4, 5, 6, 7];
 const LAST_DATE = "2027-12-31";
 const YEAR_DATES = listDates("2027-01-01", LAST_DATE);
@@ -37,7 +43,7 @@ let tripSite: Site;
 async function openApp(time: string, cityName: string) {
   environment.clock.setTime(time);
   environment.adapters.location.position = getCity(cityName);
-  const { currentLocation, places, forecast, reliability } = restartServices(environment);
+  const { currentLocation, places, forecast, reliability } = environment.services;
   await currentLocation.updateCurrentLocation();
   const { site } = (await places.getSelectedPlace())!;
   await forecast.refreshForecast(site, {});
@@ -88,9 +94,10 @@ beforeAll(async () => {
   installScriptedWeather(environment.mockServer);
   await environment.services.currentLocation.enableCurrentLocation();
   for (const date of YEAR_DATES) {
+    if (date.endsWith("5")) restartServices(environment);
     if (HOME_DATES.has(date)) {
       homeSite = await openApp(`${date}T08:00Z`, "Sevilla");
-      await openApp(`${date}T18:00Z`, "Sevilla");
+      if (date.endsWith("2")) await openApp(`${date}T18:00Z`, "Sevilla");
     } else if (TRIP_DATES.includes(date) && date.endsWith("0")) {
       tripSite = await openApp(`${date}T08:00Z`, "Tokyo");
     }

@@ -8,7 +8,7 @@ import type { GridLayer } from "./layers";
 import { computeWindArrows, readWindValues } from "./wind";
 
 /** A drawn line shows its corners sooner than the edge between two similar colours. */
-const SAMPLES_PER_CELL = { bands: 5, isobars: 7 };
+const SAMPLES_PER_CELL = { bands: 5, isobars: 6 };
 
 const TARGET_BAND_COUNT = 12;
 const TARGET_ISOBAR_COUNT = 9;

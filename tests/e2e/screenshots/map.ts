@@ -46,7 +46,13 @@ export const scenarios: Scenario[] = [
       await page.waitForTimeout(TILE_LOAD_MS);
     },
   },
-  { ...phoneOnly, name: "map-loading", devState: { faults: { all: "hang" } }, isLoadingState: true },
+  {
+    ...phoneOnly,
+    name: "map-loading",
+    devState: { faults: { all: "hang" } },
+    isLoadingState: true,
+    performSteps: (page) => page.getByTestId("map").locator("svg").first().waitFor(),
+  },
   { ...base, name: "map-layer-failed", devState: { faults: { all: "500" } } },
   { ...base, name: "map-offline", devState: { isOffline: true } },
   { ...phoneOnly, name: "map-missing-key", devState: { hasMapKey: false } },

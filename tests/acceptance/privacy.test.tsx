@@ -106,11 +106,13 @@ function listKeysIn(text: string) {
 }
 
 describe("in a tour of the app", () => {
-  let tour: Awaited<ReturnType<typeof recordTour>>;
+  let recording: ReturnType<typeof recordTour>;
+  let tour: Awaited<typeof recording>;
 
   // Not `beforeAll`, because rendering needs the set-up that runs before each test.
   beforeEach(async () => {
-    tour ??= await recordTour();
+    recording ??= recordTour();
+    tour = await recording;
   });
 
   test("every screen is visited", () => {

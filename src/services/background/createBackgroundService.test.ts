@@ -30,7 +30,7 @@ async function createTestService(settings: Partial<Settings> = {}) {
   return { ...environment, background, tasks, updateWidgets, scheduler: adapters.backgroundScheduler };
 }
 
-/** Lets `run` go as far as it can in one second, and returns whether it has ended. */
+/** Lets `run` go as far as it can in `durationMs`, and returns whether it has ended. */
 async function advanceRun(run: Promise<unknown>, durationMs = 1_000) {
   let hasEnded = false;
   void run.then(() => (hasEnded = true));

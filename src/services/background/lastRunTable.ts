@@ -10,7 +10,5 @@ const lastRunSchema = z.object({
   failedSiteCount: z.int(),
 });
 
-export type LastRun = z.infer<typeof lastRunSchema>;
-
 /** One record per `RunTrigger`. */
 export const lastRunTable = defineTable({ name: "lastRun", category: "device", schema: lastRunSchema });

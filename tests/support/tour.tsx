@@ -1,6 +1,7 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { createRef, useContext, useImperativeHandle, type Ref } from "react";
+import { Dimensions } from "react-native";
 import { App } from "../../App";
 import type { TestEnvironment } from "./environment";
 import { resolveRoute, type Route } from "./routes";
@@ -52,7 +53,10 @@ function TourHandle({ ref }: { ref: Ref<Tour> }): null {
   useImperativeHandle(ref, () => ({
     openRoute(route) {
       act(() => container?.resetRoot({ routes: [resolveRoute(route)] }));
-      return waitUntilLoaded();
+      // The map loads nothing until it has a size, and the test renderer lays nothing out.
+      for (const map of screen.queryAllByTestId("map"))
+        fireEvent(map, "layout", { nativeEvent: { layout: Dimensions.get("window") } });
+      return waitUntilLoaded(route);
     },
     listScreenNames() {
       const state = container?.getRootState();
@@ -63,14 +67,14 @@ function TourHandle({ ref }: { ref: Ref<Tour> }): null {
 }
 
 /** Waits until nothing is busy and the text is the same in two consecutive checks. */
-function waitUntilLoaded(): Promise<void> {
+function waitUntilLoaded({ name }: Route): Promise<void> {
   let previousText = "";
   return waitFor(() => {
     const text = listRenderedTexts().join();
     const hasChanged = text !== previousText;
     previousText = text;
     const isBusy = screen.root.findAll((node) => node.props["aria-busy"]).length > 0;
-    if (hasChanged || isBusy) throw new Error("The screen is still loading");
+    if (hasChanged || isBusy) throw new Error(`Route ${name} is still loading`);
   });
 }
 

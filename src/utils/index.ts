@@ -4,4 +4,5 @@ export * from "./dates";
 export * from "./deepLinks";
 export * from "./geometry";
 export * from "./numbers";
+export * from "./timeSlices";
 export * from "./timeZones";

@@ -1,6 +1,6 @@
 import { isAnyAlertOn } from "@/domain/user-data";
 import type { PickedFile } from "@/types/adapters/documents";
-import { getLocalDate, isPresent, resolveTimeZone } from "@/utils";
+import { getLocalDate, isPresent, mapInTimeSlices, resolveTimeZone } from "@/utils";
 import type { ApiKeyService } from "../api-keys";
 import type { CoreServices } from "../createCoreServices";
 import { placeTable } from "../places";
@@ -18,7 +18,6 @@ import {
   type UserRecord,
 } from "./exportFile";
 import { importUserData, previewImport, type ImportPreview } from "./importUserData";
-import { mapInTimeSlices } from "./mapInTimeSlices";
 import { createStorageMeter, type StorageUsage } from "./storageUsage";
 import { findUserTable } from "./userTables";
 

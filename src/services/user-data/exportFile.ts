@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { buildSiteId } from "@/domain/places";
 import type { Instant, PlaceRecord, Site } from "@/types";
+import { mapInTimeSlices } from "@/utils";
 import { placeTable, siteTable } from "../places";
 import { settingsTable } from "../settings";
 import type { RecordRef, Table } from "../storage";
 import { BackupError } from "./BackupError";
-import { mapInTimeSlices } from "./mapInTimeSlices";
 import { findUserTable } from "./userTables";
 
 const FORMAT_NAME = "verimeteo-export";

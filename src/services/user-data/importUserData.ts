@@ -7,7 +7,7 @@ import {
   type PlaceSet,
 } from "@/domain/user-data";
 import type { Instant, PlaceRecord, Settings, Site } from "@/types";
-import { isPresent } from "@/utils";
+import { isPresent, mapInTimeSlices } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
 import { CURRENT_LOCATION_PLACE_ID, placeTable, siteTable } from "../places";
 import { settingsTable } from "../settings";
@@ -15,7 +15,6 @@ import type { Store, Table } from "../storage";
 import { BackupError } from "./BackupError";
 import { listValues, type ExportFile, type UserRecord } from "./exportFile";
 import { isJsonEqual } from "./isJsonEqual";
-import { mapInTimeSlices } from "./mapInTimeSlices";
 
 /** The tables with import rules of their own. Every other table is merged record by record. */
 const PLANNED_TABLES: Table<unknown>[] = [settingsTable, siteTable, placeTable];

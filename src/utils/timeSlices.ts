@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from "@/utils";
+import { yieldToEventLoop } from "./async";
 
 const TIME_SLICE_MS = 10;
 

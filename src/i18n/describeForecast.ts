@@ -32,7 +32,7 @@ export function describeDay(day: DayOutlook, localization: Localization): string
   const { t, spoken } = localization;
   return joinSentences([
     capitalizeText(day.leadDays === 0 ? t("format.today") : spoken.formatDate(day.date, "weekdayDayMonth")),
-    describeSkyState(day.skyState, true, t),
+    describeSkyState(day.skyState, day.hasDaylight, t),
     t("forecast.spoken.highAndLow", {
       high: spoken.formatTemperature(day.tMax),
       low: spoken.formatTemperature(day.tMin),

@@ -44,7 +44,7 @@ export function DayRow({ day, scale, currentC, typicalErrorC, isStacked }: DayRo
             {display.formatDate(day.date, "dayMonthShort")}
           </AppText>
         </View>
-        <SkyAndRainChance skyState={day.skyState} precipProb={day.precipProb} />
+        <SkyAndRainChance skyState={day.skyState} isDay={day.hasDaylight} precipProb={day.precipProb} />
       </View>
       <View className={`flex-row items-center ${isStacked ? "" : "flex-1"}`}>
         <AppText color={colors.secondary} className="mr-2 text-right" style={temperatureStyle}>

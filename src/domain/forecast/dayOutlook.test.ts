@@ -23,3 +23,11 @@ test("only today's row is widened to the current temperature", () => {
     { leadDays: 1, tMax: 18 },
   ]);
 });
+
+test("a day of polar night has no daylight", () => {
+  const forecast = buildForecast({ getDay: (date) => (date === "2027-01-09" ? { daylightSeconds: 0 } : {}) });
+  expect(listDayOutlooks(forecast, NOW).slice(0, 2)).toMatchObject([
+    { hasDaylight: false },
+    { hasDaylight: true },
+  ]);
+});

@@ -3,11 +3,14 @@ import { countDaysBetween, getLocalDate } from "@/utils";
 import { getPresentWeather } from "./currentConditions";
 import { findDay, listUpcomingDays } from "./selectors";
 import { getDaySkyState } from "./skyState";
+import { getSunCycle } from "./sunCycle";
 
 export interface DayOutlook extends ForecastDay {
   /** 0 for today. */
   leadDays: number;
   skyState: SkyState | null;
+  /** False in polar night, when a clear sky is not sunny. */
+  hasDaylight: boolean;
 }
 
 /**
@@ -32,5 +35,6 @@ export function listDayOutlooks(forecast: Forecast, now: Instant): DayOutlook[] 
     ...(day.date === today?.date ? today : day),
     leadDays: countDaysBetween(todayDate, day.date),
     skyState: getDaySkyState(forecast, day),
+    hasDaylight: getSunCycle(day)?.kind !== "polarNight",
   }));
 }

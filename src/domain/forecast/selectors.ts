@@ -1,4 +1,4 @@
-import type { Forecast, ForecastDay, ForecastHour, Instant, IsoDate, Measurement } from "@/types";
+import type { Forecast, ForecastDay, ForecastHour, Instant, IsoDate } from "@/types";
 import { getLocalDate, getLocalInstant, HOUR_MS, isPresent } from "@/utils";
 
 export function findDay(forecast: Forecast, date: IsoDate): ForecastDay | null {
@@ -46,9 +46,4 @@ export function listUpcomingDays(forecast: Forecast, now: Instant): ForecastDay[
   return forecast.days.filter(
     (day) => day.date >= today && [day.tMax, day.tMin, day.precipMm, day.weatherCode].some(isPresent),
   );
-}
-
-/** The daily mean is (max + min) / 2 everywhere, so that forecasts and normals are comparable. */
-export function computeDailyMean({ tMax, tMin }: { tMax: Measurement; tMin: Measurement }): Measurement {
-  return tMax === null || tMin === null ? null : (tMax + tMin) / 2;
 }

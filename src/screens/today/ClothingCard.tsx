@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AdviceSummary, FeedbackPanel } from "@/components/clothing";
 import { Card, ChipGroup, Divider } from "@/components/ui";
-import { useLocalization, useSettings } from "@/contexts";
+import { useLayout, useLocalization, useSettings } from "@/contexts";
 import { computeClothingAdvice, listUpcomingPeriods, type PeriodName } from "@/domain/clothing";
 import { useClothingFeedback } from "@/hooks/clothing";
 import type { TodayWeather } from "@/hooks/today";
@@ -14,6 +14,7 @@ interface ClothingCardProps {
 export function ClothingCard({ weather: { forecast, now } }: ClothingCardProps): ReactNode {
   const { t } = useLocalization();
   const { comfortOffsetC } = useSettings();
+  const { isCompact } = useLayout();
   const [selectedName, setSelectedName] = useState<PeriodName>("now");
   const periods = listUpcomingPeriods(now, forecast.timezone);
   // The selected period leaves the list when it is nearly over.
@@ -23,7 +24,7 @@ export function ClothingCard({ weather: { forecast, now } }: ClothingCardProps):
     <Card title={t("clothing.title")}>
       <View className="-my-1">
         <ChipGroup<PeriodName>
-          isScrollable
+          isScrollable={!isCompact}
           options={periods.map(({ name }) => ({ value: name, label: t(`clothing.periods.${name}`) }))}
           selectedValue={period.name}
           onSelect={setSelectedName}

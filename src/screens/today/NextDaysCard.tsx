@@ -50,7 +50,7 @@ function describeTomorrow(
   today: ForecastDay | null,
   { t, units, buildPhrase }: Localization,
 ): Phrase | string {
-  const sky = describeSkyState(tomorrow.skyState, true, t);
+  const sky = describeSkyState(tomorrow.skyState, tomorrow.hasDaylight, t);
   const differenceC = subtractDisplayedTemperatures(tomorrow.tMax, today?.tMax, units);
   if (differenceC === null) return t("today.nextDays.tomorrow.skyOnly", { sky });
   return buildPhrase((formatter) =>

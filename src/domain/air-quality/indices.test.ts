@@ -18,6 +18,10 @@ test.each([
   expect(rateAqi("usIndex", computeUsAqi("pm25", concentration))).toMatchObject({ aqi, category });
 });
 
+test("an 8-hour ozone of 400 µg/m³, which is 200 ppb, is 300 on the US scale", () => {
+  expect(computeUsAqi("o3", 400)).toBe(300);
+});
+
 test.each([
   [0, "good"],
   [20, "good"],

@@ -39,7 +39,7 @@ interface UsStandard {
 export const US_STANDARDS: Record<Pollutant, UsStandard> = {
   pm25: { averagingHours: 24, stepSize: 0.1, breakpoints: [90, 354, 554, 1254, 2254, 3254] },
   pm10: { averagingHours: 24, stepSize: 1, breakpoints: [54, 154, 254, 354, 424, 604] },
-  o3: { averagingHours: 8, stepSize: MICROGRAMS_PER_PPB.o3, breakpoints: [54, 70, 85, 105, 404, 604] },
+  o3: { averagingHours: 8, stepSize: MICROGRAMS_PER_PPB.o3, breakpoints: [54, 70, 85, 105, 200, 604] },
   no2: { averagingHours: 1, stepSize: MICROGRAMS_PER_PPB.no2, breakpoints: [53, 100, 360, 649, 1249, 2049] },
   so2: { averagingHours: 1, stepSize: MICROGRAMS_PER_PPB.so2, breakpoints: [35, 75, 185, 304, 604, 1004] },
   co: { averagingHours: 8, stepSize: MICROGRAMS_PER_PPB.co * 100, breakpoints: [44, 94, 124, 154, 304, 504] },

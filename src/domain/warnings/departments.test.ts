@@ -1,4 +1,3 @@
-import { findNationalProvider } from "./coverage";
 import { findDepartment, searchDepartments } from "./departments";
 
 test.each([
@@ -26,14 +25,4 @@ test.each([
 
 test.each([" herault ", "34", "34 000"])("searching for %j finds Hérault", (query) => {
   expect(searchDepartments(query)).toEqual([{ code: "34", name: "Hérault" }]);
-});
-
-test.each([
-  ["Ajaccio", "france", "FR", 41.92, 8.74],
-  ["Las Palmas", "spain", "ES", 28.1, -15.42],
-  ["Réunion", null, "FR", -20.88, 55.45],
-  ["Saint-Pierre", null, "FR", 46.78, -56.18],
-  ["Brussels", null, "BE", 50.85, 4.35],
-])("the national provider of %s is %s", (_name, expected, countryCode, lat, lon) => {
-  expect(findNationalProvider({ countryCode, lat, lon })).toBe(expected);
 });

@@ -92,6 +92,11 @@ describe("after a notification of orange rain from 10 to 16", () => {
     ["a higher level", true, [buildNotice("red", 14, 16)]],
     ["a separate window", true, [buildNotice("yellow", 30, 36)]],
     ["a second orange peak", true, [buildNotice("yellow", 16, 40), buildNotice("orange", 34, 40)]],
+    [
+      "a second orange peak that is announced during the first",
+      true,
+      [buildNotice("orange", 10, 16), buildNotice("yellow", 16, 40), buildNotice("orange", 34, 40)],
+    ],
     ["another phenomenon", true, [buildNotice("orange", 10, 16, "wind")]],
   ])("%s is due: %s", (_change, expected, notices) => {
     expect(isNotificationDue(buildWarnings(...notices)[0], "66", notifiedWindows)).toBe(expected);

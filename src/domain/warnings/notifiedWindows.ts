@@ -1,15 +1,17 @@
 import { groups } from "d3-array";
-import type { Instant } from "@/types";
 import { WARNING_LEVELS, type NotifiedWindow, type Warning } from "@/types/warnings";
 import { areWindowsConnected, getEnclosingWindow, getLevelRank, groupConnectedWindows } from "./periods";
 
-/** Lists, for each level that `warning` reaches, the window in which it is at that level or higher. */
+/** Lists, for each level that `warning` reaches, the windows in which it is at that level or higher. */
 export function listLevelWindows({ phenomenon, periods }: Warning, zoneCode: string): NotifiedWindow[] {
   return WARNING_LEVELS.flatMap((level) => {
     const levelPeriods = periods.filter((period) => getLevelRank(period) >= getLevelRank({ level }));
-    return levelPeriods.length > 0
-      ? { zoneCode, phenomenon, level, ...getEnclosingWindow(levelPeriods) }
-      : [];
+    return groupConnectedWindows(levelPeriods).map((group) => ({
+      zoneCode,
+      phenomenon,
+      level,
+      ...getEnclosingWindow(group),
+    }));
   });
 }
 
@@ -35,18 +37,14 @@ export function mergeNotifiedWindows(windows: NotifiedWindow[]): NotifiedWindow[
   );
 }
 
-/** Drops the open windows that none of `warnings` covers any more, so that a warning issued again counts as new. */
-export function excludeWithdrawnWindows(
-  windows: NotifiedWindow[],
-  warnings: Warning[],
-  now: Instant,
-): NotifiedWindow[] {
+/** Drops the windows whose warning has ended or was withdrawn, so that the next one counts as new. */
+export function excludeEndedWindows(windows: NotifiedWindow[], warnings: Warning[]): NotifiedWindow[] {
   const isCovered = (notified: NotifiedWindow): boolean =>
     warnings.some(
       ({ phenomenon, periods }) =>
         phenomenon === notified.phenomenon && areWindowsConnected(notified, getEnclosingWindow(periods)),
     );
-  return windows.filter((notified) => notified.end <= now || isCovered(notified));
+  return windows.filter(isCovered);
 }
 
 function getWindowKey({ zoneCode, phenomenon, level }: NotifiedWindow): string {

@@ -1,10 +1,8 @@
-import { z } from "zod";
 import type { ApiKey, ApiKeyFeature, ApiKeyProvider } from "@/types/apiKeys";
 import { isProviderError, type HttpClient } from "../http";
 import { checkAemetKey } from "../providers/aemet";
 import { listUnsubscribedFeatures } from "../providers/meteo-france";
-
-const openAqResponseSchema = z.object({ results: z.array(z.unknown()) });
+import { checkOpenAqKey } from "../providers/openaq";
 
 /** Tests `value` with the provider's cheapest request. */
 export async function checkKey(
@@ -32,12 +30,7 @@ async function sendTestRequests(
       await checkAemetKey({ http, apiKey });
       return [];
     case "openaq":
-      await http.getJson({
-        providerId: "openaq",
-        url: "/v3/parameters/2",
-        headers: { "X-API-Key": apiKey },
-        parse: (body) => openAqResponseSchema.parse(body),
-      });
+      await checkOpenAqKey({ http, apiKey });
       return [];
   }
 }

@@ -79,6 +79,30 @@ test("a rejected key does not replace a valid one", async () => {
   expect(await readSpainKey()).toBe(TEST_KEYS.spain);
 });
 
+test("a rejected key does not replace one that could not be tested", async () => {
+  environment.mockServer.controls.faults.aemet = "500";
+  await apiKeys.saveKey("spain", TEST_KEYS.spain);
+  delete environment.mockServer.controls.faults.aemet;
+
+  await expect(apiKeys.saveKey("spain", "wrong-key")).rejects.toMatchObject({ kind: "replacementRejected" });
+
+  expect(await readSpainKey()).toBe(TEST_KEYS.spain);
+});
+
+test("simultaneous 403s from both Météo-France APIs record both missing subscriptions", async () => {
+  await apiKeys.saveKey("france", TEST_KEYS.france);
+  const rejectRequest = () => Promise.reject(new ProviderError("meteoFrance", "forbidden"));
+
+  await Promise.allSettled([
+    apiKeys.runWithKey("france", "warnings", rejectRequest),
+    apiKeys.runWithKey("france", "stations", rejectRequest),
+  ]);
+
+  expect(await apiKeys.getKeyState("france")).toMatchObject({
+    unsubscribedFeatures: ["warnings", "stations"],
+  });
+});
+
 test("a rejection that arrives after the key was deleted does not restore it", async () => {
   await apiKeys.saveKey("spain", TEST_KEYS.spain);
 

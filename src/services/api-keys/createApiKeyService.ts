@@ -25,7 +25,7 @@ export interface ApiKeyService {
     feature: ApiKeyFeature,
     operation: (apiKey: string) => Promise<T>,
   ): Promise<T | null>;
-  /** Tests and stores pasted `text`. A rejected key never replaces a valid one. */
+  /** Tests and stores pasted `text`. A rejected key replaces only another rejected one. */
   saveKey(provider: ApiKeyProvider, text: string): Promise<void>;
   testKey(provider: ApiKeyProvider): Promise<void>;
   deleteKey(provider: ApiKeyProvider): Promise<void>;
@@ -54,15 +54,19 @@ export function createApiKeyService({ adapters, clock, http }: CoreServices): Ap
     async runWithKey(provider, feature, operation) {
       const key = await readKey(provider);
       if (!key || findKeyProblem(key, feature)) return null;
-      const recordResult = (patch: Partial<ApiKey>): Promise<void> =>
-        updateKey(provider, { ...key, ...patch, testedAt: clock.now() });
       try {
         return await operation(key.value);
       } catch (error) {
-        if (provider === "france" && isProviderError(error, "forbidden"))
-          await recordResult({ unsubscribedFeatures: [...key.unsubscribedFeatures, feature] });
-        else if (isProviderError(error, "unauthorized", "forbidden"))
-          await recordResult({ status: "rejected" });
+        if (isProviderError(error, "unauthorized", "forbidden")) {
+          const isUnsubscribed = provider === "france" && error.kind === "forbidden";
+          await updateKey(provider, key.value, (stored) => ({
+            ...stored,
+            ...(isUnsubscribed
+              ? { unsubscribedFeatures: [...new Set([...stored.unsubscribedFeatures, feature])] }
+              : { status: "rejected" }),
+            testedAt: clock.now(),
+          }));
+        }
         throw error;
       }
     },
@@ -74,7 +78,7 @@ export function createApiKeyService({ adapters, clock, http }: CoreServices): Ap
       const key = await buildTestedKey(provider, value);
       if (key.status === "rejected") {
         const stored = await readKey(provider);
-        if (stored?.status === "valid" && stored.value !== value)
+        if (stored && stored.status !== "rejected" && stored.value !== value)
           throw new ApiKeyError("replacementRejected");
       }
       await writeKey(provider, key);
@@ -82,7 +86,9 @@ export function createApiKeyService({ adapters, clock, http }: CoreServices): Ap
 
     async testKey(provider) {
       const key = await readKey(provider);
-      if (key) await updateKey(provider, await buildTestedKey(provider, key.value));
+      if (!key) return;
+      const testedKey = await buildTestedKey(provider, key.value);
+      await updateKey(provider, key.value, () => testedKey);
     },
 
     deleteKey: (provider) => writeKey(provider, null),

@@ -8,8 +8,8 @@ interface KeyStore {
   readKey(provider: ApiKeyProvider): Promise<ApiKey | null>;
   /** Null removes the key. */
   writeKey(provider: ApiKeyProvider, key: ApiKey | null): Promise<void>;
-  /** Stores a new test result, unless the key was replaced or deleted while its request was in flight. */
-  updateKey(provider: ApiKeyProvider, key: ApiKey): Promise<void>;
+  /** Stores a new test result, unless `value` was replaced or deleted while its request was in flight. */
+  updateKey(provider: ApiKeyProvider, value: string, getNextKey: (stored: ApiKey) => ApiKey): Promise<void>;
   subscribeToChanges(listener: (provider: ApiKeyProvider) => void): Unsubscribe;
 }
 
@@ -40,9 +40,10 @@ export function createKeyStore(secureStore: SecureStore): KeyStore {
   return {
     readKey,
     writeKey: (provider, key) => lock.runExclusive(() => saveItem(provider, key)),
-    updateKey: (provider, key) =>
+    updateKey: (provider, value, getNextKey) =>
       lock.runExclusive(async () => {
-        if ((await readKey(provider))?.value === key.value) await saveItem(provider, key);
+        const stored = await readKey(provider);
+        if (stored?.value === value) await saveItem(provider, getNextKey(stored));
       }),
     subscribeToChanges: changes.subscribe,
   };

@@ -5,6 +5,7 @@ import type { StationObservation, WeatherStation } from "@/types/stations";
 import { createSingleFlight, DAY_MS, isStale } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
 import { fetchAemetReading, fetchAemetStations } from "../providers/aemet";
+import { createRequestThrottle } from "../providers/createRequestThrottle";
 import type { KeyedRequest } from "../providers/keyedRequest";
 import { fetchMeteoFranceReading, fetchMeteoFranceStations } from "../providers/meteo-france";
 import type { RecordRef } from "../storage";
@@ -30,6 +31,7 @@ interface NationalNetwork {
 
 export function createNationalNetwork({ clock, store }: CoreServices): NationalNetwork {
   const joinOrStart = createSingleFlight<WeatherStation[]>();
+  const throttle = createRequestThrottle(clock);
 
   function getCachedStations(
     ref: RecordRef<StationList>,
@@ -38,9 +40,15 @@ export function createNationalNetwork({ clock, store }: CoreServices): NationalN
     return joinOrStart(ref.key, async () => {
       const stored = await store.read(ref);
       if (stored && !isStale(stored.fetchedAt, STATION_LIST_MAX_AGE_MS, clock.now())) return stored.stations;
-      const stations = await loadStations();
-      await store.write(ref, { fetchedAt: clock.now(), stations });
-      return stations;
+      try {
+        const stations = await loadStations();
+        await store.write(ref, { fetchedAt: clock.now(), stations });
+        return stations;
+      } catch (error) {
+        // Stations seldom change, so an expired list still finds a reading.
+        if (stored) return stored.stations;
+        throw error;
+      }
     });
   }
 
@@ -61,6 +69,7 @@ export function createNationalNetwork({ clock, store }: CoreServices): NationalN
   return {
     async fetchNearestObservation(provider, request, site) {
       for (const station of await listCandidates(provider, request, site)) {
+        await throttle.waitForInterval();
         const reading = await CLIENTS[provider].fetchReading(request, station.stationId);
         if (reading && isReadingFresh(reading, clock.now()))
           return { type: provider, ...station, ...reading };

@@ -1,5 +1,5 @@
 import type { Place } from "@/types";
-import { HOUR_MS } from "@/utils";
+import { DAY_MS, HOUR_MS } from "@/utils";
 import { WARNINGS_ONLY_FRANCE_KEY } from "../../../dev/testKeys";
 import { addPlaceWithKey } from "../../../tests/support/arrangeAlerts";
 import {
@@ -82,6 +82,32 @@ test("the station list is downloaded once for all places and restarts", async ()
   await refreshStation(await addPlace(environment, "Madrid"));
 
   expect(listRequests(environment, "aemet").filter(({ path }) => path.endsWith("/todas"))).toHaveLength(1);
+});
+
+test("an expired station list is used when its download fails", async () => {
+  const place = await addPlaceWithKey(environment, "Paris");
+  await refreshStation(place);
+  const { handlers } = environment.mockServer;
+  const handleRequest = handlers.meteoFrance;
+  handlers.meteoFrance = (request) =>
+    request.path.endsWith("/liste-stations") ? { status: 500, body: "" } : handleRequest(request);
+
+  environment.clock.advanceTime(31 * DAY_MS);
+  await refreshStation(place);
+
+  expect((await readObservation(place, "national"))?.time).toBeGreaterThan(environment.clock.now() - HOUR_MS);
+});
+
+test("the readings of two places are requested two seconds apart", async () => {
+  const places = [await addPlaceWithKey(environment, "Sevilla"), await addPlace(environment, "Madrid")];
+  environment.mockServer.requests.length = 0;
+
+  for (const place of places) await refreshStation(place);
+
+  const [first, second] = listRequests(environment, "aemet").filter(({ path }) =>
+    path.includes("/estacion/"),
+  );
+  expect(second.now - first.now).toBe(2_000);
 });
 
 test.each([

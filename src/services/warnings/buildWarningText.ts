@@ -1,7 +1,7 @@
 import { KEY_PROVIDERS } from "@/config/keyProviders";
-import { getPeakPeriod } from "@/domain/warnings";
 import type { Localization } from "@/i18n";
-import { describeTimeWindow } from "@/i18n/describeTimeWindow";
+import { describeWarning } from "@/i18n/describeWarning";
+import { joinPhrases } from "@/i18n/joinPhrases";
 import type { Place } from "@/types";
 import type { NationalProvider } from "@/types/apiKeys";
 import type { Warning } from "@/types/warnings";
@@ -14,11 +14,7 @@ export function buildWarningText(
   warning: Warning,
   provider: NationalProvider,
 ): NotificationText {
-  const { t } = localization;
-  const peak = getPeakPeriod(warning);
-  const windowText = describeTimeWindow(localization, peak, place.site.timezone).text;
-  return {
-    title: [t(`alerts.levels.${peak.level}.name`), t(`alerts.phenomena.${warning.phenomenon}`)].join(" · "),
-    body: [place.name, windowText, KEY_PROVIDERS[provider].name].join(" · "),
-  };
+  const { title, peakHours, otherPeriods } = describeWarning(localization, warning, place.site.timezone);
+  const lines = [joinPhrases([place.name, peakHours, KEY_PROVIDERS[provider].name]), ...otherPeriods];
+  return { title: title.text, body: lines.map(({ text }) => text).join("\n") };
 }

@@ -119,6 +119,16 @@ describe.each([
     expect(handler).toHaveBeenCalledTimes(1);
   });
 
+  test("a key that expires is notified once, because the silence would read as an all-clear", async () => {
+    environment.mockServer.handlers[providerId] = () => buildJsonResponse({}, 401);
+
+    await expect(reissueWarnings(place, "red")).rejects.toMatchObject({ kind: "unauthorized" });
+    restartServices(environment);
+    await reissueWarnings(place, "red");
+
+    expect(listNotificationTitles(environment)).toEqual([yellowTitle, "Warnings can’t be checked any more"]);
+  });
+
   test("a check 9 minutes later sends no request", async () => {
     environment.mockServer.requests.length = 0;
     environment.clock.advanceTime(9 * MINUTE_MS);
@@ -138,6 +148,41 @@ test("a warning that is extended day after day is notified once", async () => {
   }
 
   expect(listNotificationTitles(environment)).toEqual(["Yellow warning · Wind"]);
+});
+
+test("a warning that follows an all-clear is new, even if it starts when the last one ended", async () => {
+  const place = await addPlaceWithKey(environment, "Paris");
+  const { clock, mockServer } = environment;
+  await refreshWarnings(place);
+
+  // The first warning ends at 06:00. The second is issued at 06:12, backdated to 06:00.
+  clock.setTime("2027-01-10T06:01+01:00");
+  mockServer.controls.warningLevel = null;
+  await refreshWarnings(place);
+  clock.setTime("2027-01-10T06:12+01:00");
+  mockServer.controls.warningLevel = "yellow";
+  await refreshWarnings(place);
+
+  expect(listNotificationTitles(environment)).toEqual(["Yellow warning · Wind", "Yellow warning · Wind"]);
+});
+
+test("a notification lists the hours of each level", async () => {
+  await reissueWarnings(await addPlaceWithKey(environment, "Sevilla"), "orange");
+
+  expect(environment.adapters.pushGateway.scheduledAlerts[0].body.split("\n")).toEqual([
+    "Sevilla · Saturday 17:00–23:59 · AEMET",
+    "Yellow · Saturday 12:00–17:00",
+    "Yellow · Sunday 00:00–06:00",
+  ]);
+});
+
+test("the areas of two Spanish places are requested two seconds apart", async () => {
+  const places = [await addPlaceWithKey(environment, "Sevilla"), await addPlace(environment, "Madrid")];
+
+  await Promise.all(places.map(refreshWarnings));
+
+  const [first, second] = listRequests(environment, "aemet").filter(({ path }) => /\/area\/\d+$/.test(path));
+  expect(second.now - first.now).toBe(2_000);
 });
 
 test("overlapping runs send one notification", async () => {

@@ -6,6 +6,7 @@ import { isStale, MINUTE_MS } from "@/utils";
 import type { ApiKeyService } from "../api-keys";
 import type { CoreServices } from "../createCoreServices";
 import type { RefreshOptions, RefreshTask } from "../refresh";
+import { createKeyExpiryNotifier } from "./createKeyExpiryNotifier";
 import { createWarningNotifier } from "./createWarningNotifier";
 import { departmentCodeTable, warningReportTable } from "./tables";
 import { createAemetSource, createMeteoFranceSource } from "./warningSources";
@@ -26,6 +27,7 @@ export function createWarningService(
   const { adapters, clock, http, store } = core;
   const sources = { spain: createAemetSource(core), france: createMeteoFranceSource(core) };
   const notifier = createWarningNotifier(core);
+  const keyExpiryNotifier = createKeyExpiryNotifier(core, apiKeys);
 
   async function isReportCurrent(report: WarningReport, siteId: string): Promise<boolean> {
     const chosenCode = await store.read(departmentCodeTable.getRef({ siteId }));
@@ -64,11 +66,17 @@ export function createWarningService(
       if (previous && !options.isForced && (await isReportCurrent(previous, site.id)))
         return notifier.sendDueNotifications(site, previous);
 
-      const report = await downloadReport(provider, site, previous, options);
-      if (!report) return;
-      await store.write(reportRef, report);
-      await notifier.sendDueNotifications(site, report);
-      if (previous) await notifier.removeEndedNotifications(site.id, previous, report);
+      try {
+        const report = await downloadReport(provider, site, previous, options);
+        if (!report) return;
+        await store.write(reportRef, report);
+        await notifier.sendDueNotifications(site, report);
+        if (previous) await notifier.removeEndedNotifications(previous, report);
+        await keyExpiryNotifier.recordWorkingKey(provider);
+      } finally {
+        // Without an earlier report, no key has ever worked for this site.
+        if (previous) await keyExpiryNotifier.notifyOfExpiredKey(site, provider);
+      }
     },
 
     async chooseDepartment(siteId, departmentCode) {

@@ -18,6 +18,13 @@ export const notifiedWindowsTable = defineTable({
   merge: (stored, imported) => mergeNotifiedWindows([...stored, ...imported]),
 });
 
+/** One record per provider, present from the notification of an expired key until a key works again. */
+export const notifiedKeyExpiryTable = defineTable({
+  name: "notifiedKeyExpiry",
+  category: "cache",
+  schema: z.literal(true),
+});
+
 /** The code of the département that the user chose for a site. */
 export const departmentCodeTable = defineTable({
   name: "departmentCode",

@@ -10,6 +10,7 @@ import type { WarningNotice, WarningZone } from "@/types/warnings";
 import { DAY_MS, MINUTE_MS } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
 import { fetchAreaNotices, fetchZoneOutlines, type ZoneNotice } from "../providers/aemet";
+import { createRequestThrottle } from "../providers/createRequestThrottle";
 import type { KeyedRequest } from "../providers/keyedRequest";
 import { fetchVigilanceMap, listDepartmentNotices, type VigilanceMap } from "../providers/meteo-france";
 import { createSharedDownload } from "./createSharedDownload";
@@ -28,6 +29,7 @@ interface WarningSource {
 export function createAemetSource({ clock, store }: CoreServices): WarningSource {
   const shareOutlines = createSharedDownload<ZoneOutline[]>(clock);
   const shareNotices = createSharedDownload<ZoneNotice[]>(clock);
+  const throttle = createRequestThrottle(clock);
   return {
     async findZone(request, site) {
       // The outlines come in a 3.4 MB archive, so each site resolves its zone once.
@@ -38,9 +40,10 @@ export function createAemetSource({ clock, store }: CoreServices): WarningSource
 
     async fetchNotices(request, zoneCode, isForced) {
       const areaCode = zoneCode.slice(0, 2);
-      const notices = await shareNotices(areaCode, isForced ? 0 : SHARED_NOTICES_MAX_AGE_MS, () =>
-        fetchAreaNotices(request, areaCode),
-      );
+      const notices = await shareNotices(areaCode, isForced ? 0 : SHARED_NOTICES_MAX_AGE_MS, async () => {
+        await throttle.waitForInterval();
+        return fetchAreaNotices(request, areaCode);
+      });
       return notices.filter((notice) => getLandZoneCode(notice.zoneCode) === zoneCode);
     },
   };

@@ -9,7 +9,7 @@ import { createTestEnvironment, type TestEnvironment } from "../../../../tests/s
 import { mutateBytes } from "../../../../tests/support/mutateBytes";
 import { isProviderError } from "../../http";
 import type { KeyedRequest } from "../keyedRequest";
-import { fetchAemetReading } from "./observations";
+import { fetchAemetReading, fetchAemetStations } from "./observations";
 import { MAX_AEMET_BYTES } from "./transport";
 import { fetchAreaNotices } from "./warnings";
 
@@ -33,9 +33,9 @@ beforeEach(() => {
 
 const fetchNotices = () => fetchAreaNotices(request, "61");
 
-function serveData(body: Uint8Array) {
+function serveData(body: Uint8Array, status = 200) {
   environment.mockServer.handlers.aemet = ({ path, baseUrl }) =>
-    path === "/data" ? { status: 200, body } : buildJsonResponse({ estado: 200, datos: `${baseUrl}/data` });
+    path === "/data" ? { status, body } : buildJsonResponse({ estado: 200, datos: `${baseUrl}/data` });
 }
 
 test.each<[string, MockCapMessage[]]>([
@@ -82,6 +82,15 @@ test("an expired datos URL repeats the first step", async () => {
 
   expect(await fetchNotices()).toContainEqual(expect.objectContaining({ phenomenon: "rain" }));
 });
+
+test.each([401, 403])(
+  "HTTP %d from the datos URL, which gets no key, is no rejection of the key",
+  async (status) => {
+    serveData(new Uint8Array(), status);
+
+    await expect(fetchNotices()).rejects.toMatchObject({ kind: "notFound" });
+  },
+);
 
 test.each([
   ["", "invalidResponse"],
@@ -150,4 +159,11 @@ test("a damaged observation gives numbers or a typed error", async () => {
       else expect(Object.values(result ?? {})).not.toContainEqual(Number.NaN);
     }),
   );
+});
+
+test("a row without coordinates is left out of the station list", async () => {
+  const retiro = { idema: "3195", ubi: "MADRID RETIRO", lat: 40.41, lon: -3.68, alt: 667, ta: 9 };
+  serveData(Buffer.from(JSON.stringify([{ idema: "0000X", ta: 9 }, retiro])));
+
+  expect(await fetchAemetStations(request)).toMatchObject([{ stationId: "3195" }]);
 });

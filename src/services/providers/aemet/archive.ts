@@ -1,7 +1,8 @@
 import { buf as updateCrc32 } from "crc-32";
+import { range } from "d3-array";
 import { Gunzip } from "fflate";
 import { parseTar } from "nanotar";
-import { yieldToEventLoop } from "@/utils";
+import { mapInTimeSlices } from "@/utils";
 import { ProviderError } from "../../http";
 import { MAX_AEMET_BYTES } from "./transport";
 
@@ -43,11 +44,10 @@ async function decompressGzip(bytes: Uint8Array): Promise<Uint8Array> {
     byteCount += chunk.length;
     checksum = updateCrc32(chunk, checksum);
   });
-  for (let start = 0; start < bytes.length; start += GZIP_CHUNK_BYTES) {
+  await mapInTimeSlices(range(0, bytes.length, GZIP_CHUNK_BYTES), (start) => {
     const end = start + GZIP_CHUNK_BYTES;
     stream.push(bytes.subarray(start, end), end >= bytes.length);
-    await yieldToEventLoop();
-  }
+  });
   if (checksum !== footer.getInt32(0, true)) throw new ProviderError("aemet", "invalidResponse");
   return content;
 }

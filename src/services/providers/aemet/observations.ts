@@ -1,16 +1,15 @@
-import { greatest } from "d3-array";
+import { greatest, range } from "d3-array";
 import { decode } from "iso-8859-15";
 import { z } from "zod";
 import { formatStationName } from "@/domain/stations";
 import type { StationReading, WeatherStation } from "@/types/stations";
-import { yieldToEventLoop } from "@/utils";
-import { isProviderError } from "../../http";
+import { isPresent, mapInTimeSlices } from "@/utils";
+import { isProviderError, ProviderError } from "../../http";
 import { convertWindSpeed } from "../convertWindSpeed";
 import type { KeyedRequest } from "../keyedRequest";
 import { fetchAemetData } from "./transport";
 
 const DECODING_CHUNK_BYTES = 50_000;
-const VALIDATION_CHUNK_ROW_COUNT = 500;
 
 const stationRowSchema = z.object({
   idema: z.string().regex(/^\w+$/),
@@ -18,7 +17,7 @@ const stationRowSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   alt: z.number(),
-  ta: z.number().optional(),
+  ta: z.number(),
 });
 
 const readingRowSchema = z.object({
@@ -56,22 +55,22 @@ export async function fetchAemetReading(
   }
 }
 
-/** Lists the stations that report a temperature. */
+/** Lists the stations that report a temperature. Each has one row per hour. */
 export async function parseAemetStations(bytes: Uint8Array): Promise<WeatherStation[]> {
-  let text = "";
-  for (let start = 0; start < bytes.length; start += DECODING_CHUNK_BYTES) {
-    text += decode(bytes.subarray(start, start + DECODING_CHUNK_BYTES));
-    await yieldToEventLoop();
-  }
-  const rows = z.array(z.unknown()).min(1).parse(JSON.parse(text));
-  const stations = new Map<string, WeatherStation>();
-  for (const [index, row] of rows.entries()) {
-    if (index % VALIDATION_CHUNK_ROW_COUNT === 0) await yieldToEventLoop();
-    const { idema, ubi, lat, lon, alt, ta } = stationRowSchema.parse(row);
-    if (ta !== undefined && !stations.has(idema))
-      stations.set(idema, { stationId: idema, name: formatStationName(ubi), lat, lon, elevationM: alt });
-  }
-  return [...stations.values()];
+  const textChunks = await mapInTimeSlices(range(0, bytes.length, DECODING_CHUNK_BYTES), (start) =>
+    decode(bytes.subarray(start, start + DECODING_CHUNK_BYTES)),
+  );
+  const rawRows = z.array(z.unknown()).parse(JSON.parse(textChunks.join("")));
+  const rows = await mapInTimeSlices(rawRows, (row) => stationRowSchema.safeParse(row).data);
+  const rowsById = new Map(rows.filter(isPresent).map((row) => [row.idema, row]));
+  if (rowsById.size === 0) throw new ProviderError("aemet", "invalidResponse");
+  return mapInTimeSlices([...rowsById.values()], ({ idema, ubi, lat, lon, alt }) => ({
+    stationId: idema,
+    name: formatStationName(ubi),
+    lat,
+    lon,
+    elevationM: alt,
+  }));
 }
 
 export function parseAemetReading(bytes: Uint8Array): StationReading | null {

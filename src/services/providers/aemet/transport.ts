@@ -13,6 +13,8 @@ const KEY_TEST_PATH = "/observacion/convencional/datos/estacion/3195";
 
 const envelopeSchema = z.object({ estado: z.number(), datos: z.string().optional() });
 
+type DataParser<T> = (bytes: Uint8Array) => T | Promise<T>;
+
 /** Returns the `datos` URL. AEMET reports some failures in `estado`, under HTTP 200. */
 export function parseEnvelope(body: unknown): string {
   const { estado, datos } = envelopeSchema.parse(body);
@@ -35,28 +37,39 @@ function fetchDataUrl({ http, apiKey, signal }: KeyedRequest, path: string): Pro
 export async function fetchAemetData<T>(
   request: KeyedRequest,
   path: string,
-  parseData: (bytes: Uint8Array) => T | Promise<T>,
+  parseData: DataParser<T>,
 ): Promise<T> {
-  function fetchData(url: string): Promise<T> {
-    return request.http.getBytes({
+  const dataUrl = await fetchDataUrl(request, path);
+  try {
+    return await fetchData(request, dataUrl, parseData);
+  } catch (error) {
+    // The URL expires after about 5 minutes, as when the phone suspends the app between the steps.
+    if (!isProviderError(error, "notFound")) throw error;
+    return fetchData(request, await fetchDataUrl(request, path), parseData);
+  }
+}
+
+async function fetchData<T>(
+  { http, signal }: KeyedRequest,
+  url: string,
+  parseData: DataParser<T>,
+): Promise<T> {
+  try {
+    return await http.getBytes({
       providerId: "aemet",
       url,
-      signal: request.signal,
+      signal,
       maxBytes: MAX_AEMET_BYTES,
       parse(bytes) {
         assertNoErrorEnvelope(bytes);
         return parseData(bytes);
       },
     });
-  }
-
-  const dataUrl = await fetchDataUrl(request, path);
-  try {
-    return await fetchData(dataUrl);
   } catch (error) {
-    // The URL expires after about 5 minutes, as when the phone suspends the app between the steps.
-    if (!isProviderError(error, "notFound")) throw error;
-    return fetchData(await fetchDataUrl(request, path));
+    // This request has no key, so a refusal must not mark the key as rejected.
+    throw isProviderError(error, "unauthorized", "forbidden")
+      ? new ProviderError("aemet", "notFound")
+      : error;
   }
 }
 

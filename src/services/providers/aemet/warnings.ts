@@ -1,7 +1,7 @@
 import type { ZoneOutline } from "@/domain/warnings";
-import { yieldToEventLoop } from "@/utils";
+import { mapInTimeSlices } from "@/utils";
 import type { KeyedRequest } from "../keyedRequest";
-import { readArchive, type ArchiveFile } from "./archive";
+import { readArchive } from "./archive";
 import { listZoneNotices, listZoneOutlines, parseCapMessage, type ZoneNotice } from "./capMessage";
 import { fetchAemetData } from "./transport";
 
@@ -25,21 +25,11 @@ export function fetchZoneOutlines(request: KeyedRequest): Promise<ZoneOutline[]>
 
 export async function parseArchiveNotices(bytes: Uint8Array): Promise<ZoneNotice[]> {
   const files = (await readArchive(bytes)).filter(({ name }) => !GREEN_FILE_PATTERN.test(name));
-  return listZoneNotices(await parseFiles(files, parseCapMessage));
+  return listZoneNotices(await mapInTimeSlices(files, ({ data }) => parseCapMessage(data)));
 }
 
 export async function parseArchiveOutlines(bytes: Uint8Array): Promise<ZoneOutline[]> {
   const files = (await readArchive(bytes)).filter(({ name }) => !REDUNDANT_GREEN_FILE_PATTERN.test(name));
-  const outlines = await parseFiles(files, (data) => listZoneOutlines(parseCapMessage(data)));
+  const outlines = await mapInTimeSlices(files, ({ data }) => listZoneOutlines(parseCapMessage(data)));
   return [...new Map(outlines.flat().map((outline) => [outline.code, outline])).values()];
-}
-
-/** Parses each file in its own task, so that a national archive blocks no frame. */
-async function parseFiles<T>(files: ArchiveFile[], parseFile: (data: Uint8Array) => T): Promise<T[]> {
-  const results: T[] = [];
-  for (const { data } of files) {
-    await yieldToEventLoop();
-    results.push(parseFile(data));
-  }
-  return results;
 }

@@ -54,3 +54,13 @@ test("a row without a temperature is no reading", () => {
     parseMeteoFranceReading([{ validity_time: "2027-01-09T13:12:00Z", t: null, ff: 3, pmer: 101_300 }]),
   ).toBeNull();
 });
+
+test("a row with a malformed id is left out of the station list", async () => {
+  const csv = [
+    "Id_station;Nom_usuel;Latitude;Longitude;Altitude;Pack",
+    "TEST;ESSAI;46.1;5.6;200;ETENDU",
+    "01014002;ARBENT;46.28;5.67;534;RADOME",
+  ].join("\n");
+
+  expect(await parseMeteoFranceStations(csv)).toMatchObject([{ stationId: "01014002" }]);
+});

@@ -3,27 +3,31 @@ import { dsvFormat } from "d3-dsv";
 import { z } from "zod";
 import { formatStationName } from "@/domain/stations";
 import type { StationReading, WeatherStation } from "@/types/stations";
-import { isPresent, roundTo, yieldToEventLoop } from "@/utils";
+import { isPresent, mapInTimeSlices, roundTo } from "@/utils";
 import { ProviderError } from "../../http";
 import { convertWindSpeed } from "../convertWindSpeed";
 import type { KeyedRequest } from "../keyedRequest";
 import { buildRequest } from "./buildRequest";
 
 const ZERO_CELSIUS_KELVIN = 273.15;
-const VALIDATION_CHUNK_ROW_COUNT = 100;
 
-const numberCellSchema = z
-  .string()
-  .transform((text) => (text ? Number(text) : null))
-  .pipe(z.number().nullable());
+const numberCellSchema = z.string().min(1).pipe(z.coerce.number());
 
-const stationRowSchema = z.object({
-  Id_station: z.string().regex(/^\d{8}$/),
-  Nom_usuel: z.string(),
-  Latitude: numberCellSchema,
-  Longitude: numberCellSchema,
-  Altitude: numberCellSchema,
-});
+const stationRowSchema = z
+  .object({
+    Id_station: z.string().regex(/^\d{8}$/),
+    Nom_usuel: z.string(),
+    Latitude: numberCellSchema,
+    Longitude: numberCellSchema,
+    Altitude: numberCellSchema.nullable().catch(null),
+  })
+  .transform((row): WeatherStation => ({
+    stationId: row.Id_station,
+    name: formatStationName(row.Nom_usuel),
+    lat: row.Latitude,
+    lon: row.Longitude,
+    elevationM: row.Altitude,
+  }));
 
 const readingRowSchema = z.object({
   validity_time: z.iso.datetime({ offset: true }),
@@ -57,21 +61,11 @@ export function fetchMeteoFranceReading(
 export async function parseMeteoFranceStations(csv: string): Promise<WeatherStation[]> {
   // Trimming also removes a byte order mark.
   const rows = dsvFormat(";").parse(csv.trim());
+  const stations = (await mapInTimeSlices(rows, (row) => stationRowSchema.safeParse(row).data)).filter(
+    isPresent,
+  );
   // The list is kept for a month, so one that is cut before its last column must not pass.
-  if (!rows.at(-1)?.Pack) throw new ProviderError("meteoFrance", "invalidResponse");
-  const stations: WeatherStation[] = [];
-  for (const [index, row] of rows.entries()) {
-    if (index % VALIDATION_CHUNK_ROW_COUNT === 0) await yieldToEventLoop();
-    const { Id_station, Nom_usuel, Latitude: lat, Longitude: lon, Altitude } = stationRowSchema.parse(row);
-    if (lat !== null && lon !== null)
-      stations.push({
-        stationId: Id_station,
-        name: formatStationName(Nom_usuel),
-        lat,
-        lon,
-        elevationM: Altitude,
-      });
-  }
+  if (stations.length === 0 || !rows.at(-1)?.Pack) throw new ProviderError("meteoFrance", "invalidResponse");
   return stations;
 }
 

@@ -4,11 +4,9 @@ import type { Clock, Coordinates } from "@/types";
 import type { AirStationListing, SensorAggregate } from "@/types/airQuality";
 import { roundCoordinates } from "@/utils";
 import type { HttpRequest, ResponseHeaders } from "../../http";
+import { createRequestThrottle } from "../createRequestThrottle";
 import type { KeyedRequest } from "../keyedRequest";
 import { parseSensorAggregates, parseStationListings } from "./responses";
-
-/** Half of the 60 requests a minute that a key is allowed. Repeated 429 responses can get the key banned. */
-const REQUEST_INTERVAL_MS = 2_000;
 
 /** At this remaining quota the client waits for the reset, because the user can use the key elsewhere too. */
 const RESERVED_REQUEST_COUNT = 10;
@@ -31,23 +29,15 @@ interface OpenAqClient {
   fetchAggregates(request: KeyedRequest, query: SensorQuery): Promise<SensorAggregate[]>;
 }
 
-/** Sends one request at a time, with a pause between each two. */
+/** Sends one request at a time, with a pause between each two: repeated 429 responses can get the key banned. */
 export function createOpenAqClient(clock: Clock): OpenAqClient {
   const lock = new Mutex();
-  let pause = { startTime: 0, durationMs: 0 };
-
-  async function waitForPause(): Promise<void> {
-    // The elapsed time is negative after the device clock was set back.
-    const elapsedMs = Math.max(0, clock.now() - pause.startTime);
-    if (elapsedMs < pause.durationMs) await clock.sleep(pause.durationMs - elapsedMs);
-    pause = { startTime: clock.now(), durationMs: REQUEST_INTERVAL_MS };
-  }
+  const throttle = createRequestThrottle(clock);
 
   function recordQuota(headers: ResponseHeaders): void {
-    const resetMs = Number(headers["x-ratelimit-reset"]) * 1000;
-    if (Number(headers["x-ratelimit-remaining"]) <= RESERVED_REQUEST_COUNT && resetMs > REQUEST_INTERVAL_MS) {
-      pause = { startTime: clock.now(), durationMs: resetMs };
-    }
+    const resetSeconds = Number(headers["x-ratelimit-reset"]);
+    if (Number(headers["x-ratelimit-remaining"]) <= RESERVED_REQUEST_COUNT && resetSeconds > 0)
+      throttle.extendInterval(resetSeconds * 1000);
   }
 
   function sendRequest<Result>(
@@ -61,7 +51,7 @@ export function createOpenAqClient(clock: Clock): OpenAqClient {
         params: { ...params, limit: MAX_PAGE_SIZE },
         headers: { "X-API-Key": apiKey },
         signal,
-        beforeAttempt: waitForPause,
+        beforeAttempt: throttle.waitForInterval,
         parse(body, headers) {
           recordQuota(headers);
           return parse(body, headers);

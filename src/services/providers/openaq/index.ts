@@ -1,2 +1,3 @@
+export * from "./checkOpenAqKey";
 export * from "./createOpenAqClient";
 export * from "./responses";

@@ -22,7 +22,7 @@ export const forecastHourSchema = z.object({
 });
 
 /**
- * Conditions at `time`. `precipMm`, `precipProb`, `gustKmh` and `uvIndex` cover the hour that
+ * Conditions at `time`. `weatherCode`, `precipMm`, `precipProb`, `gustKmh` and `uvIndex` cover the hour that
  * starts at `time`: the parser moves them from the provider's end-of-hour label.
  */
 export type ForecastHour = z.infer<typeof forecastHourSchema>;

@@ -27,6 +27,18 @@ test.each([
   expect(text).toBe(`Up to 80% chance of rain ${expectedTimes}.`);
 });
 
+test("3 mm at a probability of 10% is described without the probability", () => {
+  const text = getRainText((hour) => (hour === 17 ? { precipMm: 3, precipProb: 10 } : {}));
+  expect(text).toBe("Rain is possible from 17:00 to 18:00.");
+});
+
+test("a raincoat is explained by the gusts", () => {
+  const text = getRainText((hour) => (hour === 17 ? { precipProb: 80, gustKmh: 60 } : {}));
+  expect(text).toBe(
+    "Up to 80% chance of rain from 17:00 to 18:00. Gusts of 60\u00a0km/h are too much for an umbrella.",
+  );
+});
+
 test("a missing probability makes no claim that an umbrella is unnecessary", () => {
   expect(getRainText(() => ({ precipProb: null }))).toBe("The chance of rain isn’t available.");
 });

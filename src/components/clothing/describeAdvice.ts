@@ -1,5 +1,5 @@
 import type { ClothingAdvice, TimeRange } from "@/domain/clothing";
-import type { Localization, Phrase, Translate } from "@/i18n";
+import { joinSentences, type Localization, type Phrase, type Translate } from "@/i18n";
 import type { Instant } from "@/types";
 import { getLocalHour } from "@/utils";
 
@@ -29,12 +29,15 @@ export function describeRain(
   const { t, buildPhrase } = localization;
   if (!rain) return t(isRainKnown ? "clothing.rain.none" : "clothing.rain.unknown");
   const ranges = rain.wetRanges.map((range) => describeTimeRange(range, now, timezone, localization));
+  const precipitation = rain.gear === "boots" ? "snow" : "rain";
   return buildPhrase((formatter) =>
-    t(`clothing.rain.${rain.gear}`, {
-      chance: formatter.formatPercent(rain.maxProbability),
-      times: formatter.formatList(ranges),
-      gust: formatter.formatWind(rain.maxGustKmh),
-    }),
+    joinSentences([
+      t(`clothing.${precipitation}.${rain.maxProbability === null ? "possible" : "chance"}`, {
+        chance: formatter.formatPercent(rain.maxProbability),
+        times: formatter.formatList(ranges),
+      }),
+      rain.gear === "raincoat" && t("clothing.rain.gusts", { gust: formatter.formatWind(rain.maxGustKmh) }),
+    ]),
   );
 }
 

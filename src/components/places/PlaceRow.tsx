@@ -2,11 +2,11 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
-import { findDay, getPresentWeather } from "@/domain/forecast";
+import { findToday, getPresentWeather } from "@/domain/forecast";
 import { describeSkyState, joinSentences } from "@/i18n";
 import { colors, scenePalettes } from "@/theme";
 import type { Forecast, Instant, Place } from "@/types";
-import { applyOpacity, getLocalDate } from "@/utils";
+import { applyOpacity } from "@/utils";
 import { AppText, Icon, Touchable } from "../ui";
 import { WeatherIcon } from "../weather";
 
@@ -42,7 +42,7 @@ export function PlaceRow({
   const { isCompact } = useLayout();
   const { timezone } = place.site;
   const weather = forecast && getPresentWeather(forecast, now);
-  const today = forecast && findDay(forecast, getLocalDate(now, timezone));
+  const today = forecast && findToday(forecast, now);
   const [skyTop, skyMiddle] = weather ? scenePalettes[weather.sceneKind].sky : [colors.card, colors.raised];
   const origin = place.isCurrentLocation ? t("places.myLocation") : place.countryName;
 

@@ -46,6 +46,9 @@ describe("rain gear", () => {
   test.each([
     [{ precipProb: 39 }, undefined],
     [{ precipProb: 40 }, "umbrella"],
+    [{ precipProb: 0, precipMm: 0.9 }, undefined],
+    [{ precipProb: 0, precipMm: 1 }, "umbrella"],
+    [{ precipProb: null, precipMm: 1 }, "umbrella"],
     [{ precipProb: 80, gustKmh: 49 }, "umbrella"],
     [{ precipProb: 80, gustKmh: 50 }, "raincoat"],
     [{ precipProb: 80, weatherCode: 73 }, "boots"],

@@ -7,6 +7,9 @@ import type { ClothingPeriod, TimeRange } from "./periods";
 
 export const RAINCOAT_GUST_KMH = 50;
 
+/** The probability comes from other models than the amount, and can be 0 or missing in an hour of rain. */
+const WET_HOUR_AMOUNT_MM = 1;
+
 const MAX_GARMENT_COUNT = 4;
 const HARD_FROST_FEELS_LIKE_C = -10;
 const EXTREME_HEAT_FEELS_LIKE_C = 35;
@@ -17,6 +20,7 @@ export interface RainAdvice {
   gear: "umbrella" | "raincoat" | "boots";
   /** Runs of consecutive hours in which rain or snow is expected. */
   wetRanges: TimeRange[];
+  /** Null when the hours are wet by their amount only. */
   maxProbability: Measurement;
   maxGustKmh: Measurement;
 }
@@ -61,13 +65,13 @@ export function computeClothingAdvice(
 }
 
 function computeRainAdvice(hours: ForecastHour[]): RainAdvice | null {
-  const wetHours = hours.filter(isRainExpected);
+  const wetHours = hours.filter((hour) => isRainExpected(hour) || (hour.precipMm ?? 0) >= WET_HOUR_AMOUNT_MM);
   if (wetHours.length === 0) return null;
   const maxGustKmh = max(wetHours, (hour) => hour.gustKmh) ?? null;
   return {
     gear: selectRainGear(wetHours, maxGustKmh),
     wetRanges: mergeConsecutiveHours(wetHours),
-    maxProbability: max(wetHours, (hour) => hour.precipProb) ?? null,
+    maxProbability: max(wetHours.filter(isRainExpected), (hour) => hour.precipProb) ?? null,
     maxGustKmh,
   };
 }

@@ -29,6 +29,11 @@ describe("getPresentWeather", () => {
     ).toBe(14);
   });
 
+  test("is night after a sunset within an hour that began in daylight", () => {
+    const forecast = buildForecast({ getDay: (date) => ({ sunset: Date.parse(`${date}T17:05+01:00`) }) });
+    expect(getPresentWeather(forecast, parseTime("17:50")).isDay).toBe(false);
+  });
+
   test("is null after the last hour", () => {
     expect(
       getPresentWeather(buildForecast({ startDate: "2027-01-08", dayCount: 1 }), parseTime("00:00")),

@@ -2,7 +2,7 @@ import type { Forecast, ForecastHour, Instant, SceneKind, SkyState } from "@/typ
 import { getLocalDate, HOUR_MS, isPresent, isStale, MINUTE_MS } from "@/utils";
 import { findDay, findHour } from "./selectors";
 import { getSkyState, isPrecipitation } from "./skyState";
-import { getSunCycle } from "./sunCycle";
+import { findCurrentSunCycle, getSunCycle } from "./sunCycle";
 
 const TWILIGHT_HALF_WIDTH_MS = 40 * MINUTE_MS;
 
@@ -28,10 +28,12 @@ export function getPresentWeather(forecast: Forecast, now: Instant): PresentWeat
     ...Object.fromEntries(recentValues.filter(([, value]) => isPresent(value))),
   };
   const skyState = getSkyState(conditions);
+  const isDay = isSunUp(forecast, now) ?? conditions.isDay;
   return {
     ...conditions,
+    isDay,
     skyState,
-    sceneKind: getSceneKind(skyState, conditions.isDay, isTwilight(forecast, now)),
+    sceneKind: getSceneKind(skyState, isDay, isTwilight(forecast, now)),
   };
 }
 
@@ -47,6 +49,13 @@ function getSceneKind(skyState: SkyState | null, isDay: boolean, isNearSunEvent:
   if (skyState === "overcast" || skyState === "fog" || (skyState && isPrecipitation(skyState)))
     return "overcast";
   return isNearSunEvent ? "twilight" : "day";
+}
+
+/** Exact to the minute, unlike an hour's `isDay`. Returns null without sun times. */
+function isSunUp(forecast: Forecast, now: Instant): boolean | null {
+  const cycle = findCurrentSunCycle(forecast, now);
+  if (!cycle) return null;
+  return cycle.kind === "regular" ? cycle.sunrise <= now : cycle.kind === "midnightSun";
 }
 
 function isTwilight(forecast: Forecast, now: Instant): boolean {

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { addPlaceWithForecast } from "../../../tests/support/addPlaceWithForecast";
+import { buildForecast } from "../../../tests/support/buildForecast";
 import { addPlace, createTestEnvironment } from "../../../tests/support/environment";
 import { renderApp } from "../../../tests/support/renderApp";
 
@@ -14,6 +16,16 @@ async function saveName(name) {
   fireEvent.changeText(await screen.findByLabelText("Name"), name);
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
 }
+
+test("a row's high includes the current temperature, as on Today", async () => {
+  const environment = createTestEnvironment();
+  const forecast = buildForecast({ getHour: () => ({ tempC: 19 }), getDay: () => ({ tMax: 18 }) });
+  await addPlaceWithForecast(environment, forecast);
+
+  await renderApp(environment, { name: "Places" });
+
+  expect(await screen.findByLabelText(/with a high of 19 degrees Celsius/)).toBeOnTheScreen();
+});
 
 test("a renamed place shows its new name in the list", async () => {
   await openEditSheet();

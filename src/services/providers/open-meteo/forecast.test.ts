@@ -25,6 +25,14 @@ test("rain labelled 18:00 belongs to the hour that starts at 17:00", () => {
   expect(forecast.hours[0].precipMm).toBe(2.5);
 });
 
+test("a thunderstorm code stays in the hour of the rain that it is derived from", () => {
+  const forecast = parseBody({
+    hourly: { time: ["2027-03-29T17:00", "2027-03-29T18:00"], precipitation: [0, 8], weather_code: [2, 95] },
+  });
+
+  expect(forecast.hours[0]).toMatchObject({ precipMm: 8, weatherCode: 95 });
+});
+
 test("null values stay null", () => {
   const forecast = parseBody({
     daily: { time: ["2027-03-29", "2027-03-30"], temperature_2m_max: [10, null] },

@@ -105,11 +105,20 @@ function parseHours(section: ResponseSection, utcOffsetSeconds: number): Forecas
   }));
 }
 
-/** The provider labels these values with the end of their hour: rain at 18:00 fell from 17:00. */
+/**
+ * The provider labels these values with the end of their hour: rain at 18:00 fell from 17:00. It derives
+ * the weather code from that rain, so the code moves with it.
+ */
 function alignToHourStart(hours: ForecastHour[]): ForecastHour[] {
   return hours.map((hour, index) => {
-    const { precipMm = null, precipProb = null, gustKmh = null, uvIndex = null } = hours[index + 1] ?? {};
-    return { ...hour, precipMm, precipProb, gustKmh, uvIndex };
+    const {
+      weatherCode = null,
+      precipMm = null,
+      precipProb = null,
+      gustKmh = null,
+      uvIndex = null,
+    } = hours[index + 1] ?? {};
+    return { ...hour, weatherCode, precipMm, precipProb, gustKmh, uvIndex };
   });
 }
 

@@ -32,19 +32,34 @@ export function findNearbySite(sites: Site[], coordinates: Coordinates): Site | 
   return nearest && computeDistanceKm(nearest, coordinates) <= SITE_REUSE_RADIUS_KM ? nearest : null;
 }
 
-/** A favourite adopts the site at its coordinates, or a nearby one that only the current location used. */
+/**
+ * A favourite adopts the site at its coordinates, or a nearby one that only the current location used.
+ * A site in another country has other warnings and can have another time zone, so it is not adopted.
+ */
 export function findAdoptableSite(
   sites: Site[],
   places: PlaceRecord[],
-  coordinates: Coordinates,
+  location: Pick<Site, "lat" | "lon" | "countryCode">,
 ): Site | null {
   const favouriteSiteIds = new Set(
     places.filter((place) => !place.isCurrentLocation).map((place) => place.siteId),
   );
-  const unclaimedSites = sites.filter((site) => !favouriteSiteIds.has(site.id));
-  return (
-    sites.find((site) => site.id === buildSiteId(coordinates)) ?? findNearbySite(unclaimedSites, coordinates)
-  );
+  const candidates = sites
+    .filter((site) => !favouriteSiteIds.has(site.id))
+    .filter(
+      ({ countryCode }) => !countryCode || !location.countryCode || countryCode === location.countryCode,
+    );
+  return sites.find((site) => site.id === buildSiteId(location)) ?? findNearbySite(candidates, location);
+}
+
+/** Supplies what a current-location site lacks when it was created without a connection. */
+export function completeSite(site: Site, result: GeocodingResult): Site {
+  const { elevationM, timezone, name, countryCode, postalCode, district } = result;
+  return {
+    ...site,
+    ...(site.elevationM === null && { elevationM, timezone }),
+    ...(site.countryCode === null && { name, countryCode, postalCode, district }),
+  };
 }
 
 export function recordVisit(site: Site, now: Instant): Site {

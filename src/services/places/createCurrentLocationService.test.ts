@@ -27,6 +27,24 @@ test("travelling to Tokyo takes its name and time zone, although the device keep
   });
 });
 
+test("a site created while the forecast fails gets its own time zone at the next update", async () => {
+  const environment = await createEnvironmentAt(MADRID);
+  environment.mockServer.controls.faults.forecast = "500";
+  await moveDevice(environment, TOKYO);
+  environment.mockServer.controls.faults = {};
+
+  expect((await moveDevice(environment, TOKYO)).site.timezone).toBe("Asia/Tokyo");
+});
+
+test("an update at a known site sends no request", async () => {
+  const environment = await createEnvironmentAt(MADRID);
+  environment.mockServer.requests.length = 0;
+
+  await moveDevice(environment, MADRID);
+
+  expect(environment.mockServer.requests).toEqual([]);
+});
+
 test("a drift of 200 m across a rounding boundary keeps the site", async () => {
   const environment = await createEnvironmentAt({ lat: 40.416, lon: -3.7 });
 
@@ -44,6 +62,25 @@ test("a new favourite adopts a site within 5 km that only the current location u
   const { services } = await createEnvironmentAt({ lat: 40.44, lon: -3.7 });
 
   expect((await services.places.addFavourite(MADRID)).siteId).toBe("40.44_-3.7");
+});
+
+test("a favourite across a border keeps its own country and time zone", async () => {
+  const { services } = await createEnvironmentAt(MADRID);
+  const borderTown = { ...MADRID, lat: MADRID.lat + 0.02, countryCode: "PT", timezone: "Europe/Lisbon" };
+
+  expect((await services.places.addFavourite(borderTown)).site).toMatchObject({
+    countryCode: "PT",
+    timezone: "Europe/Lisbon",
+  });
+});
+
+test("a favourite gives its country to an adopted site that has no address", async () => {
+  const { services, adapters } = createTestEnvironment();
+  adapters.location.position = MADRID;
+  adapters.location.reverseGeocode = async () => null;
+  await services.currentLocation.enableCurrentLocation();
+
+  expect((await services.places.addFavourite(MADRID)).site.countryCode).toBe("ES");
 });
 
 test("a position without an address is named by its coordinates", async () => {

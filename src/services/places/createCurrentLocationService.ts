@@ -10,6 +10,7 @@ import { PlaceError } from "./PlaceError";
 import { CURRENT_LOCATION_PLACE_ID, placeTable, siteTable } from "./tables";
 
 const REVERSE_GEOCODING_TIMEOUT_MS = 4_000;
+const FIRST_FORECAST_TIMEOUT_MS = 8_000;
 
 interface Dependencies {
   adapters: Pick<Adapters, "clock" | "device" | "location">;
@@ -47,43 +48,42 @@ export function createCurrentLocationService({
     }
   }
 
-  /** Returns null when the system geocoder is offline or absent; the next update asks again. */
-  function findAddress(position: Coordinates): Promise<Address | null> {
-    return applyTimeout(location.reverseGeocode(position), REVERSE_GEOCODING_TIMEOUT_MS).catch(() => null);
-  }
-
+  /** Stores a site that has the device's time zone, no elevation, and its coordinates as its name. */
   async function createSite(position: Coordinates): Promise<Site> {
-    // The first forecast also gives the time zone, which the device can have wrong after a flight.
-    // If it fails, the refresh that follows requests it again and reports the error.
-    const firstForecast = await forecast
-      .downloadForecast({ ...position, elevationM: null, timezone: "auto" })
-      .catch(() => null);
-    const timezone = resolveTimeZone(firstForecast?.timezone ?? device.getLocale().timezone, position.lon);
-    const site = buildSite(
-      {
-        ...position,
-        ...buildUnnamedAddress(position),
-        elevationM: firstForecast?.elevationM ?? null,
-        timezone,
-      },
-      clock.now(),
-    );
+    const timezone = resolveTimeZone(device.getLocale().timezone, position.lon);
+    const source = { ...position, ...buildUnnamedAddress(position), elevationM: null, timezone };
+    const site = buildSite(source, clock.now());
     store.reopenSite(site.id);
     await store.write(siteTable.getRef({ siteId: site.id }), recordVisit(site, clock.now()));
-    if (firstForecast)
-      await store.write(forecastTable.getRef({ siteId: site.id }), { ...firstForecast, timezone });
     return site;
   }
 
+  /** A forecast gives the elevation, and the time zone, which the device can have wrong after a flight. */
+  async function fetchMissingZone(site: Site): Promise<Partial<Site>> {
+    if (site.elevationM !== null) return {};
+    const request = forecast.downloadForecast({ ...site, timezone: "auto" });
+    const firstForecast = await applyTimeout(request, FIRST_FORECAST_TIMEOUT_MS).catch(() => null);
+    if (!firstForecast) return {};
+    const timezone = resolveTimeZone(firstForecast.timezone, site.lon);
+    await store.write(forecastTable.getRef({ siteId: site.id }), { ...firstForecast, timezone });
+    return { elevationM: firstForecast.elevationM, timezone };
+  }
+
+  async function fetchMissingAddress(site: Site): Promise<Partial<Site>> {
+    if (site.name !== buildUnnamedAddress(site).name) return {};
+    const request = location.reverseGeocode({ lat: site.lat, lon: site.lon });
+    const address = await applyTimeout(request, REVERSE_GEOCODING_TIMEOUT_MS).catch(() => null);
+    if (!address) return {};
+    const { name, countryCode, postalCode, district } = address;
+    return { name, countryCode, postalCode, district };
+  }
+
+  /** A lookup that fails leaves its fields missing, so that the next update repeats it. */
   async function resolveSite(): Promise<Site> {
     const position = await getRoundedPosition();
-    const nearbySite = findNearbySite(await places.listSites(), position);
-    if (nearbySite && nearbySite.name !== buildUnnamedAddress(nearbySite).name) return nearbySite;
-
-    const [site, address] = await Promise.all([nearbySite ?? createSite(position), findAddress(position)]);
-    if (!address) return site;
-    const { name, countryCode, postalCode, district } = address;
-    return { ...site, name, countryCode, postalCode, district };
+    const site = findNearbySite(await places.listSites(), position) ?? (await createSite(position));
+    const [zone, address] = await Promise.all([fetchMissingZone(site), fetchMissingAddress(site)]);
+    return { ...site, ...zone, ...address };
   }
 
   function moveToSite(site: Site): Promise<void> {

@@ -4,6 +4,7 @@ import { MAX_FAVOURITE_COUNT } from "@/config";
 import {
   buildSite,
   buildSiteId,
+  completeSite,
   findAdoptableSite,
   findPlaceNameError,
   listExpiredSites,
@@ -48,8 +49,8 @@ export function createPlaceService(
 
   async function createFavourite(result: GeocodingResult, favourites: Place[]): Promise<Place> {
     if (favourites.length >= MAX_FAVOURITE_COUNT) throw new PlaceError("tooManyFavourites");
-    const site =
-      findAdoptableSite(await service.listSites(), favourites, result) ?? buildSite(result, clock.now());
+    const adoptedSite = findAdoptableSite(await service.listSites(), favourites, result);
+    const site = adoptedSite ? completeSite(adoptedSite, result) : buildSite(result, clock.now());
     const record: PlaceRecord = {
       id: createId(),
       siteId: site.id,

@@ -34,10 +34,10 @@ export function createMetarHistoryClient(http: HttpClient, clock: Clock): MetarH
   }
 
   async function fetchHistory(query: HistoryQuery): Promise<AirportReport[]> {
-    const { stationId, end, signal } = query;
-    const start = Math.max(query.start, clock.now() - RETENTION_MS);
-    if (start >= end) return [];
-    const hours = Math.ceil((end - start) / HOUR_MS);
+    const { stationId, start, end, signal } = query;
+    const retainedHours = Math.floor((end - (clock.now() - RETENTION_MS)) / HOUR_MS);
+    const hours = Math.min(Math.ceil((end - start) / HOUR_MS), retainedHours);
+    if (hours <= 0) return [];
     const date = `${new Date(end).toISOString().slice(0, 19)}Z`;
     const { reports, rowCount } = await fetchReportPage(
       http,

@@ -102,6 +102,15 @@ describe("fetchHistory", () => {
     );
   });
 
+  test("a request does not reach back beyond the 30 days that the provider retains", async () => {
+    const environment = createTestEnvironment({ time: "2027-01-31T13:20Z" });
+    const { fetchHistory } = createMetarHistoryClient(environment.services.http, environment.clock);
+
+    await fetchHistory({ stationId: "LEZL", start: Date.parse("2027-01-01"), end: Date.parse("2027-01-02") });
+
+    expect(listRequests(environment, "metar")[0].query.hours).toBe("10");
+  });
+
   test("the 41st request of a minute is not sent", async () => {
     const environment = createTestEnvironment();
     const { services, clock } = environment;

@@ -8,6 +8,7 @@ import { describeDay } from "@/i18n/describeForecast";
 import { motion } from "@/theme";
 import type { Measurement } from "@/types";
 import type { LeadScore } from "@/types/reliability";
+import { formatErrorSize } from "../reliability";
 import { RowList, Touchable } from "../ui";
 import { findTypicalErrorC } from "./buildDaysChart";
 import { DayDetails } from "./DayDetails";
@@ -36,9 +37,7 @@ export function DayList({ days, leadScores, currentC, timezone }: DayListProps):
         const typicalErrorC = findTypicalErrorC(leadScores, day, "tMax");
         const errorSentence =
           typicalErrorC !== null &&
-          t("forecast.spoken.typicalError", {
-            error: spoken.formatTemperatureDifference(typicalErrorC, { decimalCount: 1 }),
-          });
+          t("forecast.spoken.typicalError", { error: formatErrorSize(spoken, typicalErrorC) });
         return (
           <ExpandableRow
             key={day.date}

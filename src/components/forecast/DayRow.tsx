@@ -5,6 +5,7 @@ import type { DayOutlook } from "@/domain/forecast";
 import { capitalizeText } from "@/i18n";
 import { colors } from "@/theme";
 import type { Measurement } from "@/types";
+import { formatErrorSize } from "../reliability";
 import { AppText } from "../ui";
 import { RangeBar } from "./RangeBar";
 import { SkyAndRainChance } from "./SkyAndRainChance";
@@ -56,8 +57,7 @@ export function DayRow({ day, scale, currentC, typicalErrorC, isStacked }: DayRo
         </AppText>
         {typicalErrorC !== undefined && (
           <AppText variant="caption" className="text-right" style={{ minWidth: ERROR_WIDTH * textScale }}>
-            {typicalErrorC !== null &&
-              `±${display.formatTemperatureDifference(typicalErrorC, { decimalCount: 1 })}`}
+            {typicalErrorC !== null && `±${formatErrorSize(display, typicalErrorC)}`}
           </AppText>
         )}
       </View>

@@ -1,5 +1,6 @@
 import { extent, maxIndex, sum } from "d3-array";
 import type { DayOutlook } from "@/domain/forecast";
+import { MAX_LEAD_DAYS } from "@/domain/reliability";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
 import { describeDay } from "@/i18n/describeForecast";
 import { colors } from "@/theme";
@@ -7,17 +8,13 @@ import type { Measurement } from "@/types";
 import type { LeadScore, TemperatureVariable } from "@/types/reliability";
 import { isPresent } from "@/utils";
 import type { BandSeries, ChartLabel, ChartModel, LineSeries } from "../charts";
+import { VARIABLE_STYLES } from "../reliability";
 
 const CHART_HEIGHT = 216;
 const TICK_DAY_STEP = 3;
 
 /** Later days are drawn dashed: the app does not score them, and they are only a tendency. */
-const LAST_SOLID_LEAD = 7;
-
-const VARIABLE_STYLES = {
-  tMax: { color: colors.coral, labelKey: "common.high" },
-  tMin: { color: colors.blue, labelKey: "common.low" },
-} as const;
+const LAST_SOLID_LEAD = MAX_LEAD_DAYS;
 
 export function findTypicalErrorC(
   leadScores: LeadScore[],

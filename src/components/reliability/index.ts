@@ -6,6 +6,7 @@ export * from "./ComparisonCard";
 export * from "./describeVerdict";
 export * from "./LatestHighRow";
 export * from "./LeadTableCard";
+export { formatErrorSize, VARIABLE_STYLES } from "./presentation";
 export * from "./RainCard";
 export * from "./SampleNote";
 export * from "./useRuleValues";

@@ -39,7 +39,7 @@ interface CloudsProps extends SceneSize {
 }
 
 export function Clouds({ skyState, color, width, height }: CloudsProps): ReactNode {
-  const gradientId = useId().replace(/\W/g, "");
+  const gradientId = useId();
   return CLOUDS.slice(0, CLOUD_COUNTS[skyState]).map(({ x, y, scale }, index) => (
     <AnimatedLayer
       key={index}

@@ -35,7 +35,7 @@ interface LandscapeProps {
 
 /** Five ridges with firs, drawn for any width and fading into the canvas. */
 export function Landscape({ width, ridgeColors }: LandscapeProps): ReactNode {
-  const fadeId = useId().replace(/\W/g, "");
+  const fadeId = useId();
   const leftFirs = range(9).map((index) =>
     buildFirPath(12 + index * 11, 111, 1.05 - index * 0.05 + 0.15 * getPseudoRandom(index)),
   );

@@ -101,7 +101,7 @@ interface GlowingBodyProps {
 }
 
 function GlowingBody({ altitudeDeg, color, glowOpacity, children }: GlowingBodyProps): ReactNode {
-  const gradientId = useId().replace(/\W/g, "");
+  const gradientId = useId();
   const position = {
     right: BODY_RIGHT_INSET - GLOW_RADIUS,
     bottom: HORIZON_HEIGHT + getHeightAboveHorizon(altitudeDeg) - GLOW_RADIUS,

@@ -89,10 +89,11 @@ function predictSeries(
     });
   }
 
+  const targetTimes = forecasts.map((forecast) => Date.parse(forecast.targetDate));
   let trainedCount = 0;
-  for (const forecast of forecasts) {
-    const issueTime = Date.parse(forecast.targetDate) - forecast.leadDays * DAY_MS;
-    while (Date.parse(forecasts[trainedCount].targetDate) < issueTime) trainOnForecast(trainedCount++);
+  for (const [index, forecast] of forecasts.entries()) {
+    const issueTime = targetTimes[index] - forecast.leadDays * DAY_MS;
+    while (targetTimes[trainedCount] < issueTime) trainOnForecast(trainedCount++);
     const value = blendModels(forecast[variable], skills);
     predictions.push(value === null ? null : addInterval(value, residuals));
   }

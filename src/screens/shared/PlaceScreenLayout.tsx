@@ -1,13 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
-import { Fragment, useState, type ReactNode } from "react";
-import { AppText, Icon, ScreenLayout, StateCard, Touchable, type ScreenLayoutProps } from "@/components/ui";
-import { WeatherIcon } from "@/components/weather";
-import { useLocalization } from "@/contexts";
+import { Fragment, type ReactNode } from "react";
+import { AppText, Icon, ScreenLayout, type ScreenLayoutProps } from "@/components/ui";
 import { useSelectedPlace } from "@/hooks";
 import { colors } from "@/theme";
 import type { Place } from "@/types";
+import { NoPlaceCard } from "./NoPlaceCard";
 import { OfflineBanner } from "./OfflineBanner";
-import { PlaceSwitcherSheet } from "./PlaceSwitcherSheet";
+import { PlaceSwitcherButton } from "./PlaceSwitcherButton";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 interface PlaceScreenLayoutProps extends Omit<ScreenLayoutProps, "children" | "refreshControl"> {
@@ -33,53 +31,26 @@ export function PlaceScreenLayout({
       </ScreenLayout>
     );
   }
-  const placeSubtitle = layoutProps.isTab ? <PlaceSwitcherButton place={place} /> : place.name;
+  const placeSwitcher = (
+    <PlaceSwitcherButton
+      placeName={place.name}
+      className="-my-2.5 max-w-full flex-row items-center gap-0.5 self-start py-2.5"
+    >
+      <AppText variant="secondary" numberOfLines={1} className="shrink">
+        {place.name}
+      </AppText>
+      <Icon name="chevron-down" size={18} color={colors.secondary} />
+    </PlaceSwitcherButton>
+  );
   return (
     <ScreenLayout
       {...layoutProps}
-      subtitle={layoutProps.subtitle ?? placeSubtitle}
+      subtitle={layoutProps.subtitle ?? (layoutProps.isTab ? placeSwitcher : place.name)}
       isScrollable={isScrollable}
       refreshControl={refreshControl}
     >
       <OfflineBanner site={place.site} className={isScrollable ? undefined : "px-4 pb-2"} />
       <Fragment key={place.siteId}>{children(place)}</Fragment>
     </ScreenLayout>
-  );
-}
-
-export function NoPlaceCard(): ReactNode {
-  const { t } = useLocalization();
-  const navigation = useNavigation();
-  return (
-    <StateCard
-      illustration={<WeatherIcon skyState="partlyCloudy" size={72} />}
-      title={t("common.noPlace.title")}
-      message={t("common.noPlace.message")}
-      action={{ label: t("common.noPlace.action"), onPress: () => navigation.navigate("Places") }}
-    />
-  );
-}
-
-interface PlaceSwitcherButtonProps {
-  place: Place;
-}
-
-function PlaceSwitcherButton({ place }: PlaceSwitcherButtonProps): ReactNode {
-  const { t } = useLocalization();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Touchable
-        accessibilityLabel={t("places.switcher.open", { name: place.name })}
-        onPress={() => setIsOpen(true)}
-        className="-my-2.5 max-w-full flex-row items-center gap-0.5 self-start py-2.5"
-      >
-        <AppText variant="secondary" numberOfLines={1} className="shrink">
-          {place.name}
-        </AppText>
-        <Icon name="chevron-down" size={18} color={colors.secondary} />
-      </Touchable>
-      {isOpen && <PlaceSwitcherSheet onClose={() => setIsOpen(false)} />}
-    </>
   );
 }

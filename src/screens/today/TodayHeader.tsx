@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, HelpButton, Icon, IconButton, Touchable } from "@/components/ui";
+import { AppText, HelpButton, Icon, IconButton } from "@/components/ui";
 import { useLocalization } from "@/contexts";
 import { COMFORT_STEP_C, NOW_PERIOD_MS, RAINCOAT_GUST_KMH } from "@/domain/clothing";
 import { RAIN_PROBABILITY_THRESHOLD } from "@/domain/forecast";
 import type { Place } from "@/types";
-import { PlaceSwitcherSheet } from "../shared";
+import { PlaceSwitcherButton } from "../shared";
 
 interface TodayHeaderProps {
   place: Place | null;
@@ -15,7 +15,6 @@ interface TodayHeaderProps {
 export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
   const navigation = useNavigation();
-  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const help = buildPhrase((formatter) =>
     t("today.help", {
       nowDuration: formatter.formatDuration(NOW_PERIOD_MS),
@@ -28,9 +27,8 @@ export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
     <View className="mb-2 flex-row items-center gap-2">
       <View className="flex-1 flex-row">
         {place && (
-          <Touchable
-            accessibilityLabel={t("places.switcher.open", { name: place.name })}
-            onPress={() => setIsSwitcherOpen(true)}
+          <PlaceSwitcherButton
+            placeName={place.name}
             className="shrink flex-row items-center gap-1.5 rounded-full border border-outline bg-glass pl-3.5 pr-2.5"
           >
             <Icon name={place.isCurrentLocation ? "near-me" : "map-marker"} size={16} />
@@ -38,7 +36,7 @@ export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
               {place.name}
             </AppText>
             <Icon name="chevron-down" />
-          </Touchable>
+          </PlaceSwitcherButton>
         )}
       </View>
       <HelpButton variant="glass" help={help} />
@@ -48,7 +46,6 @@ export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
         label={t("today.openSettings")}
         onPress={() => navigation.navigate("Settings")}
       />
-      {isSwitcherOpen && <PlaceSwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}
     </View>
   );
 }

@@ -27,7 +27,6 @@ export function createOpenMeteoUpdates({ store, openMeteo, clock }: CoreServices
   }
 
   return {
-    // One request at a time, so that a hanging host leaves the client's other standard slot free.
     async backfill(context) {
       await backfillTable(snapshotTable, fetchPastSnapshots, context);
       await backfillTable(modelForecastTable, fetchPastModelForecasts, context);

@@ -172,7 +172,7 @@ describe("backfill", () => {
     expect((await readSummary())?.verdict?.sampleCount).toBe(29);
   });
 
-  test("a hanging Previous Runs host leaves a request slot for other features", async () => {
+  test("a hanging Previous Runs host does not delay a request to the forecast host", async () => {
     environment.mockServer.controls.faults = { previousRuns: "hang", archive: "hang" };
     void refreshReliability();
     await yieldToEventLoop();

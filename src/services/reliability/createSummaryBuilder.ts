@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { group } from "d3-array";
+import { groups } from "d3-array";
 import {
   calibrateForecasts,
   getRecentPeriod,
@@ -7,11 +7,10 @@ import {
   MAX_LEAD_DAYS,
   summarizeCalibration,
   summarizeScores,
-  type CalibratedForecast,
 } from "@/domain/reliability";
 import type { Clock, IsoDate, Site } from "@/types";
 import type { Calibration } from "@/types/reliability";
-import { addDays, getLocalDate, yieldToEventLoop } from "@/utils";
+import { addDays, getLocalDate, mapInTimeSlices } from "@/utils";
 import type { Store } from "../storage";
 import { readRows } from "./monthlyTable";
 import { modelForecastTable, observationTable, reliabilitySummaryTable } from "./tables";
@@ -35,12 +34,11 @@ export function createSummaryBuilder(store: Store, clock: Clock): (site: Site) =
       await readRows(store, observationTable, siteId, period),
       stationId,
     );
-    const calibrated: CalibratedForecast[] = [];
-    for (const leadForecasts of group(forecasts, (forecast) => forecast.leadDays).values()) {
-      await yieldToEventLoop();
-      calibrated.push(...calibrateForecasts(leadForecasts, observations));
-    }
-    return summarizeCalibration(calibrated, observations, today);
+    const calibratedByLead = await mapInTimeSlices(
+      groups(forecasts, (forecast) => forecast.leadDays),
+      ([, leadForecasts]) => calibrateForecasts(leadForecasts, observations),
+    );
+    return summarizeCalibration(calibratedByLead.flat(), observations, today);
   }
 
   async function writeSummary({ id: siteId, timezone }: Site): Promise<void> {

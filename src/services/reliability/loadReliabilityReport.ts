@@ -7,7 +7,7 @@ import {
   type SampleCounts,
 } from "@/domain/reliability";
 import type { Period, ReferenceStation, ReliabilityVerdict } from "@/types/reliability";
-import { yieldToEventLoop } from "@/utils";
+import { mapInTimeSlices } from "@/utils";
 import type { Store } from "../storage";
 import { readTrackRecord } from "./trackRecord";
 
@@ -27,11 +27,6 @@ export async function loadReliabilityReport(
   period?: Period,
 ): Promise<ReliabilityReport> {
   const record = await readTrackRecord(store, siteId, period);
-  const leads: LeadReport[] = [];
-  for (const leadDays of SCORED_LEADS) {
-    // Only the whole record can be long enough to block a frame.
-    if (!period) await yieldToEventLoop();
-    leads.push(buildLeadReport(record, leadDays));
-  }
+  const leads = await mapInTimeSlices(SCORED_LEADS, (leadDays) => buildLeadReport(record, leadDays));
   return { station: record.station, leads, verdict: computeVerdict(leads), counts: countSamples(leads) };
 }

@@ -13,12 +13,6 @@ import {
 } from "../../../tests/support/scriptedWeather";
 import { loadReliabilityReport, reliabilitySummaryTable } from ".";
 
-// A year of rebuilds would otherwise wait seconds for timers.
-jest.mock("@/utils/async", () => ({
-  ...jest.requireActual("@/utils/async"),
-  yieldToEventLoop: async () => {},
-}));
-
 const LEADS = [1, 2, 3, 4, 5, 6, 7];
 const LAST_DATE = "2027-12-31";
 const YEAR_DATES = listDates("2027-01-01", LAST_DATE);

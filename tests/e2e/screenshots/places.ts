@@ -48,6 +48,13 @@ export const scenarios: Scenario[] = [
   },
   {
     ...base,
+    name: "places-switcher",
+    route: { name: "Forecast" },
+    performSteps: (page, t) =>
+      page.getByRole("button", { name: t("places.switcher.open", { name: "Sevilla" }) }).click(),
+  },
+  {
+    ...base,
     name: "places-help",
     performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
   },

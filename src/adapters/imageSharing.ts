@@ -1,15 +1,16 @@
 import { shareAsync } from "expo-sharing";
-import { captureRef, releaseCapture } from "react-native-view-shot";
+import { captureRef } from "react-native-view-shot";
 import type { ImageSharingAdapter } from "@/types/adapters/imageSharing";
+import { createSharedFile } from "./sharedFile";
 
 export function createImageSharingAdapter(): ImageSharingAdapter {
-  let imageUri: string | null = null;
   return {
-    // A file stays until the next one is made, because on Android the receiving app can read it later.
     async shareViewAsImage(view) {
-      if (imageUri) releaseCapture(imageUri);
-      imageUri = await captureRef(view, { format: "png", result: "tmpfile" });
-      await shareAsync(imageUri, { mimeType: "image/png", UTI: "public.png" });
+      // The library's own temporary file would be out of reach when the user deletes all data.
+      const base64 = await captureRef(view, { format: "png", result: "base64" });
+      const file = createSharedFile("verimeteo.png");
+      file.write(base64, { encoding: "base64" });
+      await shareAsync(file.uri, { mimeType: "image/png", UTI: "public.png" });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { maxIndex, minIndex } from "d3-array";
+import { max, min } from "d3-array";
 import {
   getDayNormal,
   getHistorySkyState,
@@ -9,6 +9,7 @@ import {
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
 import { colors } from "@/theme";
 import type { IsoDate } from "@/types";
+import { isPresent } from "@/utils";
 import type { ChartLabel, ChartModel } from "../charts";
 import { WeatherIcon } from "../weather";
 import { describeHistoryDay, formatDayValues } from "./describeHistory";
@@ -102,26 +103,28 @@ function summarizeDays(days: HistoryDay[], normals: Normals, { t, spoken }: Loca
   ]);
 }
 
+/** A tie goes to the most recent day, as it does for records. */
 function listExtremeLabels(days: HistoryDay[], { display, convertValue }: Localization): ChartLabel[] {
   const extremes = [
-    { variable: "tMax", kind: "temperature", findIndex: maxIndex, style: { color: colors.coral } },
+    { variable: "tMax", kind: "temperature", findExtreme: max, style: { color: colors.coral } },
     {
       variable: "tMin",
       kind: "temperature",
-      findIndex: minIndex,
+      findExtreme: min,
       style: { color: colors.blue, isBelow: true },
     },
     {
       variable: "precipMm",
       kind: "rain",
-      findIndex: maxIndex,
+      findExtreme: max,
       style: { color: colors.cyan, isOnLowerPanel: true },
     },
   ] as const;
-  return extremes.flatMap(({ variable, kind, findIndex, style }) => {
-    const index = findIndex(days, (day) => day[variable]);
-    const value = days[index]?.[variable] ?? null;
-    if (value === null || (kind === "rain" && value === 0)) return [];
+  return extremes.flatMap(({ variable, kind, findExtreme, style }) => {
+    const values = days.map((day) => day[variable]);
+    const value = findExtreme(values.filter(isPresent));
+    if (value === undefined || (kind === "rain" && value === 0)) return [];
+    const index = values.lastIndexOf(value);
     return { index, value: convertValue(kind, value), text: display.formatQuantity(kind, value), ...style };
   });
 }

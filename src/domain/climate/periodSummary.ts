@@ -11,6 +11,7 @@ export interface PeriodSummary {
   precipMm: Measurement;
   normalPrecipMm: Measurement;
   rainyDayCount: Measurement;
+  /** A tie goes to the most recent day. */
   hottestDay: HistoryDay | null;
   coldestDay: HistoryDay | null;
   hasProvisionalDays: boolean;
@@ -22,6 +23,7 @@ export function isRainyDay({ precipMm }: HistoryDay): boolean {
 
 export function summarizePeriod(days: HistoryDay[], normals: Normals): PeriodSummary {
   const rainDays = days.filter((day) => day.precipMm !== null);
+  const newestFirst = [...days].reverse();
   const hasRainValues = rainDays.length > 0;
   return {
     meanC: mean(days, getDailyMean) ?? null,
@@ -29,8 +31,8 @@ export function summarizePeriod(days: HistoryDay[], normals: Normals): PeriodSum
     precipMm: hasRainValues ? sum(rainDays, (day) => day.precipMm) : null,
     normalPrecipMm: hasRainValues ? sum(rainDays, (day) => getDayNormal(normals, day.date).precipMm) : null,
     rainyDayCount: hasRainValues ? rainDays.filter(isRainyDay).length : null,
-    hottestDay: greatest(days, (day: HistoryDay) => day.tMax) ?? null,
-    coldestDay: least(days, (day: HistoryDay) => day.tMin) ?? null,
+    hottestDay: greatest(newestFirst, (day: HistoryDay) => day.tMax) ?? null,
+    coldestDay: least(newestFirst, (day: HistoryDay) => day.tMin) ?? null,
     hasProvisionalDays: days.some((day) => day.isProvisional),
   };
 }

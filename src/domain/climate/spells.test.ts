@@ -1,5 +1,12 @@
 import { buildNormals, buildRun, buildSeries } from "../../../tests/support/buildClimate";
-import { computeSpellThresholds, findSpells, groupSpellsByYear, isWarmSpell } from "./spells";
+import {
+  computeSpellThresholds,
+  findLongestSpell,
+  findSpells,
+  groupSpellsByYear,
+  isWarmSpell,
+  listAnnualSpellDays,
+} from "./spells";
 
 function listSpells(kind, everyDay, days) {
   const series = buildSeries({ everyDay, days });
@@ -66,4 +73,27 @@ test.each([
   normals.tMax = normals.tMax.map((_, index) => 22 + 5 * Math.cos((2 * Math.PI * (index - 15)) / 366));
 
   expect(isWarmSpell({ startDate, dayCount: 3, peakC: 35 }, normals)).toBe(expected);
+});
+
+test("an incomplete year has no total of spell days, so it cannot pull the trend down", () => {
+  const spellYears = groupSpellsByYear([{ startDate: "2026-07-01", dayCount: 5 }], {
+    startYear: 2025,
+    endYear: 2027,
+  });
+  const metricYears = [
+    { year: 2025, value: 0 },
+    { year: 2026, value: 19 },
+    { year: 2027, value: null },
+  ];
+
+  expect(listAnnualSpellDays(spellYears, metricYears).map(({ value }) => value)).toEqual([0, 5, null]);
+});
+
+test("of two equally long spells the most recent is the longest", () => {
+  const spells = [
+    { startDate: "1953-07-01", dayCount: 9 },
+    { startDate: "2003-08-01", dayCount: 9 },
+  ];
+
+  expect(findLongestSpell(spells).startDate).toBe("2003-08-01");
 });

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { HistoryCredit } from "@/components/history";
-import { ChipGroup, IconBadge, SkeletonCard, StateCard } from "@/components/ui";
+import { ChipGroup, IconBadge, SkeletonCard, StateCard, TwoPaneLayout } from "@/components/ui";
 import { SummaryPeriodStepper, SummaryPoster } from "@/components/useful";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import {
   getLastWeekRange,
   getPeriodRange,
@@ -15,7 +15,7 @@ import {
 } from "@/domain/climate";
 import { useHistoryDays, useLastHistoryDate, useLocalDate } from "@/hooks/climate";
 import { colors } from "@/theme";
-import type { Place, RootScreenProps } from "@/types";
+import type { IsoDate, Place, RootScreenProps } from "@/types";
 import { getYear } from "@/utils";
 import { HistoryBoundary, useHistoryHelp } from "../history";
 import { PlaceScreenLayout } from "../shared";
@@ -29,7 +29,12 @@ export function ShareSummaryScreen({ route }: RootScreenProps<"ShareSummary">): 
   const month = route.params?.month;
   return (
     <PlaceScreenLayout title={t("useful.entries.ShareSummary.title")} help={help}>
-      {(place) => <SummaryContent key={month} place={place} initialMonth={month} />}
+      {(place) => (
+        <>
+          <SummaryContent key={month} place={place} initialMonth={month} />
+          <HistoryCredit />
+        </>
+      )}
     </PlaceScreenLayout>
   );
 }
@@ -40,26 +45,64 @@ interface SummaryContentProps {
   initialMonth: string | undefined;
 }
 
+/** A tablet shows the week and the month side by side. */
 function SummaryContent({ place, initialMonth }: SummaryContentProps): ReactNode {
   const { t } = useLocalization();
+  const { isTablet } = useLayout();
   const today = useLocalDate(place.site);
+  const [selectedKind, setSelectedKind] = useState<PeriodKind>(initialMonth ? "month" : "week");
+  const initialDate = initialMonth ? `${initialMonth}-01` : getLastWeekRange(today).startDate;
+  const [dates, setDates] = useState({ week: initialDate, month: initialDate });
+
+  function renderPane(kind: PeriodKind): ReactNode {
+    return (
+      <PeriodPane
+        place={place}
+        kind={kind}
+        date={dates[kind]}
+        onSelectDate={(date) => setDates({ ...dates, [kind]: date })}
+      />
+    );
+  }
+
+  if (isTablet) {
+    return (
+      <View className="w-full max-w-[760px] self-center pt-2">
+        <TwoPaneLayout primary={renderPane("week")} secondary={renderPane("month")} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <ChipGroup<PeriodKind>
+        options={PERIOD_KINDS.map((value) => ({ value, label: t(`useful.share.${value}`) }))}
+        selectedValue={selectedKind}
+        onSelect={setSelectedKind}
+      />
+      {renderPane(selectedKind)}
+    </>
+  );
+}
+
+interface PeriodPaneProps {
+  place: Place;
+  kind: PeriodKind;
+  /** Any date within the period. */
+  date: IsoDate;
+  onSelectDate(date: IsoDate): void;
+}
+
+function PeriodPane({ place, kind, date, onSelectDate }: PeriodPaneProps): ReactNode {
   const lastDate = useLastHistoryDate(place.site);
-  const [kind, setKind] = useState<PeriodKind>(initialMonth ? "month" : "week");
-  const [date, setDate] = useState(initialMonth ? `${initialMonth}-01` : getLastWeekRange(today).startDate);
   const range = limitRange(getPeriodRange(kind, date > lastDate ? lastDate : date), lastDate);
   const years = { startYear: getYear(range.startDate), endYear: getYear(range.endDate) };
   return (
-    <View className="w-full max-w-[420px] gap-3 self-center">
-      <ChipGroup<PeriodKind>
-        options={PERIOD_KINDS.map((value) => ({ value, label: t(`useful.share.${value}`) }))}
-        selectedValue={kind}
-        onSelect={setKind}
-      />
-      <SummaryPeriodStepper kind={kind} range={range} lastDate={lastDate} onSelect={setDate} />
+    <>
+      <SummaryPeriodStepper kind={kind} range={range} lastDate={lastDate} onSelect={onSelectDate} />
       <HistoryBoundary site={place.site} requirement={years} skeleton={SKELETON}>
         {({ normals }) => <SummaryPreview place={place} range={range} normals={normals} />}
       </HistoryBoundary>
-    </View>
+    </>
   );
 }
 
@@ -83,11 +126,8 @@ function SummaryPreview({ place, range, normals }: SummaryPreviewProps): ReactNo
     );
   }
   return (
-    <>
-      <ShareableImage>
-        <SummaryPoster placeName={place.name} days={days} normals={normals} />
-      </ShareableImage>
-      <HistoryCredit />
-    </>
+    <ShareableImage>
+      <SummaryPoster placeName={place.name} days={days} normals={normals} />
+    </ShareableImage>
   );
 }

@@ -28,7 +28,7 @@ function pressControl(role: "button" | "radio", key: TranslationKey): Step {
 }
 
 async function expandYear(page: Page): Promise<void> {
-  await page.locator("[aria-expanded]").first().click();
+  await page.locator("[aria-expanded]:visible").first().click();
 }
 
 async function openRainReport(page: Page, t: Translate): Promise<void> {

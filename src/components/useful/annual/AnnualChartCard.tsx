@@ -3,6 +3,7 @@ import { useLocalization } from "@/contexts";
 import type { AnnualMetric, AnnualReport } from "@/domain/climate";
 import { ChartCard } from "../../charts";
 import { AppText, ChipGroup } from "../../ui";
+import { useChartHeight } from "../useChartHeight";
 import { ANNUAL_METRIC_STYLES } from "./annualMetrics";
 import { isQuantity } from "./annualUnits";
 import { buildAnnualChart } from "./buildAnnualChart";
@@ -24,6 +25,7 @@ export function AnnualChartCard({
 }: AnnualChartCardProps): ReactNode {
   const localization = useLocalization();
   const { t, buildPhrase } = localization;
+  const height = useChartHeight();
   const style = ANNUAL_METRIC_STYLES[metric];
   const { unit, definitionKey, threshold } = style;
   const definition = buildPhrase((formatter) =>
@@ -36,7 +38,7 @@ export function AnnualChartCard({
     <ChartCard
       title={describeTrend(report, unit, localization)}
       header={<AppText variant="secondary" phrase={definition} className="-mt-2" />}
-      chart={buildAnnualChart(report, style, localization)}
+      chart={{ ...buildAnnualChart(report, style, localization), height }}
     >
       {metrics.length > 1 && (
         <ChipGroup

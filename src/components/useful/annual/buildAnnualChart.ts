@@ -8,8 +8,6 @@ import { mapPhrase } from "../mapPhrase";
 import { convertAmount, describeAnnualValue, type AnnualUnit } from "./annualUnits";
 import { describeTrend } from "./describeTrend";
 
-const CHART_HEIGHT = 230;
-
 export interface AnnualChartStyle {
   unit: AnnualUnit;
   color: string;
@@ -52,7 +50,6 @@ export function buildAnnualChart(
       }
     : { label };
   return {
-    height: CHART_HEIGHT,
     summary: joinSentences([
       describeTrend(report, unit, localization).spoken,
       highest && t("useful.annual.spokenHighest", { point: describeYear(highest).spoken }),

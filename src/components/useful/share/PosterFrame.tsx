@@ -10,7 +10,7 @@ import { AppText, SpokenGroup, useMeasuredWidth } from "../../ui";
 
 /** The width at which the poster has text size 1. */
 const DESIGN_WIDTH = 358;
-const SCENE_HEIGHT = 330;
+const SCENE_HEIGHT = 312;
 
 interface PosterFrameProps {
   sceneKind: SceneKind;
@@ -57,11 +57,11 @@ export function PosterFrame({
         className="bg-canvas"
       >
         <View className="absolute w-full" style={{ height: SCENE_HEIGHT }}>
-          <LinearGradient colors={sky} locations={[0, 0.36, 0.62]} style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={sky} locations={[0, 0.36, 0.56]} style={StyleSheet.absoluteFill} />
           <Landscape width={width + 1} ridgeColors={ridges} />
         </View>
         <View aria-hidden className="gap-3 px-4 pb-3 pt-4">
-          <View className="mb-10">
+          <View className="mb-[72px]">
             <AppText variant="secondary" color={colors.primary}>
               {subject.text}
             </AppText>

@@ -1,14 +1,14 @@
 import { maxIndex, minIndex } from "d3-array";
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
-import { DAYS_PER_WEEK, type WeekNormal } from "@/domain/climate";
+import { DAYS_PER_WEEK, getMonthIndex, type WeekNormal } from "@/domain/climate";
 import type { TripWeek } from "@/domain/trip-planner";
 import { capitalizeText, joinSentences, type Localization, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
-import { ChartCard, type ChartModel } from "../../charts";
+import { ChartCard, type ChartModel, type ChartTick } from "../../charts";
 import { describeDateRange } from "../describeDateRange";
+import { useChartHeight } from "../useChartHeight";
 
-const CHART_HEIGHT = 240;
 const MIN_WET_DAY_SCALE_PERCENT = 50;
 
 interface WeeksChartCardProps {
@@ -22,8 +22,12 @@ interface WeeksChartCardProps {
 /** The coming twelve months, to compare the selected week with the others. */
 export function WeeksChartCard(props: WeeksChartCardProps): ReactNode {
   const localization = useLocalization();
+  const height = useChartHeight();
   return (
-    <ChartCard title={localization.t("useful.trip.chart.title")} chart={buildChart(props, localization)} />
+    <ChartCard
+      title={localization.t("useful.trip.chart.title")}
+      chart={{ ...buildChart(props, localization), height }}
+    />
   );
 }
 
@@ -56,7 +60,6 @@ function buildChart(
     index >= 0 && t(`useful.trip.chart.${name}`, { week: describePoint(index).spoken });
 
   return {
-    height: CHART_HEIGHT,
     summary: joinSentences([
       describeExtreme("warmest", maxIndex(highs)),
       describeExtreme("coldest", minIndex(lows)),
@@ -81,10 +84,19 @@ function buildChart(
     audioValues: highs,
     describePoint,
     formatYTick: (value) => `${display.formatNumber(value)}°`,
-    xTicks: weeks.flatMap(({ startDate }, index) =>
-      Number(startDate.slice(8)) <= DAYS_PER_WEEK
-        ? { index, label: capitalizeText(display.formatDate(startDate, "monthShort")) }
-        : [],
-    ),
+    xTicks: listMonthTicks(weeks, localization),
   };
+}
+
+/** Labels every third month, because months of four and five weeks would drop labels unevenly. */
+function listMonthTicks(weeks: TripWeek[], { display }: Localization): ChartTick[] {
+  return weeks
+    .map(({ startDate }, index) => ({ startDate, index }))
+    .filter(
+      ({ startDate }) => Number(startDate.slice(8)) <= DAYS_PER_WEEK && getMonthIndex(startDate) % 3 === 0,
+    )
+    .map(({ startDate, index }) => ({
+      index,
+      label: capitalizeText(display.formatDate(startDate, "monthShort")),
+    }));
 }

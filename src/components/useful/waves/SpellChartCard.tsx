@@ -35,7 +35,7 @@ export function SpellChartCard({ kind, spellCount, report }: SpellChartCardProps
     <ChartCard
       title={t(`useful.waves.${kind}.total`, { count: spellCount, year: FIRST_HISTORY_YEAR })}
       header={<AppText variant="secondary" phrase={definition} className="-mt-2" />}
-      chart={{ ...buildAnnualChart(report, style, localization), height: 170 }}
+      chart={buildAnnualChart(report, style, localization)}
     >
       {spellCount > 0 && (
         <AppText

@@ -10,7 +10,7 @@ import {
   type Spell,
 } from "@/domain/climate";
 import { colors } from "@/theme";
-import { AppText, Icon, Touchable } from "../../ui";
+import { AppText, Icon, SpokenGroup, Touchable } from "../../ui";
 
 /** Column widths at text size 1. */
 const YEAR_WIDTH = 48;
@@ -39,41 +39,52 @@ export function SpellYearRow({
 }: SpellYearRowProps): ReactNode {
   const { textScale } = useLayout();
   const hasSpells = spells.length > 0;
+  const cells = (
+    <>
+      <AppText weight={isExpanded ? "semiBold" : "regular"} style={{ width: YEAR_WIDTH * textScale }}>
+        {year}
+      </AppText>
+      <View className="h-3.5 flex-1 overflow-hidden rounded bg-raised">
+        {spells.map(({ startDate, dayCount }) => (
+          <View
+            key={startDate}
+            className="absolute h-full min-w-[3px] rounded-sm"
+            style={{
+              left: `${(getCalendarIndex(startDate) / CALENDAR_DAY_COUNT) * 100}%`,
+              width: `${(dayCount / CALENDAR_DAY_COUNT) * 100}%`,
+              backgroundColor: color,
+            }}
+          />
+        ))}
+      </View>
+      <View className="flex-row items-center justify-end" style={{ width: COUNT_WIDTH * textScale }}>
+        <AppText weight="medium">{spells.length}</AppText>
+        <Icon
+          name={isExpanded ? "chevron-up" : "chevron-down"}
+          size={18}
+          color={hasSpells ? colors.caption : colors.transparent}
+        />
+      </View>
+    </>
+  );
+  if (!hasSpells) {
+    return (
+      <SpokenGroup label={spokenLabel} className="min-h-11 flex-row items-center">
+        {cells}
+      </SpokenGroup>
+    );
+  }
   return (
     <View>
       <Touchable
         accessibilityLabel={spokenLabel}
-        aria-expanded={hasSpells ? isExpanded : undefined}
-        disabled={!hasSpells}
+        aria-expanded={isExpanded}
         onPress={() => onPress()}
         className="flex-row items-center"
       >
-        <AppText weight={isExpanded ? "semiBold" : "regular"} style={{ width: YEAR_WIDTH * textScale }}>
-          {year}
-        </AppText>
-        <View className="h-3.5 flex-1 overflow-hidden rounded bg-raised">
-          {spells.map(({ startDate, dayCount }) => (
-            <View
-              key={startDate}
-              className="absolute h-full min-w-[3px] rounded-sm"
-              style={{
-                left: `${(getCalendarIndex(startDate) / CALENDAR_DAY_COUNT) * 100}%`,
-                width: `${(dayCount / CALENDAR_DAY_COUNT) * 100}%`,
-                backgroundColor: color,
-              }}
-            />
-          ))}
-        </View>
-        <View className="flex-row items-center justify-end" style={{ width: COUNT_WIDTH * textScale }}>
-          <AppText weight="medium">{spells.length}</AppText>
-          <Icon
-            name={isExpanded ? "chevron-up" : "chevron-down"}
-            size={18}
-            color={hasSpells ? colors.caption : colors.transparent}
-          />
-        </View>
+        {cells}
       </Touchable>
-      {isExpanded && hasSpells && <View className="gap-1 pb-3">{children}</View>}
+      {isExpanded && <View className="gap-1 pb-3">{children}</View>}
     </View>
   );
 }

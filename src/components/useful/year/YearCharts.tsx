@@ -6,6 +6,7 @@ import { isPresent } from "@/utils";
 import { ChartCard } from "../../charts";
 import { describeAnomaly } from "../../history";
 import { AppText } from "../../ui";
+import { useChartHeight } from "../useChartHeight";
 import { buildAccumulatedRainChart, buildRunningAnomalyChart } from "./buildYearCharts";
 import { describeRainDifference } from "./describeRainDifference";
 
@@ -16,6 +17,7 @@ interface YearChartProps {
 export function YearRainCard({ comparison }: YearChartProps): ReactNode {
   const localization = useLocalization();
   const { t, buildPhrase } = localization;
+  const height = useChartHeight();
   const { precipMm, normalPrecipMm } = comparison;
   const isComplete = precipMm.length === normalPrecipMm.length;
   const title =
@@ -33,6 +35,7 @@ export function YearRainCard({ comparison }: YearChartProps): ReactNode {
       header={<AppText variant="secondary" phrase={caption} className="-mt-2" />}
       chart={{
         ...buildAccumulatedRainChart(comparison, localization),
+        height,
         summary: joinSentences([title.spoken, caption.spoken]),
       }}
     />
@@ -42,6 +45,7 @@ export function YearRainCard({ comparison }: YearChartProps): ReactNode {
 export function YearTemperatureCard({ comparison }: YearChartProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
+  const height = useChartHeight();
   const anomalyC = comparison.anomalyC.at(-1);
   const title = isPresent(anomalyC)
     ? describeAnomaly(anomalyC, localization)
@@ -53,6 +57,7 @@ export function YearTemperatureCard({ comparison }: YearChartProps): ReactNode {
       header={<AppText variant="secondary" phrase={caption} className="-mt-2" />}
       chart={{
         ...buildRunningAnomalyChart(comparison, localization),
+        height,
         summary: joinSentences([title.spoken, caption]),
       }}
     />

@@ -7,8 +7,6 @@ import { addDays, countDaysBetween } from "@/utils";
 import type { ChartModel, ChartTick, LineSeries } from "../../charts";
 import { formatTick } from "../chartAxes";
 
-const CHART_HEIGHT = 200;
-
 /** A chart without its summary, which repeats the sentences of its card. */
 type YearChart = Omit<ChartModel, "summary">;
 
@@ -49,7 +47,6 @@ export function buildAccumulatedRainChart(comparison: YearComparison, localizati
   const values = dayIndexes.map((index) => convertValue("rain", precipMm[index] ?? null));
   const lastIndex = precipMm.length - 1;
   return {
-    height: CHART_HEIGHT,
     series: [
       buildNormalLine(
         dayIndexes.map((index) => convertValue("rain", normalPrecipMm[index])),
@@ -82,14 +79,13 @@ export function buildRunningAnomalyChart(comparison: YearComparison, localizatio
   const limitValues = (limit: typeof Math.max): LineSeries["values"] =>
     values.map((value) => (value === null ? null : limit(0, value)));
   return {
-    height: CHART_HEIGHT,
     series: [
       { kind: "band", color: colors.coral, values: zeros, upperValues: limitValues(Math.max) },
       { kind: "band", color: colors.blue, values: limitValues(Math.min), upperValues: zeros },
       buildNormalLine(zeros, localization),
       {
         kind: "line",
-        color: (anomalyC.at(-1) ?? 0) < 0 ? colors.blue : colors.coral,
+        color: colors.primary,
         label: String(year),
         values,
       },

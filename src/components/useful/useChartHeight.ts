@@ -1,0 +1,9 @@
+import { useLayout } from "@/contexts";
+
+const PHONE_CHART_HEIGHT = 220;
+const TABLET_CHART_HEIGHT = 340;
+
+/** Returns the height of a chart that has a pane to itself on a tablet. */
+export function useChartHeight(): number {
+  return useLayout().isTablet ? TABLET_CHART_HEIGHT : PHONE_CHART_HEIGHT;
+}

@@ -1,0 +1,23 @@
+import { getLastWeekRange, getPeriodRange, subtractYears } from "./periods";
+
+test("the week of 1 January 2027 starts in 2026", () => {
+  expect(getPeriodRange("week", "2027-01-01")).toEqual({ startDate: "2026-12-28", endDate: "2027-01-03" });
+});
+
+test("February of a leap year has 29 days", () => {
+  expect(getPeriodRange("month", "2024-02-10")).toEqual({ startDate: "2024-02-01", endDate: "2024-02-29" });
+});
+
+test.each([
+  ["Sunday", "2027-01-10", "2027-01-03"],
+  ["Monday", "2027-01-11", "2027-01-10"],
+])("on %s %s last week ended on %s", (_, today, expectedEndDate) => {
+  expect(getLastWeekRange(today).endDate).toBe(expectedEndDate);
+});
+
+test.each([
+  [1, "2027-02-28"],
+  [4, "2024-02-29"],
+])("%i years before 29 February 2028 is %s", (yearCount, expectedDate) => {
+  expect(subtractYears("2028-02-29", yearCount)).toBe(expectedDate);
+});

@@ -66,7 +66,7 @@ function PollutantRow({ reading: { pollutant, concentration, rating } }: Polluta
   const growClassName = isCompact ? "" : "flex-1";
   return (
     <SpokenGroup
-      className="grow"
+      className="grow justify-center"
       label={joinSentences([t("airQuality.namedValue", { name, value: value.spoken }), category])}
     >
       <View className={rowClassName}>

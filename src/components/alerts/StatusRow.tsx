@@ -5,7 +5,7 @@ import { convertToPhrase, joinSentences, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
 import { AppText, Icon, SpokenGroup, Touchable, type IconName } from "../ui";
 
-const ROW_CLASS_NAME = "flex-row items-center gap-3 rounded-card border border-line bg-card px-4 py-2.5";
+const ROW_CLASS_NAME = "flex-row items-center gap-3 rounded-card border border-line bg-card px-4 py-3";
 
 interface StatusRowProps {
   icon: IconName;
@@ -37,7 +37,13 @@ export function StatusRow({
         <AppText variant="secondary" weight="medium" color={colors.primary} phrase={title} />
         {detail ? <AppText variant="label" phrase={detail} /> : null}
         {actionLabel ? (
-          <AppText variant="label" weight="medium" color={colors.blue} phrase={actionLabel} />
+          <AppText
+            variant="label"
+            weight="medium"
+            color={colors.blue}
+            phrase={actionLabel}
+            className={detail ? "mt-1" : undefined}
+          />
         ) : null}
       </View>
     </>

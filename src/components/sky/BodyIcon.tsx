@@ -65,7 +65,7 @@ function BodyShape({ bodyId }: Pick<BodyIconProps, "bodyId">): ReactNode {
 }
 
 function PlanetShape({ bodyId }: Pick<BodyIconProps, "bodyId">): ReactNode {
-  const shadeId = useId().replace(/\W/g, "");
+  const shadeId = useId();
   const color = getBodyColor(bodyId);
   const radius = bodyId === "jupiter" ? 12 : 9;
   return (
@@ -111,7 +111,7 @@ interface GlowShapeProps {
 }
 
 function GlowShape({ coreRadius, coreColor, glowColor }: GlowShapeProps): ReactNode {
-  const glowId = useId().replace(/\W/g, "");
+  const glowId = useId();
   return (
     <>
       <Defs>

@@ -7,8 +7,12 @@ import { colors } from "@/theme";
 import { AppText, Icon, SpokenGroup, Touchable } from "../ui";
 import { BodyIcon } from "./BodyIcon";
 import { describePosition } from "./describeBody";
+import { usePaneWidth } from "./usePaneWidth";
 
 const SUMMARY_CLASS_NAME = "flex-row items-center gap-3";
+
+/** In a narrower pane at the default text size, the button's word would wrap the position beside it. */
+const MIN_LABELLED_BUTTON_PANE_WIDTH = 350;
 
 interface BodyRowProps {
   body: SkyBody;
@@ -21,7 +25,8 @@ interface BodyRowProps {
 export function BodyRow({ body, moonPhase, crossings, actions }: BodyRowProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const { isCompact } = useLayout();
+  const { isCompact, textScale } = useLayout();
+  const hasButtonText = usePaneWidth() / textScale >= MIN_LABELLED_BUTTON_PANE_WIDTH || isCompact;
   const name = t(`sky.bodies.${body.id}`);
   const status =
     body.visibility === "visible"
@@ -66,9 +71,11 @@ export function BodyRow({ body, moonPhase, crossings, actions }: BodyRowProps): 
         className="flex-row items-center justify-center gap-1.5 rounded-control border border-outline bg-raised px-3"
       >
         <Icon name="compass-outline" size={18} color={colors.violet} />
-        <AppText variant="secondary" color={colors.primary}>
-          {t("sky.list.find")}
-        </AppText>
+        {hasButtonText && (
+          <AppText variant="secondary" color={colors.primary}>
+            {t("sky.list.find")}
+          </AppText>
+        )}
       </Touchable>
     </View>
   );

@@ -30,7 +30,7 @@ interface DialFaceProps {
 
 const DialFace = memo(function DialFace({ size, arrowAzimuthDeg, arrowColor }: DialFaceProps): ReactNode {
   const { display } = useLocalization();
-  const gradientId = useId().replace(/\W/g, "");
+  const gradientId = useId();
   return (
     <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
       <Defs>

@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from "react";
 import { Circle, ClipPath, Defs, G, Path, Svg } from "react-native-svg";
 import type { MoonPhase } from "@/domain/sky";
-import { skyColors } from "@/theme";
+import { colors, skyColors } from "@/theme";
 
 const RADIUS = 50;
 
@@ -22,7 +22,8 @@ interface MoonDiscProps {
 
 /** The Moon in its phase. Decorative: the text beside it names the phase. */
 export function MoonDisc({ phase, size, isDarkSideTransparent = false }: MoonDiscProps): ReactNode {
-  const clipId = useId().replace(/\W/g, "");
+  const clipId = useId();
+  const mariaRotation = `rotate(${phase.isSouthUp ? 180 : 0})`;
   const litPath = buildLitPath(phase);
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
@@ -31,15 +32,15 @@ export function MoonDisc({ phase, size, isDarkSideTransparent = false }: MoonDis
           <Path d={litPath} />
         </ClipPath>
       </Defs>
-      {!isDarkSideTransparent && <Circle r={RADIUS} fill={skyColors.moonDark} />}
+      {!isDarkSideTransparent && (
+        <>
+          <Circle r={RADIUS} fill={skyColors.moonDark} />
+          <Path d={MARIA_PATH} transform={mariaRotation} fill={colors.canvas} fillOpacity={0.22} />
+        </>
+      )}
       <Path d={litPath} fill={skyColors.moonLit} />
       <G clipPath={`url(#${clipId})`}>
-        <Path
-          d={MARIA_PATH}
-          transform={`rotate(${phase.isSouthUp ? 180 : 0})`}
-          fill={skyColors.moonDark}
-          fillOpacity={0.12}
-        />
+        <Path d={MARIA_PATH} transform={mariaRotation} fill={skyColors.moonDark} fillOpacity={0.12} />
       </G>
     </Svg>
   );

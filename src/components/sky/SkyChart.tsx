@@ -3,11 +3,12 @@ import { View } from "react-native";
 import { Circle, Svg, Text } from "react-native-svg";
 import { useLayout, useLocalization } from "@/contexts";
 import { isSolarSystemBodyId, projectPosition, type BodyId, type Sky, type SkyBody } from "@/domain/sky";
-import { colors, fonts, skyColors, spacing, textStyles } from "@/theme";
+import { colors, fonts, skyColors, textStyles } from "@/theme";
 import { SpokenGroup, useMeasuredWidth } from "../ui";
 import { BodyIcon } from "./BodyIcon";
 import { layoutLabels } from "./layoutLabels";
 import { SkyDome } from "./SkyDome";
+import { usePaneWidth } from "./usePaneWidth";
 
 const CARDINAL_AZIMUTHS_DEG = [0, 90, 180, 270];
 const CARDINAL_MARGIN = 20;
@@ -33,8 +34,8 @@ function getMarkerSize({ id, kind }: SkyBody): number {
 /** The whole sky as seen lying on the ground: the zenith in the centre, north at the top and east on the left. */
 export function SkyChart({ sky, bodies, selectedId }: SkyChartProps): ReactNode {
   const { t, display, spoken } = useLocalization();
-  const { windowWidth, windowHeight, textScale, isTablet } = useLayout();
-  const [width, handleLayout] = useMeasuredWidth(windowWidth / (isTablet ? 2 : 1) - 2 * spacing.page);
+  const { windowHeight, textScale } = useLayout();
+  const [width, handleLayout] = useMeasuredWidth(usePaneWidth());
   const size = Math.min(width, windowHeight * MAX_WINDOW_HEIGHT_RATIO);
   const radius = size / 2 - CARDINAL_MARGIN;
   const fontSize = textStyles.caption.fontSize * Math.min(textScale, MAX_LABEL_SCALE);

@@ -32,7 +32,7 @@ export const SkyDome = memo(function SkyDome({
   radius,
   selectedId,
 }: SkyDomeProps): ReactNode {
-  const id = useId().replace(/\W/g, "");
+  const id = useId();
   const selectedFigure = starField.figures.find(({ constellationId }) => constellationId === selectedId);
   return (
     <>

@@ -1,15 +1,8 @@
 import type { Guidance, HorizonCrossing, SkyBody } from "@/domain/sky";
-import { joinSentences, type Formatter, type Localization, type Phrase } from "@/i18n";
+import { convertToPhrase, type Formatter, type Localization, type Phrase } from "@/i18n";
+import { joinPhrases } from "@/i18n/joinPhrases";
 import type { Instant } from "@/types";
 import { DAY_MS, normalizeDegrees } from "@/utils";
-
-/** Shows the parts separated by dots, and speaks them as sentences. */
-export function buildDottedPhrase(
-  { display, spoken }: Localization,
-  buildParts: (formatter: Formatter) => string[],
-): Phrase {
-  return { text: buildParts(display).join(" · "), spoken: joinSentences(buildParts(spoken)) };
-}
 
 /** Formats "east, 92°". The direction is written in full for the eye too. */
 export function formatAzimuth(azimuthDeg: number, formatter: Formatter, { spoken }: Localization): string {
@@ -18,12 +11,14 @@ export function formatAzimuth(azimuthDeg: number, formatter: Formatter, { spoken
 }
 
 export function describePosition(body: SkyBody, localization: Localization): Phrase {
-  const { t } = localization;
-  return buildDottedPhrase(localization, (formatter) => [
+  const { t, buildPhrase } = localization;
+  return joinPhrases([
     body.visibility === "belowHorizon"
       ? t("sky.visibility.belowHorizon")
-      : t("sky.altitude", { angle: formatter.formatQuantity("angle", body.altitudeDeg) }),
-    formatAzimuth(body.azimuthDeg, formatter, localization),
+      : buildPhrase(({ formatQuantity }) =>
+          t("sky.altitude", { angle: formatQuantity("angle", body.altitudeDeg) }),
+        ),
+    buildPhrase((formatter) => formatAzimuth(body.azimuthDeg, formatter, localization)),
   ]);
 }
 
@@ -38,13 +33,15 @@ interface CrossingContext {
 export function describeCrossings(
   crossings: HorizonCrossing[],
   { body, time, now, timezone }: CrossingContext,
-  localization: Localization,
+  { t, buildPhrase }: Localization,
 ): Phrase {
-  const { t } = localization;
-  return buildDottedPhrase(localization, (formatter) => {
-    if (crossings.length === 0)
-      return [t(body.visibility === "belowHorizon" ? "sky.crossing.alwaysDown" : "sky.crossing.alwaysUp")];
-    return crossings.map((crossing) =>
+  if (crossings.length === 0) {
+    return convertToPhrase(
+      t(body.visibility === "belowHorizon" ? "sky.crossing.alwaysDown" : "sky.crossing.alwaysUp"),
+    );
+  }
+  const describeCrossing = (crossing: HorizonCrossing): Phrase =>
+    buildPhrase((formatter) =>
       t(`sky.crossing.${crossing.direction}`, {
         time:
           crossing.time - time < DAY_MS
@@ -52,7 +49,7 @@ export function describeCrossings(
             : formatter.formatDayAndTime(crossing.time, now, timezone),
       }),
     );
-  });
+  return joinPhrases(crossings.map(describeCrossing));
 }
 
 export function describeGuidance({ turnDeg, tiltDeg }: Guidance, { t, buildPhrase }: Localization): Phrase {

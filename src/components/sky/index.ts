@@ -7,3 +7,4 @@ export * from "./MoonSummary";
 export * from "./NightTimeline";
 export * from "./SkyChart";
 export * from "./describeBody";
+export * from "./usePaneWidth";

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 import { AppText, Button, Card, CreditLink, ListRow, RowList, SpokenGroup } from "@/components/ui";
+import { KEY_PROVIDERS } from "@/config/keyProviders";
 import { useLocalization } from "@/contexts";
 import { AIR_STATION_RADIUS_KM, type AnnualAirReport } from "@/domain/air-quality";
 import type { AirStationState } from "@/hooks/air-quality";
@@ -9,8 +10,6 @@ import type { Phrase } from "@/i18n";
 import { describeError } from "@/services";
 import { colors } from "@/theme";
 import type { AirStation, AnnualAirMetric } from "@/types/airQuality";
-
-const OPENAQ_URL = "https://openaq.org";
 
 interface AirStationCardProps {
   state: AirStationState;
@@ -37,7 +36,10 @@ interface StationProps {
 export function AirStationCredit({ station }: StationProps): ReactNode {
   const { t } = useLocalization();
   return (
-    <CreditLink label={t("airQuality.station.credit", { provider: station.providerName })} url={OPENAQ_URL} />
+    <CreditLink
+      label={t("airQuality.station.credit", { provider: station.providerName })}
+      url={KEY_PROVIDERS.openaq.homeUrl}
+    />
   );
 }
 
@@ -50,7 +52,7 @@ function StationRow({ station }: StationProps): ReactNode {
         iconColor={colors.amber}
         title={station.name ?? station.providerName}
         subtitle={buildPhrase((formatter) =>
-          t("airQuality.station.distance", {
+          t("stations.distance", {
             distance: formatter.formatDistance(station.distanceKm, { decimalCount: 1 }),
           }),
         )}

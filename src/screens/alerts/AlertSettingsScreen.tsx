@@ -4,6 +4,7 @@ import { StatusRow, ThresholdSlider } from "@/components/alerts";
 import { ScreenLayout, TwoPaneLayout } from "@/components/ui";
 import { useLocalization, useSettings } from "@/contexts";
 import { findKeyProblem } from "@/domain/api-keys";
+import { isAnyAlertOn } from "@/domain/user-data";
 import { useUpdateSettings } from "@/hooks";
 import { useNotificationPermission } from "@/hooks/alerts";
 import { useApiKeyState } from "@/hooks/api-keys";
@@ -14,12 +15,11 @@ import { AlertSwitchCard } from "./AlertSwitchCard";
 
 export function AlertSettingsScreen({ navigation }: RootScreenProps<"AlertSettings">): ReactNode {
   const { t } = useLocalization();
-  const { anomalyAlertsOn, anomalyThresholdC, recordAlertsOn, warningAlertsOn } = useSettings();
+  const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const { permission, requestPermission } = useNotificationPermission();
   const keyStates = [useApiKeyState("spain"), useApiKeyState("france")];
   const lacksWarningKey = keyStates.every((state) => state && findKeyProblem(state, "warnings"));
-  const isAnyAlertOn = anomalyAlertsOn || recordAlertsOn || warningAlertsOn;
 
   return (
     <ScreenLayout
@@ -27,7 +27,7 @@ export function AlertSettingsScreen({ navigation }: RootScreenProps<"AlertSettin
       subtitle={t("alerts.settings.subtitle")}
       help={t("alerts.settings.help")}
     >
-      {isAnyAlertOn && permission && permission !== "granted" && (
+      {isAnyAlertOn(settings) && permission && permission !== "granted" && (
         <StatusRow
           icon="bell-off-outline"
           iconColor={colors.amber}
@@ -42,7 +42,7 @@ export function AlertSettingsScreen({ navigation }: RootScreenProps<"AlertSettin
           <>
             <AlertSwitchCard channelId="anomalies" onEnable={requestPermission}>
               <ThresholdSlider
-                thresholdC={anomalyThresholdC}
+                thresholdC={settings.anomalyThresholdC}
                 onChange={(value) => updateSettings({ anomalyThresholdC: value })}
               />
             </AlertSwitchCard>

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AltitudeGauge, BodyIcon, CompassDial, describeGuidance } from "@/components/sky";
-import { AppText, Banner, useScaledFont } from "@/components/ui";
+import { AltitudeGauge, BodyIcon, CompassDial, describeGuidance, usePaneWidth } from "@/components/sky";
+import { AppText, Banner, useMeasuredWidth, useScaledFont } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
 import { canBeLookedAt, computeGuidance, isOnTarget, type MoonPhase, type SkyBody } from "@/domain/sky";
 import { useCompass, useThrottledAnnouncement } from "@/hooks/sky";
-import { colors, spacing } from "@/theme";
+import { colors } from "@/theme";
 import { clampValue } from "@/utils";
 
 /** Lets a screen reader finish one instruction before the next. */
@@ -24,7 +24,8 @@ interface LiveCompassProps {
 export function LiveCompass({ body, moonPhase }: LiveCompassProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const { windowWidth, windowHeight, isTablet, isCompact } = useLayout();
+  const { windowHeight, isTablet, isCompact } = useLayout();
+  const [paneWidth, handleLayout] = useMeasuredWidth(usePaneWidth());
   const { lineHeight } = useScaledFont("valueSmall");
   const { attitude, needsCalibration } = useCompass();
   const guidance = attitude && computeGuidance(attitude, body);
@@ -32,11 +33,10 @@ export function LiveCompass({ body, moonPhase }: LiveCompassProps): ReactNode {
   useThrottledAnnouncement(instruction && instruction.spoken, ANNOUNCEMENT_INTERVAL_MS);
 
   const color = guidance && isOnTarget(guidance) ? colors.green : colors.amber;
-  const paneWidth = windowWidth / (isTablet ? 2 : 1) - 2 * spacing.page;
   const preferredSize = windowHeight * WINDOW_HEIGHT_RATIOS[isTablet ? "tablet" : "phone"];
   const size = Math.min(paneWidth, clampValue(preferredSize, MIN_DIAL_SIZE, MAX_DIAL_SIZE));
   return (
-    <View className="mb-2 gap-3">
+    <View onLayout={handleLayout} className="mb-2 gap-3">
       <CompassDial
         size={size}
         headingDeg={attitude?.headingDeg ?? 0}

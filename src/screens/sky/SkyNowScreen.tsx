@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { buildDottedPhrase } from "@/components/sky";
 import { AppText } from "@/components/ui";
 import { useLocalization, useNow } from "@/contexts";
 import { getPresentWeather } from "@/domain/forecast";
 import { useForecast, useSelectedPlace } from "@/hooks";
 import { describeSkyState } from "@/i18n";
+import { joinPhrases } from "@/i18n/joinPhrases";
 import type { Place } from "@/types";
 import { PlaceScreenLayout } from "../shared";
 import { SkyOverview } from "./SkyOverview";
@@ -27,21 +27,11 @@ interface SkySubtitleProps {
 }
 
 function SkySubtitle({ place: { name, site } }: SkySubtitleProps): ReactNode {
-  const localization = useLocalization();
+  const { t, buildPhrase } = useLocalization();
   const now = useNow();
   const forecast = useForecast(site.id);
   const weather = forecast && getPresentWeather(forecast, now);
-  const conditions = weather?.skyState
-    ? [describeSkyState(weather.skyState, weather.isDay, localization.t)]
-    : [];
-  return (
-    <AppText
-      variant="secondary"
-      phrase={buildDottedPhrase(localization, ({ formatTime }) => [
-        name,
-        formatTime(now, site.timezone),
-        ...conditions,
-      ])}
-    />
-  );
+  const time = buildPhrase(({ formatTime }) => formatTime(now, site.timezone));
+  const conditions = weather?.skyState && describeSkyState(weather.skyState, weather.isDay, t);
+  return <AppText variant="secondary" phrase={joinPhrases([name, time, conditions])} />;
 }

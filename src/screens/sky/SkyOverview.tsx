@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { SkyChart } from "@/components/sky";
@@ -46,11 +47,19 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
   const listedBodies = filter === "all" && isExpanded ? visibleBodies : featuredBodies;
   const selectedBody = listedBodies.find(({ id }) => id === requestedId) ?? listedBodies.at(0);
   const solarSystem = sky.bodies.filter(({ id }) => isSolarSystemBodyId(id));
-  const hiddenSolarSystem = solarSystem.filter((body) => !isVisible(body));
+  const hiddenSolarSystem = sort(
+    solarSystem.filter((body) => !isVisible(body)),
+    ({ visibility }) => visibility === "belowHorizon",
+  );
   const chartBodies = [
     ...new Set([selectedBody, ...solarSystem.filter(isVisible), ...featuredBodies]),
   ].filter(isPresent);
-  const moonCard = <MoonCard site={site} />;
+  const nightAndMoonCards = (
+    <>
+      <NightCard site={site} night={night} />
+      <MoonCard site={site} />
+    </>
+  );
 
   return (
     <>
@@ -71,12 +80,13 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
               />
             )}
             <SkyChart sky={sky} bodies={chartBodies} selectedId={selectedBody?.id} />
-            {isTablet && moonCard}
+            {isTablet && nightAndMoonCards}
           </>
         }
         secondary={
           <>
             <ChipGroup
+              isScrollable={!isTablet}
               options={FILTERS.map((value) => ({ value, label: t(`sky.filters.${value}`) }))}
               selectedValue={filter}
               onSelect={(value) => setFilter(value)}
@@ -112,8 +122,7 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
                 />
               )}
             </Card>
-            <NightCard site={site} night={night} />
-            {!isTablet && moonCard}
+            {!isTablet && nightAndMoonCards}
             {hiddenSolarSystem.length > 0 && (
               <Card title={t("sky.list.hidden")}>
                 {hiddenSolarSystem.map((body) => (
@@ -124,7 +133,7 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
           </>
         }
       />
-      <View className="gap-1">
+      <View>
         <CreditLink label={t("sky.credit")} url={STAR_DATA_URL} />
         <CreditLink />
       </View>

@@ -62,9 +62,10 @@ describe("refreshAirQuality", () => {
 
 describe("downloadModelYears", () => {
   test("requests each year once, newest first, when two screens ask at the same time", async () => {
-    const { downloadYears, listQueryValues } = await arrangeCity("Sydney");
+    const { clock, downloadYears, listQueryValues } = await arrangeCity("Sydney");
+    clock.setTime("2025-06-01T00:00Z");
     await Promise.all([downloadYears(), downloadYears()]);
-    expect(listQueryValues("start_date")).toEqual(["2026-01-01", "2025-01-01", "2024-01-01", "2023-01-01"]);
+    expect(listQueryValues("start_date")).toEqual(["2024-01-01", "2023-01-01"]);
   });
 
   test("stores four years in under 1 KB", async () => {
@@ -74,7 +75,8 @@ describe("downloadModelYears", () => {
   });
 
   test("resumes at the year that failed", async () => {
-    const { mockServer, downloadYears, listQueryValues } = await arrangeCity("Sydney");
+    const { clock, mockServer, downloadYears, listQueryValues } = await arrangeCity("Sydney");
+    clock.setTime("2026-06-01T00:00Z");
     const handleRequest = mockServer.handlers.airQuality;
     mockServer.handlers.airQuality = (request) =>
       request.query.start_date === "2024-01-01" ? { status: 500, body: "" } : handleRequest(request);

@@ -5,7 +5,6 @@ const ES_MODULE_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "nativewind",
-  "@shopify/flash-list",
   "@lucide",
   "d3-",
   "internmap",

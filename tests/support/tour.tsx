@@ -1,6 +1,6 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { createRef, useContext, useImperativeHandle, type Ref } from "react";
+import { createRef, Profiler, useContext, useImperativeHandle, type Ref } from "react";
 import { Dimensions } from "react-native";
 import { App } from "../../App";
 import type { TestEnvironment } from "./environment";
@@ -79,9 +79,16 @@ function waitUntilLoaded({ name }: Route): Promise<void> {
 }
 
 /** Mounts the whole app once, for a test that visits many screens. */
-export async function startTour({ services }: TestEnvironment): Promise<Tour> {
+export async function startTour(
+  { services }: TestEnvironment,
+  onRender?: (durationMs: number) => void,
+): Promise<Tour> {
   const tourRef = createRef<Tour>();
-  render(<App services={services} overlay={<TourHandle ref={tourRef} />} />);
+  render(
+    <Profiler id="app" onRender={(_id, _phase, durationMs) => onRender?.(durationMs)}>
+      <App services={services} overlay={<TourHandle ref={tourRef} />} />
+    </Profiler>,
+  );
   return waitFor(() => {
     if (!tourRef.current) throw new Error("The navigator is not mounted");
     return tourRef.current;

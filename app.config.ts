@@ -56,7 +56,8 @@ export default function getAppConfig({ config }: ConfigContext): Partial<ExpoCon
         "expo-audio",
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
-      ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+      // Its backup rules keep the database and the keys out of Android's device transfer, which ignores `allowBackup`.
+      ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: true }],
       ["expo-notifications", { icon: "./assets/notification.png" }],
       "expo-background-task",
       [

@@ -35,6 +35,7 @@ export function checkAndroidProject(projectDirectory: string): void {
 
   assert.deepEqual(listMergedPermissions(manifest), EXPECTED_PERMISSIONS);
   assert.equal(application["@allowBackup"], "false", "allowBackup must be false");
+  assert.equal(application["@dataExtractionRules"], "@xml/secure_store_data_extraction_rules");
   assert.match(
     readFileSync(path.join(projectDirectory, "android/gradle.properties"), "utf8"),
     /^AsyncStorage_db_size_in_MB=\d{3}$/m,

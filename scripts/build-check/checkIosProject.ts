@@ -23,6 +23,7 @@ export function checkIosProject(projectDirectory: string): void {
     `Release builds must remove ${DEVELOPMENT_DESCRIPTION_KEY}`,
   );
   assert.deepEqual(infoPlist.UIBackgroundModes, ["processing"]);
+  assert.deepEqual(infoPlist.UISupportedInterfaceOrientations, ["UIInterfaceOrientationPortrait"]);
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, true, "AsyncStorage must be excluded from backup");
   assert(!("aps-environment" in entitlements), "The entitlements must not include aps-environment");
 

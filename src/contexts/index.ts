@@ -2,3 +2,4 @@ export * from "./NowContext";
 export * from "./ServicesContext";
 export * from "./SettingsContext";
 export * from "./ToastContext";
+export * from "./useAnnouncement";

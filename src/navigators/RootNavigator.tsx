@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useSettings } from "@/contexts";
-import { useAutoRefresh } from "@/hooks/app";
+import { useAutoRefresh, useIsPhoneScreen } from "@/hooks/app";
 import { AirQualityScreen } from "@/screens/air-quality";
 import { AlertSettingsScreen, ApiKeysScreen, WarningDetailScreen } from "@/screens/alerts";
 import { CompareScreen } from "@/screens/compare";
@@ -42,11 +42,18 @@ interface RootNavigatorProps {
 
 export function RootNavigator({ overlay }: RootNavigatorProps): ReactNode {
   const { isOnboardingComplete } = useSettings();
+  const isPhoneScreen = useIsPhoneScreen();
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
         initialRouteName={isOnboardingComplete ? "Tabs" : "Onboarding"}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          // A phone in landscape is wide enough for the two-pane layouts, but too low for them.
+          orientation: isPhoneScreen ? "portrait_up" : undefined,
+          // On iOS 26 a swipe anywhere goes back by default, which competes with chart cursors and sliders.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

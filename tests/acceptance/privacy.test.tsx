@@ -144,7 +144,11 @@ describe("in a tour of the app", () => {
     );
 
     expect(new Set(headers.filter((header) => listKeysIn(header).length === 0))).toEqual(
-      new Set(["Accept: application/json, text/plain, */*", "User-Agent: Verimeteo/1.0.0"]),
+      new Set([
+        "Accept: application/json, text/plain, */*",
+        "Cache-Control: no-store",
+        "User-Agent: Verimeteo/1.0.0",
+      ]),
     );
   });
 

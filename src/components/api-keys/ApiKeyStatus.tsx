@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLayout, useLocalization, useNow } from "@/contexts";
+import { useAnnouncement, useLayout, useLocalization, useNow } from "@/contexts";
 import { joinSentences } from "@/i18n";
 import { colors } from "@/theme";
 import type { ApiKeyState } from "@/types/apiKeys";
@@ -22,6 +22,7 @@ export function ApiKeyStatus({ sourceName, state }: ApiKeyStatusProps): ReactNod
   const { isCompact } = useLayout();
   const now = useNow();
   const status = getDisplayedStatus(state);
+  useAnnouncement(t(`alerts.keys.status.${status}`));
   if (status === "missing") return null;
 
   const test = "testedAt" in state ? state : null;
@@ -37,7 +38,6 @@ export function ApiKeyStatus({ sourceName, state }: ApiKeyStatusProps): ReactNod
   return (
     <SpokenGroup
       label={joinSentences([title, explanation, testAge?.spoken])}
-      accessibilityLiveRegion="polite"
       className="flex-row gap-3 rounded-control px-3.5 py-3"
       style={{ backgroundColor: applyOpacity(icon.color, 0.12) }}
     >

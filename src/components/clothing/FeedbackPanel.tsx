@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLayout, useLocalization } from "@/contexts";
+import { useAnnouncement, useLayout, useLocalization } from "@/contexts";
 import { VERDICTS, type Verdict } from "@/domain/clothing";
 import { describeComfortOffset } from "@/i18n/describeComfortOffset";
 import { colors } from "@/theme";
@@ -33,10 +33,11 @@ export function FeedbackPanel({
   const localization = useLocalization();
   const { isCompact } = useLayout();
   const { t } = localization;
+  useAnnouncement(selectedVerdict && t("clothing.feedback.thanks"));
   return (
     <View className="-mt-2.5">
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <AppText variant="secondary" aria-live="polite" className="shrink py-2">
+        <AppText variant="secondary" className="shrink py-2">
           {t(selectedVerdict ? "clothing.feedback.thanks" : "clothing.feedback.prompt")}
         </AppText>
         {selectedVerdict && (

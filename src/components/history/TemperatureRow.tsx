@@ -46,8 +46,9 @@ export function TemperatureRow({
       {display.formatRain(values.precipMm)}
     </AppText>
   );
+  // Yoga measures a row with a growing child at the full width, so this one must be able to shrink.
   const temperatures = (
-    <View className="grow flex-row items-center gap-2">
+    <View className="shrink grow flex-row items-center gap-2">
       <AppText color={colors.secondary} className="text-right" style={temperatureStyle}>
         {display.formatTemperature(values.tMin, { decimalCount })}
       </AppText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { convertToPhrase, type Phrase } from "@/i18n";
 import { colors, fonts, textStyles, type FontWeightName, type TextVariant } from "@/theme";
@@ -8,6 +8,9 @@ import { colors, fonts, textStyles, type FontWeightName, type TextVariant } from
 const FULLY_SCALED_FONT_SIZE = 15;
 const LARGE_TYPE_FONT_SIZE = 20;
 const LARGE_TYPE_GROWTH = 8;
+
+/** Poppins's ascent plus its descent, as a multiple of the font size. */
+const NATURAL_LINE_HEIGHT = 1.4;
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, string>> = {
   secondary: colors.secondary,
@@ -29,6 +32,12 @@ export function useScaledFont(variant: TextVariant): { fontSize: number; lineHei
     fontSize > LARGE_TYPE_FONT_SIZE ? LARGE_TYPE_GROWTH : Math.min(fontSize, FULLY_SCALED_FONT_SIZE);
   const scaledSize = fontSize + growth * (useLayout().textScale - 1);
   return { fontSize: scaledSize, lineHeight: Math.round((lineHeight * scaledSize) / fontSize) };
+}
+
+/** Centres text whose `lineHeight` is below the natural one: iOS removes the whole difference from the ascent. */
+function getBaselineCorrection(fontSize: number, lineHeight: number): TextStyle | null {
+  const missingHeight = fontSize * NATURAL_LINE_HEIGHT - lineHeight;
+  return Platform.OS === "ios" && missingHeight > 0 ? { top: missingHeight / 2 } : null;
 }
 
 export function AppText({
@@ -53,6 +62,7 @@ export function AppText({
       {...textProps}
       style={[
         font,
+        getBaselineCorrection(font.fontSize, font.lineHeight),
         {
           fontFamily: fonts[weight ?? textStyles[variant].weight],
           color: color ?? DEFAULT_COLORS[variant] ?? colors.primary,

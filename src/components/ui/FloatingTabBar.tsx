@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { useLayout, useLocalization } from "@/contexts";
 import { colors, motion, spacing } from "@/theme";
@@ -42,7 +42,9 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
       />
       <View
-        accessibilityRole="tablist"
+        // VoiceOver says "tab, 1 of 5" only for the native children of a "tabbar", a role that Android lacks.
+        accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
+        collapsable={false}
         className="w-full max-w-[420px] flex-row items-center rounded-full border border-outline bg-tabBar px-2"
         style={{ height: spacing.tabBarHeight, pointerEvents: "auto" }}
       >

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { FadeInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useLocalization } from "@/contexts";
+import { ModalToastOutlet, useLocalization } from "@/contexts";
 import { motion, spacing } from "@/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <Pressable aria-hidden onPress={onClose} className="absolute inset-0 bg-scrim" />
+        <Pressable aria-hidden accessible={false} onPress={onClose} className="absolute inset-0 bg-scrim" />
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"
@@ -82,6 +82,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
             </Animated.View>
           </Animated.View>
         </KeyboardAvoidingView>
+        <ModalToastOutlet />
       </GestureHandlerRootView>
     </Modal>
   );

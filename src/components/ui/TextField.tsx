@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { useAnnouncement } from "@/contexts";
 import { colors, fonts } from "@/theme";
 import { AppText, useScaledFont } from "./AppText";
 import { Icon } from "./Icon";
@@ -22,6 +23,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { fontSize } = useScaledFont("body");
   const shapeClassName = isSearch ? "rounded-full bg-card" : "rounded-control bg-raised";
+  useAnnouncement(errorMessage);
   return (
     <View className="gap-1.5">
       {!isSearch && <AppText variant="label">{label}</AppText>}
@@ -43,7 +45,7 @@ export function TextField({
         {accessory}
       </View>
       {errorMessage ? (
-        <AppText variant="label" color={colors.red} accessibilityLiveRegion="polite">
+        <AppText variant="label" color={colors.red}>
           {errorMessage}
         </AppText>
       ) : null}

@@ -1,3 +1,4 @@
 export * from "./useAutoRefresh";
 export * from "./useDeepLinks";
+export * from "./useIsPhoneScreen";
 export * from "./useStartupState";

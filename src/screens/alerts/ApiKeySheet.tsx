@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { ApiKeyInstructions, ApiKeyStatus } from "@/components/api-keys";
 import { AppText, Button, Confirmation, Divider, Grid, Sheet } from "@/components/ui";
 import { KEY_PROVIDERS } from "@/config/keyProviders";
-import { useLayout, useLocalization, useServices } from "@/contexts";
+import { useAnnouncement, useLayout, useLocalization, useServices } from "@/contexts";
 import { useApiKeyAction } from "@/hooks/api-keys";
 import { colors } from "@/theme";
 import { ApiKeyForm, type ApiKeyFormProps } from "./ApiKeyForm";
@@ -21,6 +21,7 @@ export function ApiKeySheet({ onClose, ...formProps }: ApiKeySheetProps): ReactN
   const deletion = useApiKeyAction(() => apiKeys.deleteKey(provider));
   const errorMessage = deletion.errorMessage ?? testing.errorMessage;
   const source = KEY_PROVIDERS[provider].name;
+  useAnnouncement(errorMessage);
 
   if (isConfirmingDeletion) {
     return (
@@ -52,14 +53,7 @@ export function ApiKeySheet({ onClose, ...formProps }: ApiKeySheetProps): ReactN
               onPress={() => setIsConfirmingDeletion(true)}
             />
           </Grid>
-          {errorMessage !== null && (
-            <AppText
-              variant="label"
-              color={colors.red}
-              accessibilityLiveRegion="polite"
-              phrase={errorMessage}
-            />
-          )}
+          {errorMessage !== null && <AppText variant="label" color={colors.red} phrase={errorMessage} />}
         </>
       )}
       <ApiKeyForm {...formProps} />

@@ -35,10 +35,10 @@ export function HourlySegment({ place, weather: { forecast, now } }: HourlySegme
   }
   return (
     <View className="flex-1 flex-row gap-3">
-      <View className="flex-[3]">
+      <View className="flex-1">
         <ChartCard title={title} chart={{ ...chart, height: windowWidth * TABLET_CHART_HEIGHT_SHARE }} />
       </View>
-      <View className="min-w-96 flex-[2]">
+      <View className="w-2/5 min-w-96">
         <HourList {...series} header={null} refreshControl={refreshControl} />
       </View>
     </View>

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Linking, View } from "react-native";
 import { AppText, Button, Card, Grid, Icon, SwitchRow } from "@/components/ui";
-import { useLayout, useLocalization, useServices, useSettings } from "@/contexts";
+import { useAnnouncement, useLayout, useLocalization, useServices, useSettings } from "@/contexts";
 import { describeError } from "@/services";
 import { PlaceError } from "@/services/places";
 import { colors } from "@/theme";
@@ -23,6 +23,8 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
     mutationFn: (isOn: boolean) => (isOn ? enableCurrentLocation() : disableCurrentLocation()),
   });
   const isLocating = isPending && variables;
+  const errorMessage = error && describeError(error, t);
+  useAnnouncement(errorMessage);
   const locationIcon = (
     <View className="w-11 items-center">
       <Icon name="navigation-variant" size={20} />
@@ -42,8 +44,8 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
           />
         </View>
         {error && (
-          <AppText variant="secondary" color={colors.amber} accessibilityLiveRegion="polite">
-            {describeError(error, t)}
+          <AppText variant="secondary" color={colors.amber}>
+            {errorMessage}
           </AppText>
         )}
         {error instanceof PlaceError && error.kind === "locationDenied" && (

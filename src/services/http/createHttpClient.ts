@@ -39,8 +39,12 @@ export function createHttpClient(
 ): HttpClient {
   const axiosInstance = createAxios({
     adapter: network.transport,
-    // Replaces the system's default value, which names the OS version.
-    headers: { "User-Agent": `Verimeteo/${device.appVersion}` },
+    headers: {
+      // Replaces the system's default value, which names the OS version.
+      "User-Agent": `Verimeteo/${device.appVersion}`,
+      // The system's disk cache would keep coordinates, and on iOS keys too, after the user has erased them.
+      "Cache-Control": "no-store",
+    },
     // React Native sends cookies by default, and a provider's cookie would be an identifier.
     withCredentials: false,
     validateStatus: null,

@@ -82,3 +82,8 @@ export function listReferencePeriods({ years }: AnnualReport): ReferencePeriod[]
     return value === null ? [] : { ...period, value };
   });
 }
+
+/** Returns true when every complete year is zero, as for snow in the tropics. */
+export function hasNeverOccurred({ highest, lowest }: AnnualReport): boolean {
+  return highest?.value === 0 && lowest?.value === 0;
+}

@@ -1,4 +1,4 @@
-import { getLastWeekRange, getPeriodRange, subtractYears } from "./periods";
+import { findEarlierOccurrence, getLastWeekRange, getPeriodRange, subtractYears } from "./periods";
 
 test("the week of 1 January 2027 starts in 2026", () => {
   expect(getPeriodRange("week", "2027-01-01")).toEqual({ startDate: "2026-12-28", endDate: "2027-01-03" });
@@ -20,4 +20,8 @@ test.each([
   [4, "2024-02-29"],
 ])("%i years before 29 February 2028 is %s", (yearCount, expectedDate) => {
   expect(subtractYears("2028-02-29", yearCount)).toBe(expectedDate);
+});
+
+test("29 February in other years is never 28 February", () => {
+  expect(findEarlierOccurrence("2028-02-29", 10)).toBe("2016-02-29");
 });

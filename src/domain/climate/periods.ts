@@ -22,3 +22,9 @@ export function subtractYears(date: IsoDate, yearCount: number): IsoDate {
   const year = getYear(date) - yearCount;
   return date.endsWith("-02-29") && !isLeapYear(year) ? `${year}-02-28` : `${year}${date.slice(4)}`;
 }
+
+/** Returns the same month and day at least `yearCount` years earlier, which for 29 February is in a leap year. */
+export function findEarlierOccurrence(date: IsoDate, yearCount: number): IsoDate {
+  const earlierDate = subtractYears(date, yearCount);
+  return earlierDate.slice(5) === date.slice(5) ? earlierDate : findEarlierOccurrence(date, yearCount + 1);
+}

@@ -10,7 +10,7 @@ import {
   ThenAndNowCard,
 } from "@/components/useful";
 import { useLocalization } from "@/contexts";
-import { getMetricDataset, type AnnualMetric } from "@/domain/climate";
+import { getMetricDataset, hasNeverOccurred, type AnnualMetric } from "@/domain/climate";
 import { useAnnualReports } from "@/hooks/useful";
 import type { Place } from "@/types";
 import { HistoryBoundary } from "../history";
@@ -43,8 +43,7 @@ function ReportCards({ place, metrics }: AnnualClimateReportProps): ReactNode {
   const report = useAnnualReports(place.site, metrics)?.[metrics.indexOf(metric)];
   if (!report) return SKELETON;
 
-  const hasVariation = report.highest?.value !== report.lowest?.value;
-  const details = hasVariation && (
+  const details = report.years.length > 0 && !hasNeverOccurred(report) && (
     <>
       <AnnualExtremes metric={metric} report={report} />
       {ANNUAL_METRIC_STYLES[metric].unit === "temperature" && (

@@ -3,7 +3,7 @@ import { DatePicker, HistoryCredit } from "@/components/history";
 import { Card, Grid, TwoPaneLayout } from "@/components/ui";
 import { PastDayTile } from "@/components/useful";
 import { useLayout, useLocalization } from "@/contexts";
-import { subtractYears } from "@/domain/climate";
+import { findEarlierOccurrence } from "@/domain/climate";
 import { useLastHistoryDate, useLocalDate } from "@/hooks/climate";
 import { useStoredDay } from "@/hooks/useful";
 import type { IsoDate, Site } from "@/types";
@@ -51,7 +51,7 @@ function AnniversariesCard({ site }: SiteCardProps): ReactNode {
     <Card title={t("useful.anyDay.earlierYears", { date: display.formatDate(today, "dayMonth") })}>
       <Grid columnCount={isCompact ? 2 : ANNIVERSARY_YEAR_COUNTS.length} gap={6}>
         {ANNIVERSARY_YEAR_COUNTS.map((yearCount) => (
-          <AnniversaryTile key={yearCount} site={site} date={subtractYears(today, yearCount)} />
+          <AnniversaryTile key={yearCount} site={site} date={findEarlierOccurrence(today, yearCount)} />
         ))}
       </Grid>
     </Card>

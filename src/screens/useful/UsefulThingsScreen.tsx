@@ -4,7 +4,7 @@ import { HistoryCredit } from "@/components/history";
 import { AppText, Card, Grid, type IconName } from "@/components/ui";
 import { describeTemperatureChange, EntryTile, WarmingStripes } from "@/components/useful";
 import { useLayout, useLocalization } from "@/contexts";
-import { buildAnnualReport, NORMAL_PERIOD } from "@/domain/climate";
+import { buildAnnualReport, FIRST_HISTORY_YEAR, NORMAL_PERIOD } from "@/domain/climate";
 import { useHistoryDownload, useMetricYears } from "@/hooks/climate";
 import { useEntryPreviews, type EntryRoute } from "@/hooks/useful";
 import { colors } from "@/theme";
@@ -52,6 +52,7 @@ function AnnualReportsEntry({ place: { site } }: EntryProps): ReactNode {
   const download = useHistoryDownload(site, NORMAL_PERIOD);
   const years = useMetricYears(site, "meanTemperature");
   const report = buildAnnualReport((download.status === "ready" && years) || []);
+  const isPartial = report.years.length > 0 && report.years[0].year > FIRST_HISTORY_YEAR;
   return (
     <>
       <HistoryDownloadCard site={site} download={download} />
@@ -66,6 +67,11 @@ function AnnualReportsEntry({ place: { site } }: EntryProps): ReactNode {
             describeTemperatureChange(report, localization) ?? t("useful.entries.AnnualReports.description")
           }
         />
+        {isPartial && (
+          <AppText variant="caption" className="-mt-3">
+            {t("useful.previews.partialHistory")}
+          </AppText>
+        )}
       </Card>
     </>
   );

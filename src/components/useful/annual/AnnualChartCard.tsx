@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
-import type { AnnualMetric, AnnualReport } from "@/domain/climate";
+import { hasNeverOccurred, type AnnualMetric, type AnnualReport } from "@/domain/climate";
 import { ChartCard } from "../../charts";
-import { AppText, ChipGroup } from "../../ui";
+import { AppText, ChipGroup, IconBadge, StateCard } from "../../ui";
 import { useChartHeight } from "../useChartHeight";
 import { ANNUAL_METRIC_STYLES } from "./annualMetrics";
 import { isQuantity } from "./annualUnits";
@@ -34,19 +34,34 @@ export function AnnualChartCard({
       ...(isQuantity(unit) && { unit: formatter.formatUnit(unit) }),
     }),
   );
+  const title = describeTrend(report, unit, localization);
+  const chips = metrics.length > 1 && (
+    <ChipGroup
+      options={metrics.map((value) => ({ value, label: t(ANNUAL_METRIC_STYLES[value].nameKey) }))}
+      selectedValue={metric}
+      onSelect={onSelectMetric}
+    />
+  );
+
+  if (hasNeverOccurred(report)) {
+    return (
+      <>
+        <StateCard
+          illustration={<IconBadge name="calendar-remove-outline" color={style.color} />}
+          title={title}
+          message={definition}
+        />
+        {chips}
+      </>
+    );
+  }
   return (
     <ChartCard
-      title={describeTrend(report, unit, localization)}
+      title={title}
       header={<AppText variant="secondary" phrase={definition} className="-mt-2" />}
       chart={{ ...buildAnnualChart(report, style, localization), height }}
     >
-      {metrics.length > 1 && (
-        <ChipGroup
-          options={metrics.map((value) => ({ value, label: t(ANNUAL_METRIC_STYLES[value].nameKey) }))}
-          selectedValue={metric}
-          onSelect={onSelectMetric}
-        />
-      )}
+      {chips}
     </ChartCard>
   );
 }

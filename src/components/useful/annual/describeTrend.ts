@@ -1,16 +1,13 @@
-import { computeTotalChange, type AnnualReport } from "@/domain/climate";
+import { computeTotalChange, hasNeverOccurred, type AnnualReport } from "@/domain/climate";
 import { convertToPhrase, type Localization, type Phrase } from "@/i18n";
 import { mapPhrase } from "../mapPhrase";
 import { describeChangeSize, type AnnualUnit } from "./annualUnits";
 
 /** Returns "0.17° warmer each decade". */
-export function describeTrend(
-  { years, trend }: AnnualReport,
-  unit: AnnualUnit,
-  localization: Localization,
-): Phrase {
+export function describeTrend(report: AnnualReport, unit: AnnualUnit, localization: Localization): Phrase {
   const { t } = localization;
-  if (trend && years.every(({ value }) => !value))
+  const { years, trend } = report;
+  if (hasNeverOccurred(report))
     return convertToPhrase(t("useful.annual.trend.never", { year: years[0].year }));
   if (!trend?.isClear) return convertToPhrase(t("useful.annual.trend.unclear"));
   const wording = unit === "temperature" ? "temperature" : "amount";

@@ -11,6 +11,7 @@ export interface FakeNotifications extends NotificationAdapter {
   permission: PermissionStatus;
   /** The user's answer to the prompt, which appears only while `permission` is undetermined. */
   promptAnswer: PermissionStatus;
+  dismissAllCount: number;
   tapAlert(alert: PushAlert): void;
 }
 
@@ -35,6 +36,8 @@ export function createFakeNotifications(): FakeNotifications {
       if (notifications.permission === "undetermined") notifications.permission = notifications.promptAnswer;
       return notifications.permission;
     },
+    dismissAllCount: 0,
+    dismissAll: async () => void notifications.dismissAllCount++,
     subscribeToTaps: taps.subscribe,
     tapAlert: ({ url }) => taps.emit(url),
   };

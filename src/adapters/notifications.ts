@@ -3,6 +3,7 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   dismissNotificationAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -51,6 +52,7 @@ export function createNotificationAdapter(): NotificationAdapter {
     getPermission: async () => convertPermission(await getPermissionsAsync()),
     requestPermission: async () =>
       convertPermission(await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+    dismissAll: dismissAllNotificationsAsync,
 
     subscribeToTaps(listener) {
       function reportTap(response: NotificationResponse | null): void {

@@ -7,7 +7,7 @@ const HIDDEN = [{ visibility: "off" }];
 export const MAP_STYLE: MapStyleElement[] = [
   { elementType: "geometry", stylers: [{ color: mapColors.land }] },
   { elementType: "labels.icon", stylers: HIDDEN },
-  { elementType: "labels.text.fill", stylers: [{ color: colors.secondary }] },
+  { elementType: "labels.text.fill", stylers: [{ color: colors.primary }] },
   { elementType: "labels.text.stroke", stylers: [{ color: colors.card }] },
   { featureType: "administrative", elementType: "geometry.stroke", stylers: [{ color: mapColors.border }] },
   { featureType: "poi", stylers: HIDDEN },

@@ -30,6 +30,8 @@ export interface PushGateway {
 export interface NotificationAdapter {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Removes every delivered notification. */
+  dismissAll(): Promise<void>;
   /** Reports the deep link of each tapped notification once, including the tap that launched the app. */
   subscribeToTaps(listener: (url: string) => void): Unsubscribe;
 }

@@ -9,6 +9,11 @@ export function buildSiteId(coordinates: Coordinates): string {
   return `${lat}_${lon}`;
 }
 
+export function parseSiteId(siteId: string): Coordinates {
+  const [lat, lon] = siteId.split("_").map(Number);
+  return { lat, lon };
+}
+
 export function buildSite(source: GeocodingResult, now: Instant): Site {
   const { elevationM, timezone, countryCode, postalCode, district, name } = source;
   return {

@@ -1,5 +1,10 @@
 import { getCity } from "../../../dev/mock-server/cities";
-import { addPlace, createTestEnvironment, listRequests } from "../../../tests/support/environment";
+import {
+  addPlace,
+  createTestEnvironment,
+  listRequests,
+  restartServices,
+} from "../../../tests/support/environment";
 
 function listSiteKeys({ adapters }, siteId) {
   return [...adapters.keyValueStore.entries.keys()].filter((key) => key.startsWith(`site/${siteId}/`));
@@ -34,6 +39,17 @@ test("adding one city twice at once creates one favourite", async () => {
   await Promise.all([places.addFavourite(getCity("Roma")), places.addFavourite(getCity("Roma"))]);
 
   expect(await places.listPlaces()).toHaveLength(1);
+});
+
+test("adding a city whose site record is corrupt restores its favourite", async () => {
+  const environment = createTestEnvironment();
+  const { id, siteId } = await addPlace(environment, "Roma");
+  environment.adapters.keyValueStore.entries.set(`site/${siteId}/user/site`, "{");
+  const { places } = restartServices(environment);
+
+  await addPlace(environment, "Roma");
+
+  expect(await places.listPlaces()).toMatchObject([{ id }]);
 });
 
 test("the 31st favourite is refused", async () => {

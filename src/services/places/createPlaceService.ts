@@ -9,6 +9,7 @@ import {
   findPlaceNameError,
   listExpiredSites,
   normalizeText,
+  parseSiteId,
 } from "@/domain/places";
 import type { Adapters, GeocodingResult, Place, PlaceRecord, Site } from "@/types";
 import { isPresent } from "@/utils";
@@ -47,7 +48,8 @@ export function createPlaceService(
     return site && { ...record, site };
   }
 
-  async function createFavourite(result: GeocodingResult, favourites: Place[]): Promise<Place> {
+  async function createFavourite(result: GeocodingResult): Promise<Place> {
+    const favourites = (await service.listPlaces()).filter((place) => !place.isCurrentLocation);
     if (favourites.length >= MAX_FAVOURITE_COUNT) throw new PlaceError("tooManyFavourites");
     const adoptedSite = findAdoptableSite(await service.listSites(), favourites, result);
     const site = adoptedSite ? completeSite(adoptedSite, result) : buildSite(result, clock.now());
@@ -64,6 +66,15 @@ export function createPlaceService(
     store.reopenSite(site.id);
     await store.write(siteTable.getRef({ siteId: site.id }), site);
     await store.write(placeTable.getRef({ id: record.id }), record);
+    return { ...record, site };
+  }
+
+  /** A corrupt site record hides its favourite. Writing it again brings back the place with its saved data. */
+  async function restoreFavourite(record: PlaceRecord, result: GeocodingResult): Promise<Place> {
+    const place = await joinSite(record);
+    if (place) return place;
+    const site = buildSite({ ...result, ...parseSiteId(record.siteId) }, clock.now());
+    await store.write(siteTable.getRef({ siteId: site.id }), site);
     return { ...record, site };
   }
 
@@ -87,9 +98,10 @@ export function createPlaceService(
 
     addFavourite: (result) =>
       lock.runExclusive(async () => {
-        const favourites = (await service.listPlaces()).filter((place) => !place.isCurrentLocation);
-        const existing = favourites.find((favourite) => favourite.sourceSiteId === buildSiteId(result));
-        const place = existing ?? (await createFavourite(result, favourites));
+        const existing = (await store.readAll(placeTable)).find(
+          (record) => !record.isCurrentLocation && record.sourceSiteId === buildSiteId(result),
+        );
+        const place = await (existing ? restoreFavourite(existing, result) : createFavourite(result));
         await service.selectPlace(place.id);
         return place;
       }),

@@ -1,5 +1,6 @@
 import { buildSnapshots } from "@/domain/reliability";
 import type { IsoDate, Site } from "@/types";
+import type { ReliabilitySummary } from "@/types/reliability";
 import { getLocalDate } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
 import { isProviderError } from "../http";
@@ -42,12 +43,11 @@ export function createReliabilityService(core: CoreServices): ReliabilityService
       dueNames.map((name) => updates[name]({ site, today, lastSuccessDate: successDates?.[name], signal })),
     );
 
-    // A failed update can have stored pages. Offline attempts repeat every minute, so they cause no rebuild.
-    const canHaveNewRows = results.some(
-      (result) => result.status === "fulfilled" || !isProviderError(result.reason, "offline"),
-    );
     const summary = await store.read(reliabilitySummaryTable.getRef({ siteId: site.id }));
-    if (canHaveNewRows || summary?.date !== today) await rebuildSummary(site);
+    const isSummaryAffected = dueNames.some(
+      (name, index) => canHaveStoredRows(results[index]) && isSummaryInput(name, summary),
+    );
+    if (isSummaryAffected || summary?.date !== today) await rebuildSummary(site);
 
     for (const [index, { status }] of results.entries()) {
       if (status === "fulfilled") await recordSuccess(dueNames[index], site.id, today);
@@ -80,4 +80,14 @@ export function createReliabilityService(core: CoreServices): ReliabilityService
       if (errors.length > 0) throw errors[0];
     },
   };
+}
+
+/** A failed update can have stored pages. Offline attempts repeat every minute, so they do not count. */
+function canHaveStoredRows(result: PromiseSettledResult<void>): boolean {
+  return result.status === "fulfilled" || !isProviderError(result.reason, "offline");
+}
+
+/** The summary has no rain score, so it reads ERA5 only when there is no station. */
+function isSummaryInput(name: DailyUpdateName, summary: ReliabilitySummary | null): boolean {
+  return name !== "reanalysis" || !summary?.station;
 }

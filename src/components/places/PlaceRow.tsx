@@ -85,7 +85,7 @@ export function PlaceRow({
             </AppText>
           </View>
           <AppText variant="caption" color={colors.selected}>
-            {[origin, display.formatTime(now, timezone)].filter(Boolean).join(" · ")}
+            {[display.formatTime(now, timezone), origin].filter(Boolean).join(" · ")}
           </AppText>
         </View>
         <View className="flex-row items-center gap-2">

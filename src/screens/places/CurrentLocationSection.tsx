@@ -16,7 +16,7 @@ interface CurrentLocationSectionProps {
 
 export function CurrentLocationSection({ place, onSelect }: CurrentLocationSectionProps): ReactNode {
   const { t } = useLocalization();
-  const { isTablet } = useLayout();
+  const { isTablet, isCompact } = useLayout();
   const { currentLocationOn } = useSettings();
   const { enableCurrentLocation, disableCurrentLocation } = useServices().currentLocation;
   const { mutate, isPending, variables, error } = useMutation({
@@ -30,6 +30,8 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
       <Icon name="navigation-variant" size={20} />
     </View>
   );
+  // As wide as a favourite's menu button, so that the temperatures form one column.
+  const menuSpacer = <View className="w-11" />;
 
   return (
     <Grid columnCount={isTablet && place ? 2 : 1}>
@@ -56,7 +58,14 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
           />
         )}
       </Card>
-      {place && <PlaceWeatherRow place={place} leading={locationIcon} onPress={() => onSelect(place.id)} />}
+      {place && (
+        <PlaceWeatherRow
+          place={place}
+          leading={locationIcon}
+          trailing={!isCompact && menuSpacer}
+          onPress={() => onSelect(place.id)}
+        />
+      )}
     </Grid>
   );
 }

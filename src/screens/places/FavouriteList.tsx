@@ -8,7 +8,7 @@ import { useLayout, useLocalization, useServices } from "@/contexts";
 import { useAction } from "@/hooks";
 import { colors, spacing } from "@/theme";
 import type { Place } from "@/types";
-import { PlaceWeatherRow } from "../shared";
+import { IncrementalList, PlaceWeatherRow } from "../shared";
 import { EditPlaceSheet, type MoveAction } from "./EditPlaceSheet";
 
 interface FavouriteListProps {
@@ -80,18 +80,22 @@ export function FavouriteList({ favourites, scrollRef, onSelect }: FavouriteList
 
   return (
     <>
-      <Sortable.Grid
-        customHandle
-        data={favourites}
-        columns={isTablet ? 2 : 1}
-        rowGap={spacing.gap}
-        columnGap={spacing.gap}
-        activeItemScale={1.03}
-        dragActivationDelay={80}
-        scrollableRef={scrollRef}
-        renderItem={renderRow}
-        onDragEnd={({ data }) => saveOrder(data.map((place) => place.id))}
-      />
+      <IncrementalList items={favourites}>
+        {(mountedFavourites) => (
+          <Sortable.Grid
+            customHandle
+            data={mountedFavourites}
+            columns={isTablet ? 2 : 1}
+            rowGap={spacing.gap}
+            columnGap={spacing.gap}
+            activeItemScale={1.03}
+            dragActivationDelay={80}
+            scrollableRef={scrollRef}
+            renderItem={renderRow}
+            onDragEnd={({ data }) => saveOrder(data.map((place) => place.id))}
+          />
+        )}
+      </IncrementalList>
       {editedPlace && (
         <EditPlaceSheet
           place={editedPlace}

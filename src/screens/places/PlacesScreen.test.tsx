@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { CITIES } from "../../../dev/mock-server/cities";
 import { addPlaceWithForecast } from "../../../tests/support/addPlaceWithForecast";
 import { buildForecast } from "../../../tests/support/buildForecast";
 import { addPlace, createTestEnvironment } from "../../../tests/support/environment";
@@ -25,6 +26,16 @@ test("a row's high includes the current temperature, as on Today", async () => {
   await renderApp(environment, { name: "Places" });
 
   expect(await screen.findByLabelText(/with a high of 19 degrees Celsius/)).toBeOnTheScreen();
+});
+
+test("a list longer than one screen shows every favourite", async () => {
+  const environment = createTestEnvironment();
+  for (const { name } of CITIES.slice(0, 8)) await addPlace(environment, name);
+  environment.mockServer.controls.faults.all = "hang";
+
+  await renderApp(environment, { name: "Places" });
+
+  expect(await screen.findByLabelText(`Edit ${CITIES[7].name}`)).toBeOnTheScreen();
 });
 
 test("a renamed place shows its new name in the list", async () => {

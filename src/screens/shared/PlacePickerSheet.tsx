@@ -3,7 +3,7 @@ import { Sheet } from "@/components/ui";
 import { usePlaces } from "@/hooks";
 import type { NamedLocation, WeatherLocation } from "@/types";
 import { PlaceSearch } from "./PlaceSearch";
-import { PlaceWeatherRow } from "./PlaceWeatherRow";
+import { PlaceWeatherList } from "./PlaceWeatherList";
 
 interface PlacePickerSheetProps {
   title: string;
@@ -24,13 +24,7 @@ export function PlacePickerSheet({ title, onPick, onClose }: PlacePickerSheetPro
   return (
     <Sheet isFullHeight title={title} onClose={onClose}>
       <PlaceSearch onSelect={(result) => pickLocation(result.name, result)}>
-        {places?.map((place) => (
-          <PlaceWeatherRow
-            key={place.id}
-            place={place}
-            onPress={() => pickLocation(place.name, place.site)}
-          />
-        ))}
+        <PlaceWeatherList places={places ?? []} onSelect={(place) => pickLocation(place.name, place.site)} />
       </PlaceSearch>
     </Sheet>
   );

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { Button, Sheet } from "@/components/ui";
 import { useLocalization, useServices } from "@/contexts";
 import { useAction, usePlaces, useSelectedPlace } from "@/hooks";
-import { PlaceWeatherRow } from "./PlaceWeatherRow";
+import type { Place } from "@/types";
+import { PlaceWeatherList } from "./PlaceWeatherList";
 
 interface PlaceSwitcherSheetProps {
   onClose(): void;
@@ -16,8 +17,8 @@ export function PlaceSwitcherSheet({ onClose }: PlaceSwitcherSheetProps): ReactN
   const places = usePlaces() ?? (selectedPlace ? [selectedPlace] : []);
   const { runAction: selectPlace } = useAction(useServices().places.selectPlace);
 
-  function handleSelect(placeId: string): void {
-    selectPlace(placeId);
+  function handleSelect(place: Place): void {
+    selectPlace(place.id);
     onClose();
   }
 
@@ -28,14 +29,7 @@ export function PlaceSwitcherSheet({ onClose }: PlaceSwitcherSheetProps): ReactN
 
   return (
     <Sheet title={t("places.switcher.title")} onClose={onClose}>
-      {places.map((place) => (
-        <PlaceWeatherRow
-          key={place.id}
-          place={place}
-          isSelected={place.id === selectedPlace?.id}
-          onPress={() => handleSelect(place.id)}
-        />
-      ))}
+      <PlaceWeatherList places={places} selectedPlaceId={selectedPlace?.id} onSelect={handleSelect} />
       <Button icon="plus" label={t("places.switcher.manage")} onPress={() => openScreen("Places")} />
       <Button
         variant="secondary"

@@ -1,3 +1,4 @@
+export * from "./IncrementalList";
 export * from "./LoadFailureCard";
 export * from "./NoPlaceCard";
 export * from "./OfflineBanner";

@@ -10,7 +10,10 @@ import { AppText, HelpButton, IconButton, SpokenGroup } from "../ui";
 
 /** The space below the heading in which the landscape shows. */
 const LANDSCAPE_SPACE = 204;
-const TABLET_HERO_SHARE = 0.46;
+const TABLET_HERO_SHARE = 0.5;
+
+/** At text size 1. */
+const SUBTITLE_MAX_WIDTH = 256;
 
 interface HeroProps {
   title: string;
@@ -22,6 +25,7 @@ interface HeroProps {
 
 function Hero({ title, subtitle, sceneKind, onBack }: HeroProps): ReactNode {
   const { t } = useLocalization();
+  const { isTablet, textScale } = useLayout();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   return (
     <View
@@ -41,11 +45,12 @@ function Hero({ title, subtitle, sceneKind, onBack }: HeroProps): ReactNode {
         <HelpButton variant="glass" help={t("onboarding.help")} />
         {onBack && <IconButton icon="arrow-left" variant="glass" label={t("common.back")} onPress={onBack} />}
       </View>
-      <View className="grow justify-center gap-1 pt-3">
+      {/* A day sky is dark enough for white text only near its top. */}
+      <View className={`gap-1 ${onBack ? "" : "grow justify-center"} ${isTablet ? "px-6 pt-24" : "pt-4"}`}>
         <AppText variant={onBack ? "screenTitle" : "display"} weight="semiBold" accessibilityRole="header">
           {title}
         </AppText>
-        <AppText variant="headline" weight="light" className="max-w-72">
+        <AppText variant="headline" weight="light" style={{ maxWidth: SUBTITLE_MAX_WIDTH * textScale }}>
           {subtitle}
         </AppText>
       </View>
@@ -78,12 +83,16 @@ export function OnboardingPage({
     >
       {isTablet && <View style={{ width: windowWidth * TABLET_HERO_SHARE }}>{hero}</View>}
       <View
-        className={isTablet ? "flex-1 px-4" : "flex-1"}
+        className={isTablet ? "mx-auto max-w-md flex-1 justify-center px-2" : "flex-1"}
         style={{ paddingTop: isTablet ? insets.top : 0, paddingBottom: insets.bottom + spacing.page }}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ flexGrow: isTablet ? 0 : 1 }}
+          contentContainerClassName="grow justify-center"
+        >
           {!isTablet && hero}
-          <View className={`gap-3 px-4 pb-2 ${isTablet ? "pt-4" : "-mt-10"}`}>{content}</View>
+          <View className={`gap-3 px-4 ${isTablet ? "py-6" : "-mt-10 pb-2"}`}>{content}</View>
         </ScrollView>
         <View className="gap-1 px-4">
           <SpokenGroup

@@ -60,7 +60,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
     {
       title: t("onboarding.language.title"),
       subtitle: t("onboarding.language.subtitle"),
-      sceneKind: "night",
+      sceneKind: "day",
       content: (
         <LanguagePicker
           selectedLanguage={settings.language}
@@ -72,7 +72,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
     {
       title: t("onboarding.units.title"),
       subtitle: t("onboarding.units.subtitle"),
-      sceneKind: "night",
+      sceneKind: "day",
       content: (
         <Card>
           <UnitPickers units={settings} onChange={updateSettings} />
@@ -83,7 +83,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
     {
       title: t("onboarding.location.title"),
       subtitle: t("onboarding.location.subtitle"),
-      sceneKind: "twilight",
+      sceneKind: "day",
       content: <FeatureList featureNames={["travel", "rounded", "foreground"]} />,
       buttons: (
         <>
@@ -105,7 +105,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
     {
       title: t("onboarding.keys.title"),
       subtitle: t("onboarding.keys.subtitle"),
-      sceneKind: "night",
+      sceneKind: "twilight",
       content: <ApiKeyList />,
       buttons: <Button label={t("onboarding.finish")} onPress={completion.runAction} />,
     },

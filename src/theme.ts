@@ -153,7 +153,22 @@ export const skyColors = {
   saturn: "#EBD49A",
 } as const;
 
-export const mapColors = { land: "#30333F", water: "#06080E", border: "#7A7F94", road: "#40444F" } as const;
+/** Google draws no coastline, so land and water must still differ under a layer's colours. */
+export const mapColors = { land: "#5A6178", water: "#04060C", border: "#D5D9E8", road: "#687089" } as const;
+
+/** Translucent layers need saturated hues: over the dark map, the pastel accents turn grey. */
+export const mapHues = {
+  lilac: "#E08CFF",
+  violet: "#7B3DFF",
+  blue: "#1463FF",
+  azure: "#00A8FF",
+  teal: "#00E0C6",
+  green: "#19EB7A",
+  yellow: "#FFE01A",
+  orange: "#FF8A14",
+  red: "#FF3838",
+  magenta: "#FF1F9E",
+} as const;
 
 /** The fixed colours of RainViewer's tiles from 15 to 55 dBZ, with their Marshall-Palmer rain rates. */
 export const radarStops = {

@@ -13,6 +13,7 @@ export function createFakeMap(): FakeMap {
   const map: FakeMap = {
     hasKey: true,
     props: null,
+    keepsShownFrames: false,
     isAvailable: () => map.hasKey,
     moveCamera(camera) {
       map.props?.onMoveStart();

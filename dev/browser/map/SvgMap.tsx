@@ -16,7 +16,12 @@ const WHEEL_PIXELS_PER_ZOOM = 300;
 
 const topology = worldAtlas as unknown as Parameters<typeof mesh>[0];
 const LAND = feature(topology, topology.objects.land);
-const COASTS_AND_BORDERS = mesh(topology);
+// Only the lines between two countries: like Google's map, the preview strokes no coast.
+const BORDERS = mesh(
+  topology,
+  topology.objects.countries as Parameters<typeof mesh>[1],
+  (first, second) => first !== second,
+);
 
 /** Draws the native map's overlays on coastlines. Drag to pan, and scroll to zoom. */
 export function SvgMap({
@@ -84,7 +89,7 @@ export function SvgMap({
         onWheel={({ deltaY }) => changeZoom(-deltaY / WHEEL_PIXELS_PER_ZOOM)}
       >
         <path d={buildGeoPath(LAND) ?? ""} fill={mapColors.land} />
-        <path d={buildGeoPath(COASTS_AND_BORDERS) ?? ""} fill="none" stroke={mapColors.border} />
+        <path d={buildGeoPath(BORDERS) ?? ""} fill="none" stroke={mapColors.border} />
         {overlay && <SvgOverlay overlay={overlay} viewport={viewport} />}
       </svg>
       {overlay?.kind === "shapes" &&

@@ -3,5 +3,5 @@ import { getDevState } from "../../devState";
 import { SvgMap } from "./SvgMap";
 
 export function createBrowserMap(): MapAdapter {
-  return { isAvailable: () => getDevState().hasMapKey, MapView: SvgMap };
+  return { isAvailable: () => getDevState().hasMapKey, keepsShownFrames: false, MapView: SvgMap };
 }

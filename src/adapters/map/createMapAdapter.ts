@@ -22,6 +22,7 @@ function getBuildSettings(): MapBuildSettings {
 export function createMapAdapter(): MapAdapter {
   return {
     isAvailable: () => getBuildSettings()[Platform.OS === "ios" ? "hasIosKey" : "hasAndroidKey"] ?? false,
+    keepsShownFrames: Platform.OS === "android",
     MapView: GoogleMap,
   };
 }

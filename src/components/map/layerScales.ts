@@ -1,7 +1,7 @@
 import { scaleLinear, scaleLog } from "d3-scale";
 import type { MapLayer } from "@/domain/map";
 import type { QuantityKind } from "@/domain/units";
-import { colors, radarStops, temperatureStops } from "@/theme";
+import { colors, mapHues, radarStops } from "@/theme";
 import { applyOpacity } from "@/utils";
 
 interface LayerScale {
@@ -28,41 +28,50 @@ function buildScale(
 
 const CLOUD_SCALE = buildScale("percent", [
   [0, colors.primary, 0],
-  [100, colors.primary, 0.6],
+  [100, colors.primary, 0.7],
 ]);
 
 /** The colours of each layer, which its overlay and its legend share. */
 export const LAYER_SCALES: Record<MapLayer, LayerScale> = {
-  temperature: buildScale(
-    "temperature",
-    temperatureStops.valuesC.map((value, index) => [value, temperatureStops.colors[index], 0.55]),
-  ),
+  // Yellow and orange turn brown when they are dim, so they are the most opaque.
+  temperature: buildScale("temperature", [
+    [-25, mapHues.lilac, 0.6],
+    [-12, mapHues.violet, 0.6],
+    [0, mapHues.blue, 0.6],
+    [7, mapHues.azure, 0.58],
+    [14, mapHues.teal, 0.56],
+    [18, mapHues.green, 0.6],
+    [23, mapHues.yellow, 0.7],
+    [28, mapHues.orange, 0.7],
+    [34, mapHues.red, 0.66],
+    [44, mapHues.magenta, 0.62],
+  ]),
   radar: buildScale(
     "rain",
     radarStops.valuesMmPerHour.map((value, index) => [value, radarStops.colors[index], 1]),
   ),
   rain: buildScale("rain", [
-    [0.1, colors.cyan, 0.22],
-    [1, colors.cyan, 0.55],
-    [3, colors.blue, 0.7],
-    [8, colors.purple, 0.75],
-    [20, colors.yellow, 0.8],
+    [0.1, mapHues.azure, 0.22],
+    [1, mapHues.azure, 0.52],
+    [3, mapHues.blue, 0.62],
+    [8, mapHues.violet, 0.66],
+    [20, mapHues.magenta, 0.7],
   ]),
   satellite: CLOUD_SCALE,
   clouds: CLOUD_SCALE,
   wind: buildScale("wind", [
-    [0, colors.blue, 0.08],
-    [15, colors.cyan, 0.3],
-    [30, colors.green, 0.42],
-    [50, colors.yellow, 0.48],
-    [75, colors.red, 0.55],
-    [100, colors.purple, 0.6],
+    [0, mapHues.blue, 0.12],
+    [15, mapHues.azure, 0.36],
+    [30, mapHues.teal, 0.5],
+    [50, mapHues.yellow, 0.7],
+    [75, mapHues.red, 0.66],
+    [100, mapHues.magenta, 0.62],
   ]),
   isobars: buildScale("pressure", [
-    [975, colors.purple, 0.55],
-    [998, colors.blue, 0.42],
-    [1013, colors.secondary, 0.08],
-    [1026, colors.amber, 0.36],
-    [1045, colors.red, 0.5],
+    [975, mapHues.teal, 0.55],
+    [998, mapHues.azure, 0.45],
+    [1013, mapHues.blue, 0.3],
+    [1024, mapHues.violet, 0.38],
+    [1045, mapHues.magenta, 0.55],
   ]),
 };

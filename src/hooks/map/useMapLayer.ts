@@ -1,9 +1,11 @@
 import { useEffect, useState } from "react";
+import { useServices } from "@/contexts";
 import { isTileLayer, type MapLayer, type Viewport } from "@/domain/map";
 import type { Instant } from "@/types";
 import { useGridLayer } from "./useGridLayer";
 import type { LayerState } from "./useLayerQuery";
-import { useRadarLayer, useSatelliteLayer } from "./useTileLayers";
+import { useRadarLayer } from "./useRadarLayer";
+import { useSatelliteLayer } from "./useSatelliteLayer";
 
 const FRAME_DURATION_MS = 800;
 
@@ -20,6 +22,7 @@ export function useMapLayer(
   viewport: Viewport | null,
   isCameraMoving: boolean,
 ): MapLayerState {
+  const { keepsShownFrames } = useServices().adapters.map;
   const [selectedTime, setSelectedTime] = useState<Instant | null>(null);
   const [isPlaying, setIsPlaying] = useState(false);
   const states = {
@@ -30,12 +33,18 @@ export function useMapLayer(
   const state = states[isTileLayer(layer) ? layer : "grid"];
 
   const nextTime = state.frameTimes.at(state.frameIndex + 1) ?? state.frameTimes.at(0) ?? null;
-  const isAdvancing = isPlaying && !isCameraMoving && !state.isLoading;
+  // A radar loop on a map that downloads each frame again would stall at the provider's rate limit.
+  const isLooping = layer !== "radar" || keepsShownFrames;
+  const isLastStep = !isLooping && nextTime === state.frameTimes.at(-1);
+  const isAdvancing = isPlaying && !isCameraMoving && !state.isLoading && !state.error;
   useEffect(() => {
     if (!isAdvancing) return undefined;
-    const timer = setTimeout(() => setSelectedTime(nextTime), FRAME_DURATION_MS);
+    const timer = setTimeout(() => {
+      setSelectedTime(nextTime);
+      if (isLastStep) setIsPlaying(false);
+    }, FRAME_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isAdvancing, nextTime]);
+  }, [isAdvancing, isLastStep, nextTime]);
 
   return {
     ...state,

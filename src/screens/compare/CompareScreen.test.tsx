@@ -6,11 +6,12 @@ import { renderApp, restartApp } from "../../../tests/support/renderApp";
 const TROMSO = { name: "Tromsø", lat: 69.65, lon: 18.96, elevationM: 10, timezone: "Europe/Oslo" };
 
 let environment;
+let sevilla;
 
 beforeEach(async () => {
   environment = createTestEnvironment({ time: "2027-01-09T13:20:00Z" });
   suspendBulkProviders(environment);
-  await addPlace(environment, "Sevilla");
+  sevilla = await addPlace(environment, "Sevilla");
 });
 
 test("a searched city is compared at its own local time, without becoming a place", async () => {
@@ -25,7 +26,7 @@ test("a searched city is compared at its own local time, without becoming a plac
   expect(await environment.services.places.listPlaces()).toHaveLength(1);
 });
 
-test("the swapped comparison is still there offline after a restart, with its age", async () => {
+test("the swapped comparison is still there offline after a restart", async () => {
   await environment.services.compare.chooseLocation(TROMSO);
   await renderApp(environment, { name: "Compare" });
   await screen.findByText(/^Sevilla is \d+° warmer than Tromsø$/);
@@ -33,11 +34,22 @@ test("the swapped comparison is still there offline after a restart, with its ag
   await screen.findByText(/^Tromsø is/);
 
   environment.adapters.connectivity.setOnline(false);
-  environment.clock.advanceTime(3 * HOUR_MS);
   await restartApp(environment, { name: "Compare" });
 
   expect(await screen.findByText(/^Tromsø is \d+° colder than Sevilla$/)).toBeVisible();
-  expect(await screen.findByText(/^Tromsø was last updated 14:2\d$/)).toBeVisible();
+});
+
+test("the other place gives its age when it is older than the user's and cannot be updated", async () => {
+  const { compare, forecast } = environment.services;
+  await compare.chooseLocation(TROMSO);
+  await compare.refreshForecasts(sevilla.site, TROMSO);
+  environment.clock.advanceTime(3 * HOUR_MS);
+  await forecast.refreshForecast(sevilla.site, {});
+  environment.adapters.connectivity.setOnline(false);
+
+  await renderApp(environment, { name: "Compare" });
+
+  expect(await screen.findByText("Tromsø: last updated 14:20")).toBeVisible();
 });
 
 test("a comparison that failed loads when the user tries again", async () => {

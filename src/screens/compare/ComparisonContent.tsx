@@ -6,6 +6,7 @@ import {
   PlacePairPicker,
 } from "@/components/compare";
 import { Banner, CreditLink, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { FORECAST_MAX_AGE_MS } from "@/config";
 import { useLocalization, useNow, useServices } from "@/contexts";
 import type { Pair } from "@/domain/compare";
 import { useAction } from "@/hooks";
@@ -45,15 +46,18 @@ export function ComparisonContent({
       );
 
     const orderedPlaces = orderPair(places);
+    const [ownFetchedAt, otherFetchedAt] = places.map(({ forecast }) => forecast.fetchedAt);
+    // The screen's own banner gives the age of the user's place.
+    const isOtherOutdated = error !== null && ownFetchedAt - otherFetchedAt >= FORECAST_MAX_AGE_MS;
     const lastUpdated = buildPhrase(({ formatDayAndTime }) =>
       t("compare.lastUpdated", {
         name: location.name,
-        time: formatDayAndTime(places[1].forecast.fetchedAt, now, place.site.timezone),
+        time: formatDayAndTime(otherFetchedAt, now, place.site.timezone),
       }),
     );
     return (
       <>
-        {error && <Banner icon="cloud-alert-outline" message={lastUpdated} />}
+        {isOtherOutdated && <Banner icon="cloud-alert-outline" message={lastUpdated} />}
         <TwoPaneLayout
           primary={
             <>

@@ -51,7 +51,7 @@ test("the radar opens on its newest frame, and playing continues with the oldest
   await screen.findByText("Measured, 14:20");
 
   fireEvent.press(screen.getByRole("button", { name: "Play the animation" }));
-  await screen.findByText("Measured, 12:20");
+  await screen.findByText("Measured, 12:40");
   fireEvent.press(screen.getByRole("button", { name: "Pause the animation" }));
 
   const [oldestFrame] = await environment.services.map.loadRadarFrames();
@@ -60,6 +60,21 @@ test("the radar opens on its newest frame, and playing continues with the oldest
     urlTemplate: oldestFrame.urlTemplate,
     maxZoom: 7,
   });
+});
+
+test("on a map that keeps no frames, the radar animation stops at the newest one", async () => {
+  await openMap(await createEnvironment());
+  selectLayer("Radar");
+  await screen.findByText("Measured, 14:20");
+  fireEvent(screen.getByLabelText("Time on the map"), "accessibilityAction", {
+    nativeEvent: { actionName: "decrement" },
+  });
+  await screen.findByText("Measured, 14:00");
+
+  fireEvent.press(screen.getByRole("button", { name: "Play the animation" }));
+  await screen.findByText("Measured, 14:20");
+
+  expect(screen.getByRole("button", { name: "Play the animation" })).toBeVisible();
 });
 
 test("a layer that fails leaves the base map, and loads when the user tries again", async () => {

@@ -1,31 +1,16 @@
-import { z } from "zod";
 import { FORECAST_MAX_AGE_MS } from "@/config";
 import { COMPARED_DAY_RADIUS, mergeForecasts } from "@/domain/compare";
 import { buildSiteId } from "@/domain/places";
-import { siteSchema, type Forecast, type NamedLocation, type Site, type WeatherLocation } from "@/types";
+import type { Forecast, NamedLocation, Site, WeatherLocation } from "@/types";
 import { isPresent, isStale, roundCoordinates } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
-import { forecastTable } from "../forecast";
+import { siteTable } from "../places";
 import { fetchForecast } from "../providers/open-meteo";
-import { defineTable, type RecordRef } from "../storage";
+import { ignoreStorageError, type RecordRef } from "../storage";
+import { comparisonChoiceRef, comparisonForecastTable } from "./tables";
 
-const comparisonChoiceSchema = z.object({
-  location: siteSchema.pick({ name: true, lat: true, lon: true, elevationM: true, timezone: true }),
-  /** Puts `location` first, and the selected place second. */
-  isSwapped: z.boolean(),
-});
-
-export const comparisonChoiceRef = defineTable({
-  name: "comparisonChoice",
-  category: "device",
-  schema: comparisonChoiceSchema,
-}).getRef();
-
-/** Forecasts with a week of past days. A site's is stored under its `siteId`, the chosen location's under `id`. */
-export const comparisonForecastTable = defineTable<Forecast>({
-  ...forecastTable,
-  name: "comparisonForecast",
-});
+/** The charts use the dates of the user's place, and the other location can be a day ahead. */
+const PAST_DAY_COUNT = COMPARED_DAY_RADIUS + 1;
 
 export interface CompareService {
   chooseLocation(location: NamedLocation): Promise<void>;
@@ -43,6 +28,19 @@ export function createCompareService({ store, clock, openMeteo, forecast }: Core
     );
     await Promise.all(keys.map(store.remove));
   }
+
+  async function removeLocation(locationId: string): Promise<void> {
+    await store.update(comparisonChoiceRef, (stored) =>
+      stored && buildSiteId(stored.location) === locationId ? null : stored,
+    );
+    await store.remove(comparisonForecastTable.getRef({ id: locationId }));
+  }
+
+  // The chosen location is stored outside any site, so deleting its site would leave its name and position.
+  store.subscribeToChanges(({ tableName, siteId }) => {
+    if (tableName === siteTable.name && siteId && store.isSiteRemoved(siteId))
+      void removeLocation(siteId).catch(ignoreStorageError);
+  });
 
   return {
     chooseLocation: (location) =>
@@ -71,7 +69,7 @@ export function createCompareService({ store, clock, openMeteo, forecast }: Core
       async function refreshRecord(ref: RecordRef<Forecast>, target: WeatherLocation): Promise<void> {
         const fetchedAt = (await store.read(ref))?.fetchedAt ?? 0;
         if (fetchedAt >= siteFetchedAt && !isStale(fetchedAt, FORECAST_MAX_AGE_MS, now)) return;
-        const request = { location: target, pastDayCount: COMPARED_DAY_RADIUS, now, signal };
+        const request = { location: target, pastDayCount: PAST_DAY_COUNT, now, signal };
         await store.write(ref, { ...(await fetchForecast(openMeteo, request)), timezone: target.timezone });
       }
 

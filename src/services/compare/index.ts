@@ -1,1 +1,2 @@
 export * from "./createCompareService";
+export * from "./tables";

@@ -1,20 +1,17 @@
 import { range } from "d3-array";
-import { buildTileUrl, listVisibleTiles } from "@/domain/map";
+import { buildTileUrl } from "@/domain/map";
 import { MINUTE_MS } from "@/utils";
 import { buildJsonResponse } from "../../../dev/mock-server/types";
-import { buildViewport, SEVILLA } from "../../../tests/support/buildGrid";
 import { createTestEnvironment } from "../../../tests/support/environment";
 import { getSourceDomain } from "../providers/tiles";
 
 describe("radar", () => {
-  const tabletViewport = buildViewport(SEVILLA, 6, { width: 1180, height: 740 });
-
-  test("the animation has seven frames, 20 minutes apart, and ends with the newest", async () => {
+  test("the animation has six frames, 20 minutes apart, and ends with the newest", async () => {
     const { services, clock } = createTestEnvironment({ time: "2027-01-09T13:20:00Z" });
 
     const frames = await services.map.loadRadarFrames();
 
-    expect(frames.map(({ time }) => (clock.now() - time) / MINUTE_MS)).toEqual([120, 100, 80, 60, 40, 20, 0]);
+    expect(frames.map(({ time }) => (clock.now() - time) / MINUTE_MS)).toEqual([100, 80, 60, 40, 20, 0]);
   });
 
   test("an index that names a host outside the provider's domain is refused", async () => {
@@ -40,30 +37,6 @@ describe("radar", () => {
     await Promise.all(range(100).map(() => mockServer.handleRequest("https://mock.test/radar", {})));
 
     await expect(services.map.loadRadarFrames()).rejects.toMatchObject({ retryAt: clock.now() + MINUTE_MS });
-  });
-
-  test("a tablet's frames of 24 tiles are released three a minute", async () => {
-    const { services, clock } = createTestEnvironment();
-    const startTime = clock.now();
-    const releaseMinutes = [];
-
-    for (const frame of await services.map.loadRadarFrames()) {
-      await services.map.reserveRadarTiles(frame, tabletViewport);
-      releaseMinutes.push((clock.now() - startTime) / MINUTE_MS);
-    }
-
-    expect(listVisibleTiles(tabletViewport, 7)).toHaveLength(24);
-    expect(releaseMinutes).toEqual([0, 0, 0, 1, 1, 1, 2]);
-  });
-
-  test("a frame that was shown before never waits", async () => {
-    const { services, clock } = createTestEnvironment();
-    const [frame] = await services.map.loadRadarFrames();
-    const startTime = clock.now();
-
-    for (let loop = 0; loop < 10; loop++) await services.map.reserveRadarTiles(frame, tabletViewport);
-
-    expect(clock.now()).toBe(startTime);
   });
 
   test("above zoom 7 the mock server sends the same notice for every tile", async () => {

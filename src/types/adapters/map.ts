@@ -70,5 +70,7 @@ export interface MapViewProps {
 export interface MapAdapter {
   /** False in a build without a Google Maps key, where mounting `MapView` crashes the app. */
   isAvailable(): boolean;
+  /** The earlier frames of an `XyzTileOverlay` stay loaded until the camera moves. */
+  keepsShownFrames: boolean;
   MapView: ComponentType<MapViewProps>;
 }

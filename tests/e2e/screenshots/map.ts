@@ -3,7 +3,7 @@ import { addPlace, suspendBulkProviders, type TestEnvironment } from "../../supp
 import type { Scenario } from "../scenario";
 
 const TILE_LOAD_MS = 2_500;
-const RAINY_TIME = "2027-01-12T14:20:00Z";
+const RAINY_TIME = "2027-01-12T13:20:00Z";
 
 async function arrangePlaces(environment: TestEnvironment, cityNames: string[]): Promise<void> {
   suspendBulkProviders(environment);

@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import type { Unsubscribe } from "@/types";
+
+function subscribeToAppState(onChange: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+}

@@ -17,6 +17,8 @@ const ES_MODULE_PACKAGES = [
 const sharedConfig = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "\\.css$": "<rootDir>/tests/support/emptyModule.ts" },
   modulePathIgnorePatterns: ["<rootDir>/build/"],
+  // A global lookup is slow in Jest's sandbox, and the loops over history call Math for every day.
+  sandboxInjectedGlobals: ["Math"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
     "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",

@@ -1,4 +1,3 @@
-// Local bindings, because a global lookup is slow inside Jest's sandbox.
 const { floor, imul } = Math;
 
 /** Returns a deterministic value from 0 up to 1 for integer inputs. */

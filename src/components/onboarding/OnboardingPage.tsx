@@ -1,16 +1,21 @@
 import { range } from "d3-array";
+import { LinearGradient } from "expo-linear-gradient";
 import { useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout, useLocalization } from "@/contexts";
-import { spacing } from "@/theme";
+import { colors, spacing } from "@/theme";
 import type { SceneKind } from "@/types";
+import { applyOpacity } from "@/utils";
 import { WeatherScene } from "../scene";
 import { AppText, HelpButton, IconButton, SpokenGroup } from "../ui";
 
 /** The space below the heading in which the landscape shows. */
 const LANDSCAPE_SPACE = 204;
 const TABLET_HERO_SHARE = 0.5;
+
+/** Darkens the sky behind the heading, so that white text keeps a contrast of 4.5:1 by day. */
+const SCRIM_COLORS = [applyOpacity(colors.canvas, 0.35), applyOpacity(colors.canvas, 0)] as const;
 
 /** At text size 1. */
 const SUBTITLE_MAX_WIDTH = 256;
@@ -41,11 +46,11 @@ function Hero({ title, subtitle, sceneKind, onBack }: HeroProps): ReactNode {
           sunAltitudeDeg={3}
         />
       )}
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.7]} style={StyleSheet.absoluteFill} />
       <View className="flex-row-reverse justify-between">
         <HelpButton variant="glass" help={t("onboarding.help")} />
         {onBack && <IconButton icon="arrow-left" variant="glass" label={t("common.back")} onPress={onBack} />}
       </View>
-      {/* A day sky is dark enough for white text only near its top. */}
       <View className={`gap-1 ${onBack ? "" : "grow justify-center"} ${isTablet ? "px-6 pt-24" : "pt-4"}`}>
         <AppText variant={onBack ? "screenTitle" : "display"} weight="semiBold" accessibilityRole="header">
           {title}

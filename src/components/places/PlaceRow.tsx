@@ -13,6 +13,9 @@ import { WeatherIcon } from "../weather";
 /** Darkens the sky colour enough for white captions to keep a contrast of 4.5:1. */
 const GRADIENT_END_OPACITY = 0.82;
 
+/** The window width, in units of scaled text, from which a row with controls has room for a name and an icon. */
+const ICON_MIN_WIDTH = 360;
+
 export interface PlaceRowProps extends Pick<
   AccessibilityProps,
   "accessibilityActions" | "onAccessibilityAction"
@@ -39,7 +42,8 @@ export function PlaceRow({
   ...accessibilityProps
 }: PlaceRowProps): ReactNode {
   const { t, display, spoken } = useLocalization();
-  const { isCompact } = useLayout();
+  const { isCompact, windowWidth, textScale } = useLayout();
+  const hasIcon = isCompact || !leading || windowWidth / textScale >= ICON_MIN_WIDTH;
   const { timezone } = place.site;
   const weather = forecast && getPresentWeather(forecast, now);
   const today = forecast && findToday(forecast, now);
@@ -89,7 +93,7 @@ export function PlaceRow({
           </AppText>
         </View>
         <View className="flex-row items-center gap-2">
-          {weather && <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={44} />}
+          {weather && hasIcon && <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={44} />}
           <View className={isCompact ? "" : "min-w-16 items-end"}>
             <AppText variant="value" weight="light">
               {display.formatTemperature(weather?.tempC)}

@@ -18,6 +18,7 @@ import { describeComfortOffset } from "@/i18n/describeComfortOffset";
 import type { Forecast, Place } from "@/types";
 import { addDays, getLocalDate } from "@/utils";
 import { SegmentScrollView } from "./SegmentScrollView";
+import { useIsWideWindow } from "./useIsWideWindow";
 
 const LEAD_DAYS = [1, 2];
 
@@ -30,25 +31,28 @@ export function ClothingSegment({ place, weather: { forecast, now } }: ClothingS
   const localization = useLocalization();
   const { comfortOffsetC } = useSettings();
   const { isTablet } = useLayout();
+  const isWideWindow = useIsWideWindow();
   const today = getLocalDate(now, forecast.timezone);
   const dates = LEAD_DAYS.map((leadDays) => addDays(today, leadDays));
   return (
     <SegmentScrollView place={place}>
-      {dates.map((date) => (
-        <View key={date} className="gap-2">
-          <DateHeading date={date} today={today} variant="detailTitle" className="px-1 pt-1" />
-          <Grid columnCount={isTablet ? 3 : 1}>
-            {listDayParts(date, forecast.timezone).map((period) => (
-              <DayPartCard
-                key={period.name}
-                forecast={forecast}
-                period={period}
-                comfortOffsetC={comfortOffsetC}
-              />
-            ))}
-          </Grid>
-        </View>
-      ))}
+      <Grid columnCount={isTablet && !isWideWindow ? 2 : 1}>
+        {dates.map((date) => (
+          <View key={date} className="gap-2">
+            <DateHeading date={date} today={today} variant="detailTitle" className="px-1 pt-1" />
+            <Grid columnCount={isWideWindow ? 3 : 1}>
+              {listDayParts(date, forecast.timezone).map((period) => (
+                <DayPartCard
+                  key={period.name}
+                  forecast={forecast}
+                  period={period}
+                  comfortOffsetC={comfortOffsetC}
+                />
+              ))}
+            </Grid>
+          </View>
+        ))}
+      </Grid>
       {comfortOffsetC !== 0 && (
         <AppText
           variant="label"

@@ -7,8 +7,9 @@ import { listFourDayHours } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
 import type { Place } from "@/types";
 import { usePullToRefresh } from "../shared";
+import { useIsWideWindow } from "./useIsWideWindow";
 
-/** As a share of the window's width, so that the chart keeps its shape in both orientations. */
+/** As a share of the window's width, so that the chart keeps its shape on every tablet. */
 const TABLET_CHART_HEIGHT_SHARE = 0.36;
 
 interface HourlySegmentProps {
@@ -19,25 +20,23 @@ interface HourlySegmentProps {
 export function HourlySegment({ place, weather: { forecast, now } }: HourlySegmentProps): ReactNode {
   const localization = useLocalization();
   const { isTablet, windowWidth } = useLayout();
+  const isWideWindow = useIsWideWindow();
   const refreshControl = usePullToRefresh(place);
   const series = { hours: listFourDayHours(forecast, now), now, timezone: forecast.timezone };
-  const title = localization.t("forecast.hourly.title");
   const chart = buildHourlyChart({ ...series, hourStep: 12 }, localization);
+  const chartCard = (
+    <ChartCard
+      title={localization.t("forecast.hourly.title")}
+      chart={isTablet ? { ...chart, height: windowWidth * TABLET_CHART_HEIGHT_SHARE } : chart}
+    />
+  );
 
-  if (!isTablet) {
-    return (
-      <HourList
-        {...series}
-        header={<ChartCard title={title} chart={chart} />}
-        refreshControl={refreshControl}
-      />
-    );
+  if (!isWideWindow) {
+    return <HourList {...series} header={chartCard} refreshControl={refreshControl} />;
   }
   return (
     <View className="flex-1 flex-row gap-3">
-      <View className="flex-1">
-        <ChartCard title={title} chart={{ ...chart, height: windowWidth * TABLET_CHART_HEIGHT_SHARE }} />
-      </View>
+      <View className="flex-1">{chartCard}</View>
       <View className="w-2/5 min-w-96">
         <HourList {...series} header={null} refreshControl={refreshControl} />
       </View>

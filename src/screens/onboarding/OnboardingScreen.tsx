@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactNode } from "react";
 import { BackHandler } from "react-native";
 import { FeatureList, OnboardingPage, type OnboardingPageProps } from "@/components/onboarding";
 import { LanguagePicker, UnitPickers } from "@/components/preferences";
-import { Button, Card } from "@/components/ui";
+import { Button } from "@/components/ui";
 import { useLocalization, useServices, useSettings, useShowToast } from "@/contexts";
 import { useAction, useUpdateSettings } from "@/hooks";
 import { describeError } from "@/services";
@@ -73,11 +73,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
       title: t("onboarding.units.title"),
       subtitle: t("onboarding.units.subtitle"),
       sceneKind: "day",
-      content: (
-        <Card>
-          <UnitPickers units={settings} onChange={updateSettings} />
-        </Card>
-      ),
+      content: <UnitPickers units={settings} onChange={updateSettings} />,
       buttons: continueButton,
     },
     {

@@ -1,8 +1,13 @@
 import { execFileSync } from "node:child_process";
 
 /** Runs the Expo CLI without network access or prompts. Its output is printed only when it fails. */
-export function runExpo(expoArguments: string[], environment: Record<string, string> = {}): void {
+export function runExpo(
+  expoArguments: string[],
+  environment: Record<string, string> = {},
+  workingDirectory = ".",
+): void {
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
+    cwd: workingDirectory,
     encoding: "utf8",
     stdio: "pipe",
     maxBuffer: Infinity,

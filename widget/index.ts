@@ -1,5 +1,2 @@
-import type { WidgetAdapter } from "@/types/adapters/widgets";
-
-export function createWidgetAdapter(): WidgetAdapter {
-  return {};
-}
+// iOS resolves index.ios.ts instead, so each platform bundles only its own widget library.
+export { createAndroidWidgetAdapter as createWidgetAdapter } from "./android/createAndroidWidgetAdapter";

@@ -14,6 +14,7 @@ export function generateNativeProjects(): string {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"), "junction");
-  runExpo(["prebuild", projectDirectory, "--no-install"]);
+  // The config plugin of react-native-android-widget writes relative to the working directory.
+  runExpo(["prebuild", "--no-install"], {}, projectDirectory);
   return projectDirectory;
 }

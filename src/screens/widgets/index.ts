@@ -1,1 +1,2 @@
+export * from "./WidgetConfigurationScreen";
 export * from "./WidgetSettingsScreen";

@@ -1,0 +1,2 @@
+export * from "./WidgetGuideCard";
+export * from "./WidgetKindCard";

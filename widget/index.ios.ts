@@ -1,0 +1,1 @@
+export { createIosWidgetAdapter as createWidgetAdapter } from "./ios/createIosWidgetAdapter";

@@ -43,7 +43,7 @@ export function createServices(adapters: Adapters): Services {
   const stations = createStationService(core, { apiKeys });
   const airQuality = createAirQualityService(core, { apiKeys });
   const alerts = createAlertService(core, { climate });
-  const refresh = createRefreshService(core.clock, {
+  const refresh = createRefreshService(core, {
     forecast: core.forecast.refreshForecast,
     snapshots: reliability.saveSnapshots,
     reliability: reliability.refreshReliability,

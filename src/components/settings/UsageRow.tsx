@@ -18,9 +18,12 @@ interface UsageRowProps {
 
 export function UsageRow({ name, detail, usage, maxByteCount, button }: UsageRowProps): ReactNode {
   const localization = useLocalization();
+  const { t } = localization;
   const { isCompact } = useLayout();
   const size = describeByteCount(usage.totalByteCount, localization);
-  const sentence = localization.t("settings.storage.placeUsage", { name, size: size.spoken });
+  const sentence = usage.isMeasured
+    ? t("settings.storage.placeUsage", { name, size: size.spoken })
+    : joinSentences([name, t("common.loading")]);
   return (
     <View className="flex-row items-center gap-4 py-3">
       <SpokenGroup label={joinSentences([sentence, detail?.spoken])} className="flex-1 gap-1.5">
@@ -28,7 +31,7 @@ export function UsageRow({ name, detail, usage, maxByteCount, button }: UsageRow
           <AppText weight="medium" className="shrink">
             {name}
           </AppText>
-          <AppText variant="secondary" phrase={size} />
+          <AppText variant="secondary" phrase={usage.isMeasured ? size : "…"} />
         </View>
         <UsageBar usage={usage} maxByteCount={maxByteCount} height={6} />
         {detail && <AppText variant="caption" phrase={detail} />}

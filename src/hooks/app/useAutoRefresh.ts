@@ -1,14 +1,8 @@
-import { useEffect, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useEffect } from "react";
 import { useNow, useServices } from "@/contexts";
-import type { Unsubscribe } from "@/types";
+import { useIsInForeground } from "../useIsInForeground";
 import { useIsOnline } from "../useIsOnline";
 import { useSelectedPlace } from "../usePlaces";
-
-function subscribeToAppState(onChange: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
-}
 
 /** Refreshes the selected place every minute, and everything when the app opens or the connection returns. */
 export function useAutoRefresh(): void {
@@ -16,10 +10,7 @@ export function useAutoRefresh(): void {
   const site = useSelectedPlace()?.site;
   const now = useNow();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== "background",
-  );
+  const isInForeground = useIsInForeground();
 
   // Offline too: each task then fails at once, which gives its card the offline state.
   useEffect(() => {

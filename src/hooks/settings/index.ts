@@ -1,1 +1,2 @@
 export * from "./useBackupAction";
+export * from "./useStorageUsage";

@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { UsageRow } from "@/components/settings";
 import { AppText, Card, IconButton, RowList } from "@/components/ui";
 import { BRIEF_VISIT_RETENTION_DAYS, REGULAR_VISIT_DAY_COUNT } from "@/config";
-import { useLocalization, useServices, useShowToast } from "@/contexts";
+import { useLocalization, useServices } from "@/contexts";
 import type { SiteUsage } from "@/services/user-data";
 import { colors } from "@/theme";
+import { ClearDownloadsAction } from "./ClearDownloadsAction";
 import { ConfirmedAction } from "./ConfirmedAction";
 
 interface SiteUsageCardsProps {
@@ -57,17 +58,11 @@ interface SiteRowProps {
 
 function PlaceUsageRow({ usage, maxByteCount }: SiteRowProps): ReactNode {
   const { t, display } = useLocalization();
-  const { userData } = useServices();
-  const showToast = useShowToast();
   const name = display.formatList([...new Set(usage.places.map((place) => place.name))]);
   const button = (
-    <ConfirmedAction
+    <ClearDownloadsAction
       title={name}
-      message={t("settings.storage.clear.message")}
-      confirmLabel={t("settings.storage.clear.confirm")}
-      operation={() =>
-        userData.clearDownloadedData(usage.siteId).then(() => showToast(t("settings.storage.clear.done")))
-      }
+      siteId={usage.siteId}
       renderButton={(onPress, isRunning) => (
         <IconButton
           icon="broom"

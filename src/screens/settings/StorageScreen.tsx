@@ -1,43 +1,36 @@
 import type { ReactNode } from "react";
 import { UsageSummary } from "@/components/settings";
 import { AppText, Banner, Button, Card, ScreenLayout, SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { useLocalization, useServices, useShowToast } from "@/contexts";
-import { useStoredQuery } from "@/hooks";
+import { useLocalization, useServices } from "@/contexts";
+import { useStorageUsage } from "@/hooks/settings";
 import type { RootScreenProps } from "@/types";
 import { LoadFailureCard } from "../shared";
+import { ClearDownloadsAction } from "./ClearDownloadsAction";
 import { ConfirmedAction } from "./ConfirmedAction";
 import { SiteUsageCards } from "./SiteUsageCards";
 
 export function StorageScreen({ navigation }: RootScreenProps<"Storage">): ReactNode {
   const { t } = useLocalization();
   const { userData } = useServices();
-  const showToast = useShowToast();
-  const {
-    data: usage,
-    error,
-    refetch,
-  } = useStoredQuery(["storageUsage"], userData.measureStorage, () => true);
+  const { usage, error, retryMeasurement } = useStorageUsage();
 
   const clearButton = (
-    <ConfirmedAction
+    <ClearDownloadsAction
       title={t("settings.storage.clear.question")}
-      message={t("settings.storage.clear.message")}
-      confirmLabel={t("settings.storage.clear.confirm")}
-      operation={() => userData.clearDownloadedData().then(() => showToast(t("settings.storage.clear.done")))}
       renderButton={(onPress, isRunning) => (
         <Button
           variant="secondary"
           icon="broom"
           label={t("settings.storage.clear.all")}
           isBusy={isRunning}
-          isDisabled={usage?.downloadedByteCount === 0}
+          isDisabled={!error && usage?.downloadedByteCount === 0}
           onPress={onPress}
         />
       )}
     />
   );
 
-  const summary = usage && (
+  const summary = usage?.isMeasured && !error && (
     <Card>
       <UsageSummary usage={usage} />
       {usage.corruptRecordCount > 0 && (
@@ -53,7 +46,7 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
   // Clearing and erasing stay available, because they also remove a value that cannot be read.
   const placeholder = error ? (
     <>
-      <LoadFailureCard title={t("settings.storage.failed")} error={error} onRetry={() => void refetch()} />
+      <LoadFailureCard title={t("settings.storage.failed")} error={error} onRetry={retryMeasurement} />
       {clearButton}
     </>
   ) : (
@@ -86,10 +79,10 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
   return (
     <ScreenLayout title={t("settings.storage.title")} help={t("settings.storage.help")}>
       <TwoPaneLayout
-        primary={summary ?? placeholder}
+        primary={summary || placeholder}
         secondary={
           <>
-            {usage && <SiteUsageCards sites={usage.sites} />}
+            {usage && !error && <SiteUsageCards sites={usage.sites} />}
             {(usage || error) && eraseCard}
           </>
         }

@@ -16,13 +16,13 @@ import { lastRunTable } from "./lastRunTable";
 /** Sevilla, Madrid and Paris, of which Paris is selected. */
 async function createTestService(settings: Partial<Settings> = {}) {
   const environment = createTestEnvironment();
-  const { services, adapters, clock } = environment;
+  const { services, adapters } = environment;
   for (const cityName of ["Sevilla", "Madrid", "Paris"]) await addPlace(environment, cityName);
   await services.settings.updateSettings(settings);
   const tasks = { ...createTaskMocks(), history: createTaskMock() };
   const updateWidgets = jest.fn().mockResolvedValue(undefined);
   const background = createBackgroundService(services, {
-    refresh: createRefreshService(clock, tasks),
+    refresh: createRefreshService(services, tasks),
     climate: { downloadHistory: tasks.history },
     widgets: { updateWidgets },
   });
@@ -138,6 +138,30 @@ describe("a scheduled run", () => {
     expect(tasks.history.mock.lastCall?.[1].signal?.aborted).toBe(true);
   });
 
+  test("is not recorded as a success when the OS expires it before the forecasts arrive", async () => {
+    const { scheduler, tasks, services } = await createTestService();
+    tasks.forecast.mockImplementation(async () => {
+      scheduler.expireTask();
+      throw new ProviderError("forecast", "cancelled");
+    });
+
+    await advanceRun(scheduler.runTask());
+
+    expect(await services.store.read(lastRunTable.getRef({ id: "scheduler" }))).toBeNull();
+  });
+
+  test("removes a location visited once 31 days ago", async () => {
+    const { scheduler, services, adapters, clock } = await createTestService();
+    adapters.location.position = getCity("Tokyo");
+    await advanceRun(services.currentLocation.enableCurrentLocation());
+    await services.currentLocation.disableCurrentLocation();
+    clock.advanceTime(31 * DAY_MS);
+
+    await advanceRun(scheduler.runTask());
+
+    expect((await services.places.listSites()).map((site) => site.name)).not.toContain("Tokyo");
+  });
+
   test("updates the widgets last", async () => {
     const { scheduler, tasks, updateWidgets } = await createTestService();
 
@@ -203,6 +227,24 @@ describe("refreshOnOpen", () => {
 
     expect(listSiteNames(tasks.climate)).toEqual(["Paris", "Madrid"]);
   });
+
+  test.each([
+    { kind: "network", expectedCount: 3 },
+    { kind: "timeout", expectedCount: 3 },
+    { kind: "server", expectedCount: 0 },
+  ] as const)(
+    "right after failures of kind $kind, retries $expectedCount forecasts",
+    async ({ kind, expectedCount }) => {
+      const { background, tasks } = await createTestService();
+      tasks.forecast.mockRejectedValue(new ProviderError("forecast", kind));
+      await advanceRun(background.refreshOnOpen());
+      tasks.forecast.mockClear();
+
+      await advanceRun(background.refreshOnOpen());
+
+      expect(tasks.forecast).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   test("refreshes the town that the user has travelled to", async () => {
     const { background, tasks, adapters } = await createTestService({ currentLocationOn: true });

@@ -68,17 +68,19 @@ export function createBackgroundService(
   async function refreshPlaces({ trigger, skippedSteps, signal }: RunOptions): Promise<void> {
     const sites = await listSitesByPriority();
     if (sites.length === 0) return;
-    const shouldRunStep = (step: RunStep, site: Site): boolean =>
-      !signal?.aborted && !skippedSteps.includes(step) && !store.isSiteRemoved(site.id);
+    const shouldRunStep = (step: RunStep): boolean => !signal?.aborted && !skippedSteps.includes(step);
 
     await refresh.refreshSites(sites, {
       signal,
       shouldRunTask: shouldRunStep,
       // The OS can stop the run during the slow steps that follow, so the forecasts are published at once.
-      onForecastsRefreshed: () => Promise.allSettled([saveLastRun(trigger, sites), widgets.updateWidgets()]),
+      async onForecastsRefreshed() {
+        if (!signal?.aborted)
+          await Promise.allSettled([saveLastRun(trigger, sites), widgets.updateWidgets()]);
+      },
     });
     for (const site of sites) {
-      if (shouldRunStep("history", site))
+      if (shouldRunStep("history") && !store.isSiteRemoved(site.id))
         await climate.downloadHistory(site, { signal }).catch(retryInNextRun);
     }
   }
@@ -89,6 +91,7 @@ export function createBackgroundService(
     const skippedSteps = currentSettings.backgroundDownloadOn
       ? SKIPPED_WITH_DOWNLOAD_ON
       : SKIPPED_WITH_DOWNLOAD_OFF;
+    await places.removeExpiredSites().catch(retryInNextRun);
     await runWithinTimeLimit(scheduler, (signal) =>
       refreshPlaces({ trigger: "scheduler", skippedSteps, signal }),
     );
@@ -128,6 +131,7 @@ export function createBackgroundService(
     },
 
     async refreshOnOpen() {
+      refresh.resetConnectionBackoff();
       const locationUpdate = followCurrentLocation().catch(retryInNextRun);
       await clock.sleep(OTHER_PLACES_DELAY_MS);
       await Promise.allSettled([

@@ -33,7 +33,7 @@ export function createCompareService({ store, clock, openMeteo, forecast }: Core
     await store.update(comparisonChoiceRef, (stored) =>
       stored && buildSiteId(stored.location) === locationId ? null : stored,
     );
-    await store.remove(comparisonForecastTable.getRef({ id: locationId }));
+    await store.update(comparisonForecastTable.getRef({ id: locationId }), () => null);
   }
 
   // The chosen location is stored outside any site, so deleting its site would leave its name and position.

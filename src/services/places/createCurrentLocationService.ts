@@ -78,17 +78,23 @@ export function createCurrentLocationService({
     return { name, countryCode, postalCode, district };
   }
 
+  async function findOrCreateSite(position: Coordinates): Promise<Site> {
+    return findNearbySite(await places.listSites(), position) ?? createSite(position);
+  }
+
   /** A lookup that fails leaves its fields missing, so that the next update repeats it. */
-  async function resolveSite(): Promise<Site> {
-    const position = await getRoundedPosition();
-    const site = findNearbySite(await places.listSites(), position) ?? (await createSite(position));
+  async function completeSite(site: Site): Promise<Site> {
     const [zone, address] = await Promise.all([fetchMissingZone(site), fetchMissingAddress(site)]);
     return { ...site, ...zone, ...address };
   }
 
+  async function isEnabled(): Promise<boolean> {
+    return (await settings.getSettings()).currentLocationOn;
+  }
+
   function moveToSite(site: Site): Promise<void> {
     return places.runExclusive(async () => {
-      if (!(await settings.getSettings()).currentLocationOn) return;
+      if (!(await isEnabled())) return;
       await store.update(siteTable.getRef({ siteId: site.id }), () => recordVisit(site, clock.now()));
       await store.update(placeRef, (stored) =>
         stored?.siteId === site.id && stored.name === site.name
@@ -107,6 +113,14 @@ export function createCurrentLocationService({
     });
   }
 
+  // The user can turn the location off, or erase everything, while the device looks for its position.
+  async function moveToPosition(position: Coordinates): Promise<void> {
+    const site = await places.runExclusive(async () =>
+      (await isEnabled()) ? findOrCreateSite(position) : null,
+    );
+    if (site) await moveToSite(await completeSite(site));
+  }
+
   function disableCurrentLocation(): Promise<void> {
     return places.runExclusive(async () => {
       await store.remove(placeRef);
@@ -117,7 +131,7 @@ export function createCurrentLocationService({
   return {
     async enableCurrentLocation() {
       if ((await location.requestPermission()) !== "granted") throw new PlaceError("locationDenied");
-      const site = await resolveSite();
+      const site = await completeSite(await findOrCreateSite(await getRoundedPosition()));
       await settings.updateSettings({ currentLocationOn: true });
       await moveToSite(site);
       await places.selectPlace(CURRENT_LOCATION_PLACE_ID);
@@ -127,8 +141,8 @@ export function createCurrentLocationService({
 
     updateCurrentLocation: () =>
       joinOrStart(CURRENT_LOCATION_PLACE_ID, async () => {
-        if (!(await settings.getSettings()).currentLocationOn) return;
-        if ((await location.getPermission()) === "granted") await moveToSite(await resolveSite());
+        if (!(await isEnabled())) return;
+        if ((await location.getPermission()) === "granted") await moveToPosition(await getRoundedPosition());
         else await disableCurrentLocation();
       }),
   };

@@ -1,7 +1,7 @@
 import { buildSite } from "@/domain/places";
 import { MINUTE_MS } from "@/utils";
-import { createFakeClock } from "../../../dev/fakes/clock";
 import { getCity } from "../../../dev/mock-server/cities";
+import { createTestEnvironment } from "../../../tests/support/environment";
 import { createTaskMocks, listSiteNames, suspendTask } from "../../../tests/support/refreshTasks";
 import { ProviderError } from "../http";
 import { createRefreshService } from "./createRefreshService";
@@ -11,9 +11,9 @@ const [sevilla, paris] = ["Sevilla", "Paris"].map((name) =>
 );
 
 function createTestService() {
-  const clock = createFakeClock("2027-01-09T13:20:00Z");
+  const { clock, services } = createTestEnvironment();
   const tasks = createTaskMocks();
-  return { clock, tasks, refresh: createRefreshService(clock, tasks) };
+  return { clock, tasks, refresh: createRefreshService(services, tasks) };
 }
 
 afterEach(() => jest.useRealTimers());

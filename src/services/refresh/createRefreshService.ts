@@ -1,6 +1,7 @@
 import { FAILURE_BACKOFF_MS } from "@/config";
-import type { Clock, Instant, Site, Unsubscribe } from "@/types";
+import type { Instant, Site, Unsubscribe } from "@/types";
 import { createEmitter, createSingleFlight, yieldToEventLoop } from "@/utils";
+import type { CoreServices } from "../createCoreServices";
 import { isProviderError } from "../http";
 
 export type RefreshTaskName =
@@ -36,8 +37,10 @@ export interface RefreshService {
   refreshSite(site: Site, options?: RefreshOptions): Promise<void>;
   /** The first step of `refreshSite`: the forecast and its snapshots. */
   refreshSiteForecast(site: Site, options?: RefreshOptions): Promise<void>;
-  /** Runs one task, or joins its run in flight. */
+  /** Runs one task, or joins its run in flight. Does nothing for a deleted site. */
   runTask(taskName: RefreshTaskName, site: Site, options?: RefreshOptions): Promise<void>;
+  /** Ends the backoff of the tasks whose request never reached its provider. */
+  resetConnectionBackoff(): void;
   getTaskStatus(taskName: RefreshTaskName, siteId: string): TaskStatus;
   subscribe(listener: () => void): Unsubscribe;
 }
@@ -45,7 +48,7 @@ export interface RefreshService {
 const IDLE_STATUS: TaskStatus = { isRunning: false, error: null, retryAt: 0 };
 
 export function createRefreshService(
-  clock: Clock,
+  { clock, store }: Pick<CoreServices, "clock" | "store">,
   tasks: Record<RefreshTaskName, RefreshTask>,
 ): RefreshService {
   const statuses = new Map<string, TaskStatus>();
@@ -66,9 +69,16 @@ export function createRefreshService(
     return (isProviderError(error) ? error.retryAt : null) ?? clock.now() + FAILURE_BACKOFF_MS;
   }
 
+  function resetConnectionBackoff(): void {
+    for (const [key, status] of statuses) {
+      if (isProviderError(status.error, "network", "timeout")) setStatus(key, { ...status, retryAt: 0 });
+    }
+  }
+
   async function runTask(taskName: RefreshTaskName, site: Site, options: RefreshOptions = {}): Promise<void> {
     const key = buildTaskKey(taskName, site.id);
     const previous = getTaskStatus(taskName, site.id);
+    if (store.isSiteRemoved(site.id)) return;
     if (!options.isForced && clock.now() < previous.retryAt) return;
 
     await joinOrStart(key, async () => {
@@ -133,6 +143,7 @@ export function createRefreshService(
     refreshSite: (site, options) => refreshSites([site], options),
     refreshSiteForecast,
     runTask,
+    resetConnectionBackoff,
     getTaskStatus,
     subscribe: statusChanges.subscribe,
   };

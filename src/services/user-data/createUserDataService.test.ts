@@ -4,6 +4,7 @@ import { TEST_KEYS } from "../../../dev/testKeys";
 import {
   addPlace,
   createTestEnvironment,
+  listRequests,
   restartServices,
   type TestEnvironment,
 } from "../../../tests/support/environment";
@@ -62,6 +63,29 @@ describe("measureStorage", () => {
     const { sites } = await createOfflineDevice().services.userData.measureStorage();
 
     expect(sites[1]).toMatchObject({ site: { name: "Madrid" }, places: [] });
+  });
+
+  test("reports the sites at once, and then their sizes one by one", async () => {
+    const progress: boolean[][] = [];
+
+    await createOfflineDevice().services.userData.measureStorage(({ sites }) =>
+      progress.push(sites.map((site) => site.isMeasured)),
+    );
+
+    expect(progress).toEqual([
+      [false, false],
+      [true, false],
+      [true, true],
+    ]);
+  });
+
+  test("reads each value once when two measurements overlap", async () => {
+    const { userData, store } = createOfflineDevice().services;
+    const readText = jest.spyOn(store, "readText");
+
+    await Promise.all([userData.measureStorage(), userData.measureStorage()]);
+
+    expect(readText).toHaveBeenCalledTimes(storedEntries.length);
   });
 
   test("follows a value that grows after the first measurement", async () => {
@@ -163,16 +187,40 @@ describe("eraseEverything", () => {
     expect(device.adapters.documents.sharedFile).toBeNull();
   });
 
-  test("discards a forecast that arrives afterwards", async () => {
+  test("dismisses the notifications, which name the user's places", async () => {
+    const { services, adapters } = createOfflineDevice();
+
+    await services.userData.eraseEverything();
+
+    expect(adapters.notifications.dismissAllCount).toBe(1);
+  });
+
+  test("discards a position that arrives afterwards", async () => {
+    const { services, adapters } = createTestEnvironment();
+    await services.settings.updateSettings({ currentLocationOn: true });
+    adapters.location.getPosition = () => services.userData.eraseEverything().then(() => getCity("Tokyo"));
+
+    await services.currentLocation.updateCurrentLocation();
+
+    expect(await services.places.listSites()).toEqual([]);
+  });
+
+  async function eraseDuringRefresh() {
     const device = createEnvironmentWithEntries(storedEntries);
     const { userData, refresh, places } = device.services;
     const [{ site }] = await places.listPlaces();
     const { handlers } = device.mockServer;
     const handleForecast = handlers.forecast;
     handlers.forecast = (request) => userData.eraseEverything().then(() => handleForecast(request));
+    await refresh.refreshSite(site, { isForced: true });
+    return device;
+  }
 
-    await refresh.refreshSiteForecast(site, { isForced: true });
+  test("stops the remaining tasks of a refresh in flight", async () => {
+    expect(listRequests(await eraseDuringRefresh(), "airQuality")).toHaveLength(0);
+  });
 
-    expect(listSiteEntries(device, SEVILLA_SITE_ID)).toEqual([]);
+  test("discards a forecast that arrives afterwards", async () => {
+    expect(listSiteEntries(await eraseDuringRefresh(), SEVILLA_SITE_ID)).toEqual([]);
   });
 });

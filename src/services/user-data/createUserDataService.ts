@@ -18,7 +18,7 @@ import {
   type UserRecord,
 } from "./exportFile";
 import { importUserData, previewImport, type ImportPreview } from "./importUserData";
-import { createStorageMeter, type StorageUsage } from "./storageUsage";
+import { createStorageMeter, type StorageMeter } from "./storageUsage";
 import { findUserTable } from "./userTables";
 
 /** A validated file that has changed nothing yet. */
@@ -39,12 +39,12 @@ export interface UserDataService {
   /** Opens the document picker. Returns null when the user cancels, and throws a `BackupError` for a bad file. */
   pickImport(): Promise<PendingImport | null>;
   importFile(request: ImportRequest): Promise<void>;
-  measureStorage(): Promise<StorageUsage>;
+  measureStorage: StorageMeter;
   /** Removes the cache of one site, or the whole cache when `siteId` is omitted. */
   clearDownloadedData(siteId?: string): Promise<void>;
   /** Removes a site with all its records, unless a place refers to it. */
   deleteEarlierLocation(siteId: string): Promise<void>;
-  /** Removes every record, the keys in the secure store and the export file in the cache directory. */
+  /** Removes every record, the keys in the secure store, the last shared file and the delivered notifications. */
   eraseEverything(): Promise<void>;
 }
 
@@ -133,7 +133,7 @@ export function createUserDataService(
         await removeKeys(({ key }) => key !== settingsTable.getRef().key);
         await store.remove(settingsTable.getRef());
       });
-      await widgets.updateWidgets();
+      await Promise.all([notifications.dismissAll(), widgets.updateWidgets()]);
     },
   };
 }

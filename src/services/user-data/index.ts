@@ -2,4 +2,4 @@ export * from "./createUserDataService";
 export * from "./describeBackupError";
 export { MAX_IMPORT_BYTE_COUNT } from "./exportFile";
 export type { ImportPreview } from "./importUserData";
-export type { SiteUsage, Usage } from "./storageUsage";
+export type { SiteUsage, StorageUsage, Usage } from "./storageUsage";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { DatePicker, HistoryCredit } from "@/components/history";
-import { Card, Grid, TwoPaneLayout } from "@/components/ui";
+import { Card, Grid } from "@/components/ui";
 import { PastDayTile } from "@/components/useful";
 import { useLayout, useLocalization } from "@/contexts";
 import { findEarlierOccurrence } from "@/domain/climate";
@@ -19,10 +20,11 @@ export function AnyDayScreen(): ReactNode {
   return (
     <PlaceScreenLayout title={t("useful.entries.AnyDay.title")} help={help}>
       {({ site }) => (
-        <>
-          <TwoPaneLayout primary={<AnniversariesCard site={site} />} secondary={<PickerCard site={site} />} />
+        <View className="w-full max-w-[760px] gap-3 self-center">
+          <AnniversariesCard site={site} />
+          <PickerCard site={site} />
           <HistoryCredit />
-        </>
+        </View>
       )}
     </PlaceScreenLayout>
   );

@@ -64,7 +64,11 @@ const loading = {
   isLoadingState: true,
 } as const;
 const offline = { arrangeData: addPlace, devState: { isOffline: true } };
-const failing = { arrangeData: addPlace, devState: { faults: { archive: "500" } } } as const;
+const failing: Omit<Scenario, "name"> = {
+  arrangeData: addPlace,
+  devState: { faults: { archive: "500" } },
+  performSteps: (page, t) => page.getByRole("heading", { name: t("history.download.failed") }).waitFor(),
+};
 
 export const scenarios: Scenario[] = [
   buildScenario("UsefulThings", { arrangeData: arrangeTripAndComparison }),

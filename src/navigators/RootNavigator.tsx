@@ -55,31 +55,31 @@ export function RootNavigator({ overlay }: RootNavigatorProps): ReactNode {
           fullScreenGestureEnabled: false,
         }}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        <Stack.Screen name="Places" component={PlacesScreen} />
-        <Stack.Screen name="HistoryDay" component={HistoryDayScreen} />
-        <Stack.Screen name="AnnualReports" component={AnnualReportsScreen} />
-        <Stack.Screen name="Records" component={RecordsScreen} />
-        <Stack.Screen name="YearVsNormal" component={YearVsNormalScreen} />
-        <Stack.Screen name="Waves" component={WavesScreen} />
-        <Stack.Screen name="AnyDay" component={AnyDayScreen} />
-        <Stack.Screen name="TripPlanner" component={TripPlannerScreen} />
-        <Stack.Screen name="ShareSummary" component={ShareSummaryScreen} />
-        <Stack.Screen name="Reliability" component={ReliabilityScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Storage" component={StorageScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
-        <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
-        <Stack.Screen name="WarningDetail" component={WarningDetailScreen} />
-        <Stack.Screen name="WidgetSettings" component={WidgetSettingsScreen} />
-        <Stack.Screen name="AirQuality" component={AirQualityScreen} />
-        <Stack.Screen name="SkyNow" component={SkyNowScreen} />
-        <Stack.Screen name="SkyCompass" component={SkyCompassScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+        <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
+        <Stack.Screen name="HistoryDay" getComponent={() => HistoryDayScreen} />
+        <Stack.Screen name="AnnualReports" getComponent={() => AnnualReportsScreen} />
+        <Stack.Screen name="Records" getComponent={() => RecordsScreen} />
+        <Stack.Screen name="YearVsNormal" getComponent={() => YearVsNormalScreen} />
+        <Stack.Screen name="Waves" getComponent={() => WavesScreen} />
+        <Stack.Screen name="AnyDay" getComponent={() => AnyDayScreen} />
+        <Stack.Screen name="TripPlanner" getComponent={() => TripPlannerScreen} />
+        <Stack.Screen name="ShareSummary" getComponent={() => ShareSummaryScreen} />
+        <Stack.Screen name="Reliability" getComponent={() => ReliabilityScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Storage" getComponent={() => StorageScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        <Stack.Screen name="ApiKeys" getComponent={() => ApiKeysScreen} />
+        <Stack.Screen name="AlertSettings" getComponent={() => AlertSettingsScreen} />
+        <Stack.Screen name="WarningDetail" getComponent={() => WarningDetailScreen} />
+        <Stack.Screen name="WidgetSettings" getComponent={() => WidgetSettingsScreen} />
+        <Stack.Screen name="AirQuality" getComponent={() => AirQualityScreen} />
+        <Stack.Screen name="SkyNow" getComponent={() => SkyNowScreen} />
+        <Stack.Screen name="SkyCompass" getComponent={() => SkyCompassScreen} />
+        <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
       </Stack.Navigator>
       <AutoRefresh />
       {overlay}

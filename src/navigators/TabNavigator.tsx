@@ -15,11 +15,11 @@ export function TabNavigator(): ReactNode {
   useDeepLinks();
   return (
     <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Forecast" component={ForecastScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="UsefulThings" component={UsefulThingsScreen} />
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Forecast" getComponent={() => ForecastScreen} />
+      <Tab.Screen name="Map" getComponent={() => MapScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="UsefulThings" getComponent={() => UsefulThingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -52,7 +52,13 @@ async function* runWithEachStepFailing(operation: Operation, entries = storedEnt
     let stepCount = 0;
     const runStep = (step: () => Promise<void>) =>
       ++stepCount === failingStep ? Promise.reject(new Error("I/O error")) : step();
-    keyValueStore.setItem = (key, text) => runStep(() => setItem(key, text));
+    const writtenKeys = new Set<string>();
+    keyValueStore.setItem = (key, text) => {
+      // Each request updates the quota and the provider's status through the same code, so once is enough.
+      const isRepeatedBookkeeping = key.startsWith("device/") && writtenKeys.has(key);
+      writtenKeys.add(key);
+      return isRepeatedBookkeeping ? setItem(key, text) : runStep(() => setItem(key, text));
+    };
     keyValueStore.removeItem = (key) => runStep(() => removeItem(key));
 
     await Promise.allSettled([operation(device)]);

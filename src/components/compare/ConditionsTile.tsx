@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { capitalizeText, describeSkyState, joinSentences } from "@/i18n";
 import { colors, scenePalettes } from "@/theme";
 import type { Instant } from "@/types";
@@ -9,6 +9,9 @@ import { applyOpacity, getLocalDate } from "@/utils";
 import { AppText, SpokenGroup } from "../ui";
 import { WeatherIcon } from "../weather";
 import type { ComparedPlace } from "./comparedPlace";
+
+/** Below this width, a full-size icon does not fit beside the temperature. */
+const NARROW_WINDOW_WIDTH = 375;
 
 interface ConditionsTileProps {
   place: ComparedPlace;
@@ -18,6 +21,7 @@ interface ConditionsTileProps {
 /** One place's sky, temperature and local time. */
 export function ConditionsTile({ place: { name, forecast, weather }, now }: ConditionsTileProps): ReactNode {
   const { t, display, spoken, buildPhrase } = useLocalization();
+  const iconSize = useLayout().windowWidth < NARROW_WINDOW_WIDTH ? 36 : 52;
   const [skyTop, skyMiddle] = scenePalettes[weather.sceneKind].sky;
   const skyText = describeSkyState(weather.skyState, weather.isDay, t);
   const localTime = buildPhrase(
@@ -34,9 +38,9 @@ export function ConditionsTile({ place: { name, forecast, weather }, now }: Cond
       <LinearGradient colors={[skyTop, applyOpacity(skyMiddle, 0.7)]} style={StyleSheet.absoluteFill} />
       <AppText weight="semiBold" phrase={name} />
       <AppText variant="label" color={colors.primary} phrase={capitalizeText(localTime.text)} />
-      <View className="mt-2 grow flex-row flex-wrap items-end justify-between">
+      <View className="mt-2 grow flex-row flex-wrap content-end items-center justify-between">
         <AppText variant="display" phrase={display.formatTemperature(weather.tempC)} />
-        <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={52} />
+        <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={iconSize} />
       </View>
       <AppText variant="label" color={colors.primary} phrase={skyText} />
     </SpokenGroup>

@@ -21,7 +21,10 @@ export function HourlyComparisonCard({ places, today, now }: HourlyComparisonCar
   const { t } = localization;
   const [metric, setMetric] = useState<HourlyMetric>("tempC");
   const timeDifference = describeTimeDifference(places, now, localization);
-  const options = HOURLY_METRICS.map((value) => ({ value, label: t(`compare.hourly.metrics.${value}`) }));
+  const options = HOURLY_METRICS.map((value) => ({
+    value,
+    label: t(value === "precipProb" ? "common.rain" : `compare.hourly.metrics.${value}`),
+  }));
   return (
     <ChartCard
       title={t("compare.hourly.title")}

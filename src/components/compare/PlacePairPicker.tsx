@@ -6,6 +6,10 @@ import { colors } from "@/theme";
 import { AppText, Icon, IconButton, Touchable } from "../ui";
 import { SERIES_STYLES } from "./comparedPlace";
 
+/** The width of a row without its two names: margins, the swap button, and each button's dot and chevron. */
+const CONTROLS_WIDTH = 236;
+const CHARACTER_WIDTH = 8.5;
+
 interface PlacePairPickerProps {
   options: Pair<{ name: string; onPress(): void }>;
   onSwap(): void;
@@ -13,7 +17,9 @@ interface PlacePairPickerProps {
 
 export function PlacePairPicker({ options, onSwap }: PlacePairPickerProps): ReactNode {
   const { t } = useLocalization();
-  const { isCompact } = useLayout();
+  const { windowWidth, textScale } = useLayout();
+  const nameWidth = Math.max(...options.map(({ name }) => name.length)) * CHARACTER_WIDTH * textScale;
+  const isStacked = windowWidth < CONTROLS_WIDTH + 2 * nameWidth;
   const [firstButton, secondButton] = mapPair(options, ({ name, onPress }, index) => {
     const { color, isHollow } = SERIES_STYLES[index];
     return (
@@ -35,14 +41,14 @@ export function PlacePairPicker({ options, onSwap }: PlacePairPickerProps): Reac
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-2">
         {firstButton}
-        {isCompact && secondButton}
+        {isStacked && secondButton}
       </View>
       <IconButton
-        icon={isCompact ? "swap-vertical" : "swap-horizontal"}
+        icon={isStacked ? "swap-vertical" : "swap-horizontal"}
         label={t("compare.swap")}
         onPress={onSwap}
       />
-      {!isCompact && <View className="flex-1">{secondButton}</View>}
+      {!isStacked && <View className="flex-1">{secondButton}</View>}
     </View>
   );
 }

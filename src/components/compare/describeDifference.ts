@@ -15,14 +15,18 @@ export function describeTemperatureDifference(
   const roundAsDisplayed = (valueC: number): number => roundTo(convertValue("temperature", valueC), 0);
   const differenceC =
     (roundAsDisplayed(firstC) - roundAsDisplayed(secondC)) / convertValue("temperatureDifference", 1);
-  const relation = (["colder", "same", "warmer"] as const)[Math.sign(differenceC) + 1];
   return buildPhrase(({ formatTemperatureDifference }) =>
-    t(`compare.difference.${sentence}.${relation}`, {
+    t(`compare.difference.${sentence}.${getRelation(differenceC)}`, {
       first: first.name,
       second: second.name,
       difference: formatTemperatureDifference(Math.abs(differenceC)),
     }),
   );
+}
+
+function getRelation(differenceC: number): "warmer" | "colder" | "same" {
+  if (differenceC === 0) return "same";
+  return differenceC > 0 ? "warmer" : "colder";
 }
 
 export function describeComparisonPreview(

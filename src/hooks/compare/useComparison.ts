@@ -7,6 +7,7 @@ import type { Phrase } from "@/i18n";
 import { comparisonChoiceRef, comparisonForecastTable } from "@/services/compare";
 import { forecastTable } from "@/services/forecast";
 import type { NamedLocation, Place } from "@/types";
+import { usePlaces } from "../usePlaces";
 import { useRecord, useStoredQuery } from "../useStoredQuery";
 
 export interface Comparison {
@@ -20,11 +21,14 @@ export interface Comparison {
 /** Reads storage only. Returns undefined while it does, and null when no other location is chosen. */
 export function useComparison(place: Place): Comparison | null | undefined {
   const choice = useRecord(comparisonChoiceRef);
+  const savedPlace = usePlaces()?.findLast(({ siteId }) => choice && siteId === buildSiteId(choice.location));
+  // A favourite can be renamed after it was chosen.
+  const location = choice ? { ...choice.location, name: savedPlace?.name ?? choice.location.name } : null;
   const ownPlace = useComparedPlace({ ...place.site, name: place.name });
-  const otherPlace = useComparedPlace(choice?.location ?? null);
+  const otherPlace = useComparedPlace(location);
   if (!choice) return choice;
-  if (buildSiteId(choice.location) === place.siteId) return null;
-  return { ...choice, places: ownPlace && otherPlace && [ownPlace, otherPlace] };
+  if (!location || buildSiteId(location) === place.siteId) return null;
+  return { ...choice, location, places: ownPlace && otherPlace && [ownPlace, otherPlace] };
 }
 
 /** Returns the last comparison in one line, such as "9° warmer than Paris", or null without stored data. */

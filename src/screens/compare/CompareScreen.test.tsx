@@ -63,3 +63,15 @@ test("a comparison that failed loads when the user tries again", async () => {
 
   expect(await screen.findByText(/warmer than Tromsø$/)).toBeVisible();
 });
+
+test("a favourite that was renamed after it was chosen has its new name", async () => {
+  const paris = await addPlace(environment, "Paris");
+  const { compare, places } = environment.services;
+  await places.selectPlace(sevilla.id);
+  await compare.chooseLocation(paris.site);
+  await places.renamePlace(paris.id, "Office");
+
+  await renderApp(environment, { name: "Compare" });
+
+  expect(await screen.findByLabelText(/^Office: .+ Celsius\./)).toBeVisible();
+});

@@ -28,6 +28,11 @@ jest.mock("expo-notifications", () => ({
 jest.mock("expo-sensors", () => ({}));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-widgets", () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
+jest.mock("react-native-android-widget", () => ({
+  ...jest.requireActual("react-native-android-widget"),
+  getWidgetInfo: async () => [],
+}));
 jest.mock("react-native-maps", () => ({}));
 // axios chooses its transport when it loads, and the presets leave out the phone's `XMLHttpRequest`.
 jest.mock("axios", () => {

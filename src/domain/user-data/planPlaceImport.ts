@@ -11,6 +11,8 @@ export interface PlaceSet {
 interface PlaceImportPlan {
   /** Maps the id of each imported site to the id of the site that receives its records. */
   targetSiteIds: Map<string, string>;
+  /** Maps the id of each duplicate favourite to the id of the favourite that is kept. */
+  targetPlaceIds: Map<string, string>;
   /** In the imported order, after the stored favourites. */
   newFavourites: PlaceRecord[];
 }
@@ -22,6 +24,7 @@ export function planPlaceImport(stored: PlaceSet, imported: PlaceSet): PlaceImpo
   const targetSiteIds = new Map(stored.sites.map((site) => [site.id, site.id]));
   // Sites that the file keeps apart stay apart, also when an interrupted import has stored one of them.
   const adoptableSites = stored.sites.filter((site) => !importedSites.has(site.id));
+  const targetPlaceIds = new Map<string, string>();
   const newFavourites: PlaceRecord[] = [];
 
   for (const favourite of listFavourites(imported)) {
@@ -37,7 +40,10 @@ export function planPlaceImport(stored: PlaceSet, imported: PlaceSet): PlaceImpo
       findAdoptableSite(adoptableSites, favourites, site)?.id ??
       site.id;
     targetSiteIds.set(site.id, targetSiteId);
-    if (duplicate) continue;
+    if (duplicate) {
+      targetPlaceIds.set(favourite.id, duplicate.id);
+      continue;
+    }
     const nextSortIndex = (max(favourites, (place) => place.sortIndex) ?? -1) + 1;
     newFavourites.push({
       ...favourite,
@@ -50,7 +56,7 @@ export function planPlaceImport(stored: PlaceSet, imported: PlaceSet): PlaceImpo
   for (const site of imported.sites.filter(({ id }) => !targetSiteIds.has(id))) {
     targetSiteIds.set(site.id, findNearbySite(adoptableSites, site)?.id ?? site.id);
   }
-  return { targetSiteIds, newFavourites };
+  return { targetSiteIds, targetPlaceIds, newFavourites };
 }
 
 /** Lists the favourites in the user's order. */

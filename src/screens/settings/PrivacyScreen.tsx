@@ -17,6 +17,7 @@ const KEPT_DATA = [
   { name: "data", icon: "cellphone-lock", iconColor: colors.blue },
   { name: "keys", icon: "key-outline", iconColor: colors.amber },
   { name: "locations", icon: "map-marker-path", iconColor: colors.violet },
+  { name: "searches", icon: "magnify", iconColor: colors.cyan },
 ] as const;
 
 /** Services that the phone's own libraries contact, outside the app's HTTP client. */

@@ -3,6 +3,7 @@ import { CITIES } from "../../../dev/mock-server/cities";
 import { addPlace, createTestEnvironment, type TestEnvironment } from "../../../tests/support/environment";
 import { createEnvironmentWithEntries, exportText, importText } from "../../../tests/support/userData";
 import { readRows, saveRows, snapshotTable } from "../reliability";
+import { widgetConfigTable } from "../widgets/tables";
 
 async function createDevice(cityNames: string[], settings: Partial<Settings> = {}) {
   const environment = createTestEnvironment();
@@ -40,6 +41,21 @@ describe("places", () => {
     await importText(target, await exportText(await createDevice(["Sevilla", "Paris"])));
 
     expect(await listPlaceNames(target)).toEqual(["Paris", "Sevilla"]);
+  });
+
+  test("a widget of a place on both devices is linked to the stored place", async () => {
+    const [source, target] = [await createDevice(["Sevilla"]), await createDevice([])];
+    const [importedParis, storedParis] = [await addPlace(source, "Paris"), await addPlace(target, "Paris")];
+    const widgetRef = widgetConfigTable.getRef({ id: "nextDays-1" });
+    await source.services.store.write(widgetRef, {
+      kind: "nextDays",
+      widgetId: "1",
+      placeId: importedParis.id,
+    });
+
+    await importText(target, await exportText(source));
+
+    expect(await target.services.store.read(widgetRef)).toMatchObject({ placeId: storedParis.id });
   });
 
   test("the snapshots of one month from both devices are merged", async () => {

@@ -7,11 +7,13 @@ import {
   type PlaceSet,
 } from "@/domain/user-data";
 import type { Instant, PlaceRecord, Settings, Site } from "@/types";
+import type { WidgetConfig } from "@/types/widgets";
 import { isPresent, mapInTimeSlices } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
 import { CURRENT_LOCATION_PLACE_ID, placeTable, siteTable } from "../places";
 import { settingsTable } from "../settings";
 import type { Store, Table } from "../storage";
+import { widgetConfigTable } from "../widgets/tables";
 import { BackupError } from "./BackupError";
 import { listValues, type ExportFile, type UserRecord } from "./exportFile";
 import { isJsonEqual } from "./isJsonEqual";
@@ -101,12 +103,16 @@ export async function importUserData(
 async function planImport(store: Store, { records }: ExportFile): Promise<ImportPlan> {
   const stored = await readPlaceSet(store);
   const imported = { sites: listValues(records, siteTable), places: listValues(records, placeTable) };
-  const { targetSiteIds, newFavourites } = planPlaceImport(stored, imported);
+  const { targetSiteIds, targetPlaceIds, newFavourites } = planPlaceImport(stored, imported);
   if (listFavourites(stored).length + newFavourites.length > MAX_FAVOURITE_COUNT) {
     throw new BackupError("tooManyFavourites");
   }
 
   const getTargetSiteId = (siteId: string): string => targetSiteIds.get(siteId) ?? siteId;
+  const relinkWidget = (config: WidgetConfig): WidgetConfig => ({
+    ...config,
+    placeId: targetPlaceIds.get(config.placeId) ?? config.placeId,
+  });
   const currentLocation = imported.places.find(({ id }) => id === CURRENT_LOCATION_PLACE_ID);
   return {
     stored,
@@ -121,7 +127,7 @@ async function planImport(store: Store, { records }: ExportFile): Promise<Import
       .filter(({ ref }) => !PLANNED_TABLES.includes(ref.table))
       .map(({ ref, value }) => ({
         ref: ref.table.getRef({ siteId: ref.siteId && getTargetSiteId(ref.siteId), id: ref.id }),
-        value,
+        value: ref.table === widgetConfigTable ? relinkWidget(value as WidgetConfig) : value,
       })),
   };
 }

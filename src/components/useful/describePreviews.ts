@@ -9,11 +9,11 @@ import {
 } from "@/domain/climate";
 import { getTripWeek } from "@/domain/trip-planner";
 import type { Localization, Phrase } from "@/i18n";
+import { mapPhrase } from "@/i18n/mapPhrase";
 import type { TripPlan } from "@/services/trip-planner";
 import type { IsoDate } from "@/types";
 import { getYear } from "@/utils";
 import { describeDateRange } from "./describeDateRange";
-import { mapPhrase } from "./mapPhrase";
 
 export function describeRecordHigh(
   records: DateRecords,

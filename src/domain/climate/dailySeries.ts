@@ -41,6 +41,14 @@ interface SeriesYear {
   calendarIndexes: Uint16Array;
 }
 
+export function getVariableDataset(variable: DailyVariable): Dataset {
+  return DATASETS.find((dataset) => DATASET_VARIABLES[dataset].some((name) => name === variable)) ?? "core";
+}
+
+export function listVariables(series: DailySeries): DailyVariable[] {
+  return Object.keys(series.columns) as DailyVariable[];
+}
+
 export function getColumn(series: DailySeries, variable: DailyVariable): Measurement[] {
   return series.columns[variable] ?? [];
 }
@@ -73,7 +81,7 @@ export function mergeSeries(startYear: number, parts: DailySeries[]): DailySerie
   const merged: DailySeries = { startYear, columns: {} };
   for (const part of parts) {
     const offset = getRowIndex(merged, `${part.startYear}-01-01`);
-    for (const variable of Object.keys(part.columns) as DailyVariable[]) {
+    for (const variable of listVariables(part)) {
       merged.columns[variable] = mergeColumns(getColumn(merged, variable), getColumn(part, variable), offset);
     }
   }
@@ -103,6 +111,12 @@ export function listDateAcrossYears(series: DailySeries, date: IsoDate): History
     .filter(({ calendarIndexes }) => calendarIndexes.includes(getCalendarIndex(date)))
     .map(({ year }) => getHistoryDay(series, `${year}${date.slice(4)}`))
     .filter((day) => day.tMax !== null);
+}
+
+/** Removes the last days while they have no values, as after a time offline. The first day always stays. */
+export function trimMissingDays(days: HistoryDay[]): HistoryDay[] {
+  const lastIndex = days.map(({ tMax, precipMm }) => tMax !== null || precipMm !== null).lastIndexOf(true);
+  return days.slice(0, Math.max(1, lastIndex + 1));
 }
 
 export function getDailyMean({ tMax, tMin }: Pick<HistoryDay, "tMax" | "tMin">): Measurement {

@@ -1,5 +1,4 @@
-import { buildSeries } from "../../../tests/support/buildClimate";
-import { listChunks, listEssentialChunks, measureCoverage, planChunkRequest } from "./downloadPlan";
+import { listChunks, listEssentialChunks, planChunkRequest } from "./downloadPlan";
 import { computeDownloadProgress } from "./downloadProgress";
 
 const [SIXTIES] = listChunks("core", { startYear: 1965, endYear: 1965 });
@@ -26,21 +25,6 @@ test("a decade with a gap is requested again after 14 days", () => {
     startDate: "1961-01-01",
     endDate: "1970-12-31",
   });
-});
-
-test.each([
-  ["1940-01-01", { hasGaps: false, lastValueDate: "1940-12-31" }],
-  ["1940-06-01", { hasGaps: true, lastValueDate: "1940-12-31" }],
-  ["1940-12-31", { hasGaps: false, lastValueDate: "1940-12-30" }],
-])("a null on %s gives the coverage %j", (date, expectedCoverage) => {
-  const series = buildSeries({
-    startYear: 1940,
-    endDate: "1940-12-31",
-    everyDay: { precipMm: 0 },
-    days: { [date]: { precipMm: null } },
-  });
-
-  expect(measureCoverage(series)).toEqual(expectedCoverage);
 });
 
 test("history is ready only back to the first missing decade", () => {

@@ -1,17 +1,15 @@
 import { range } from "d3-array";
-import type { IsoDate, Measurement } from "@/types";
+import type { IsoDate } from "@/types";
 import { addDays, countDaysBetween, getYear } from "@/utils";
 import { FIRST_HISTORY_YEAR, NORMAL_PERIOD, type DateRange, type YearRange } from "./calendar";
-import { getRowDate, type DailySeries, type Dataset } from "./dailySeries";
+import { MAX_VARIABLE_LAG_DAYS, type Coverage } from "./coverage";
+import type { Dataset } from "./dailySeries";
 
 export const DATASET_START_YEARS: Record<Dataset, number> = {
   core: FIRST_HISTORY_YEAR,
   extended: FIRST_HISTORY_YEAR,
   stormsAndFog: 2022,
 };
-
-/** An update repeats this many stored days, because the last of them can lack a variable. */
-const UPDATE_OVERLAP_DAYS = 7;
 
 /** The provider repairs gaps later, but some are permanent, so they are not requested every day. */
 const GAP_RETRY_DAYS = 14;
@@ -22,14 +20,11 @@ export interface Chunk extends YearRange {
   dataset: Dataset;
 }
 
-export interface ChunkState {
+export interface ChunkState extends Coverage {
   /** The local date of the last request for the whole chunk. */
   downloadedDate: IsoDate;
   /** The local date of the last request of any kind. */
   updatedDate: IsoDate;
-  /** The last day with a value, or the day before the chunk when it has none. */
-  lastValueDate: IsoDate;
-  hasGaps: boolean;
 }
 
 /** The states of the stored chunks, by chunk id. */
@@ -65,6 +60,10 @@ export function getHistoryYears(today: IsoDate): YearRange {
   return { startYear: FIRST_HISTORY_YEAR, endYear: getYear(addDays(today, -1)) };
 }
 
+export function isEssentialChunk({ dataset, startYear }: Chunk): boolean {
+  return dataset === "core" && startYear >= NORMAL_PERIOD.startYear;
+}
+
 /** Lists the chunks that Today needs: the normal period, then the years since. */
 export function listEssentialChunks(today: IsoDate): Chunk[] {
   return listChunks("core", { ...getHistoryYears(today), startYear: NORMAL_PERIOD.startYear });
@@ -93,24 +92,6 @@ export function planChunkRequest(
     return { chunk, startDate, endDate, isUpdate: false };
   }
   if (state.lastValueDate >= endDate || state.updatedDate === today) return null;
-  const overlapDate = addDays(state.lastValueDate, -UPDATE_OVERLAP_DAYS);
+  const overlapDate = addDays(state.lastValueDate, -MAX_VARIABLE_LAG_DAYS);
   return { chunk, startDate: overlapDate > startDate ? overlapDate : startDate, endDate, isUpdate: true };
-}
-
-function findLastValueIndex(column: Measurement[]): number {
-  let index = column.length - 1;
-  while (index >= 0 && column[index] === null) index--;
-  return index;
-}
-
-/** A gap is a null before a column's last value. The first row is exempt: it is always null in 1940. */
-export function measureCoverage(series: DailySeries): Pick<ChunkState, "lastValueDate" | "hasGaps"> {
-  const columns = Object.values(series.columns);
-  return {
-    lastValueDate: getRowDate(series, Math.max(...columns.map(findLastValueIndex))),
-    hasGaps: columns.some((column) => {
-      const nullIndex = column.indexOf(null, 1);
-      return nullIndex !== -1 && nullIndex < findLastValueIndex(column);
-    }),
-  };
 }

@@ -1,11 +1,12 @@
 import { sum } from "d3-array";
 import type { IsoDate } from "@/types";
-import { NORMAL_PERIOD, type YearRange } from "./calendar";
+import type { YearRange } from "./calendar";
 import type { Dataset } from "./dailySeries";
 import {
   DATASET_START_YEARS,
   getHistoryYears,
   hasOverlap,
+  isEssentialChunk,
   listChunks,
   listPlannedChunks,
   type Chunk,
@@ -34,10 +35,10 @@ export function listRequiredChunks(
   today: IsoDate,
 ): Chunk[] {
   const requiredYears = { ...getHistoryYears(today), startYear: DATASET_START_YEARS[dataset], ...years };
-  return listPlannedChunks(today).filter((chunk) =>
-    chunk.dataset === "core"
-      ? chunk.startYear >= NORMAL_PERIOD.startYear || hasOverlap(chunk, requiredYears)
-      : chunk.dataset === dataset && hasOverlap(chunk, requiredYears),
+  return listPlannedChunks(today).filter(
+    (chunk) =>
+      isEssentialChunk(chunk) ||
+      (["core", dataset].includes(chunk.dataset) && hasOverlap(chunk, requiredYears)),
   );
 }
 

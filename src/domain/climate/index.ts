@@ -1,5 +1,6 @@
 export * from "./annualReport";
 export * from "./calendar";
+export * from "./coverage";
 export * from "./dailySeries";
 export * from "./downloadPlan";
 export * from "./downloadProgress";

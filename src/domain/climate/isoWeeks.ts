@@ -40,7 +40,7 @@ export function getWeekdayIndex(date: IsoDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
-/** Returns Monday to Sunday. Week 53 is 28 December to 3 January, also in a year that has only 52 weeks. */
+/** Returns Monday to Sunday, except that week 53 is 28 December to 3 January in every year. */
 export function getIsoWeekRange({ weekYear, week }: IsoWeek): DateRange {
   const fourthOfJanuary = `${weekYear}-01-04`;
   const startDate =

@@ -3,10 +3,9 @@ import type { Measurement } from "@/types";
 import { roundTo } from "@/utils";
 import { countDaysInMonth, FIRST_HISTORY_YEAR } from "./calendar";
 import {
-  DATASET_VARIABLES,
-  DATASETS,
   getColumn,
   getDailyMean,
+  getVariableDataset,
   listSeriesYears,
   type DailySeries,
   type DailyVariable,
@@ -77,7 +76,7 @@ const MONTH_INDEXES = range(12);
 
 export function getMetricDataset(metric: ClimateMetric): Dataset {
   const { variable } = METRIC_RULES[metric === "meanTemperature" ? "meanHigh" : metric];
-  return DATASETS.find((dataset) => DATASET_VARIABLES[dataset].some((name) => name === variable)) ?? "core";
+  return getVariableDataset(variable);
 }
 
 export function listDatasetMetrics(dataset: Dataset): StoredMetric[] {

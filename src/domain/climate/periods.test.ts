@@ -4,6 +4,10 @@ test("the week of 1 January 2027 starts in 2026", () => {
   expect(getPeriodRange("week", "2027-01-01")).toEqual({ startDate: "2026-12-28", endDate: "2027-01-03" });
 });
 
+test("week 53 of a leap year can start on 27 December", () => {
+  expect(getPeriodRange("week", "2004-12-27")).toEqual({ startDate: "2004-12-27", endDate: "2005-01-02" });
+});
+
 test("February of a leap year has 29 days", () => {
   expect(getPeriodRange("month", "2024-02-10")).toEqual({ startDate: "2024-02-01", endDate: "2024-02-29" });
 });

@@ -1,7 +1,7 @@
 import type { IsoDate } from "@/types";
 import { addDays, getYear, getYearMonth } from "@/utils";
 import { getMonthRange, isLeapYear, type DateRange } from "./calendar";
-import { DAYS_PER_WEEK, getIsoWeek, getIsoWeekRange } from "./isoWeeks";
+import { DAYS_PER_WEEK, getWeekdayIndex } from "./isoWeeks";
 
 export const PERIOD_KINDS = ["week", "month"] as const;
 
@@ -9,7 +9,9 @@ export type PeriodKind = (typeof PERIOD_KINDS)[number];
 
 /** Returns the ISO week or the month that contains `date`. */
 export function getPeriodRange(kind: PeriodKind, date: IsoDate): DateRange {
-  return kind === "week" ? getIsoWeekRange(getIsoWeek(date)) : getMonthRange(getYearMonth(date));
+  if (kind === "month") return getMonthRange(getYearMonth(date));
+  const startDate = addDays(date, -getWeekdayIndex(date));
+  return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
 }
 
 /** Returns the latest complete ISO week. */

@@ -30,3 +30,15 @@ test("the temperature anomaly is a running mean", () => {
 
   expect(compareYearWithNormal(days, buildNormals({ tMax: 20, tMin: 10 })).anomalyC).toEqual([4, 1]);
 });
+
+test("days that are not downloaded yet stay in the normal of the whole year", () => {
+  const days = [buildHistoryDay("2027-01-01", { precipMm: 0 }), buildHistoryDay("2027-01-02", {})];
+
+  expect(compareYearWithNormal(days, buildNormals({ precipMm: 2 })).normalPrecipMm.at(-1)).toBe(730);
+});
+
+test("the year ends with its last downloaded day", () => {
+  const days = [buildHistoryDay("2027-01-01", { precipMm: 0 }), buildHistoryDay("2027-01-02", {})];
+
+  expect(compareYearWithNormal(days, buildNormals()).endDate).toBe("2027-01-01");
+});

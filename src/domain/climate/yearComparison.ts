@@ -1,7 +1,7 @@
 import type { IsoDate, Measurement } from "@/types";
 import { getYear, roundTo } from "@/utils";
 import { listCalendarIndexes } from "./calendar";
-import type { HistoryDay } from "./dailySeries";
+import { trimMissingDays, type HistoryDay } from "./dailySeries";
 import { getDayAnomaly, type Normals } from "./normals";
 
 /** A year against normal. Each array holds one running value per day from 1 January. */
@@ -17,8 +17,12 @@ export interface YearComparison {
   anomalyC: Measurement[];
 }
 
-/** `days` is not empty and starts on 1 January. A missing day is left out of the year and its normal alike. */
-export function compareYearWithNormal(days: HistoryDay[], normals: Normals): YearComparison {
+/**
+ * `yearDays` is not empty and starts on 1 January. The comparison ends with the last day that has values.
+ * A missing day before it is left out of the year and its normal alike.
+ */
+export function compareYearWithNormal(yearDays: HistoryDay[], normals: Normals): YearComparison {
+  const days = trimMissingDays(yearDays);
   const endDate = days[days.length - 1].date;
   const year = getYear(endDate);
   const comparison: YearComparison = { year, endDate, precipMm: [], normalPrecipMm: [], anomalyC: [] };

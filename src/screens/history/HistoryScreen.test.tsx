@@ -114,3 +114,13 @@ test("a paused download continues when the quota is back", async () => {
 
   expect(await screen.findByRole("header", { name: ANOMALY_TITLE })).toBeVisible();
 });
+
+test("a past month whose last days are not downloaded is not summarised as complete", async () => {
+  const environment = await createEnvironment("refreshClimate");
+  environment.adapters.connectivity.setOnline(false);
+  environment.clock.setTime("2027-02-01T12:00:00Z");
+
+  await renderApp(environment, { name: "History" });
+
+  expect(await screen.findByRole("header", { name: /^The month / })).toHaveTextContent("The month so far");
+});

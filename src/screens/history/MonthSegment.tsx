@@ -56,7 +56,7 @@ export function MonthSegment({ site, selectedMonth, onSelectMonth }: MonthSegmen
       {history && (
         <MonthSummaryCard
           summary={history.summary}
-          isComplete={monthRange.endDate <= lastDate}
+          isComplete={monthRange.endDate <= lastDate && history.days.every((day) => day.tMax !== null)}
           onShare={() => navigation.navigate("ShareSummary", { month: yearMonth })}
         />
       )}

@@ -9,6 +9,7 @@ import {
   getPeriodRange,
   limitRange,
   PERIOD_KINDS,
+  trimMissingDays,
   type DateRange,
   type Normals,
   type PeriodKind,
@@ -127,7 +128,7 @@ function SummaryPreview({ place, range, normals }: SummaryPreviewProps): ReactNo
   }
   return (
     <ShareableImage>
-      <SummaryPoster placeName={place.name} days={days} normals={normals} />
+      <SummaryPoster placeName={place.name} days={trimMissingDays(days)} normals={normals} />
     </ShareableImage>
   );
 }

@@ -115,3 +115,15 @@ test("an image that cannot be shared says so", async () => {
 
   expect(await screen.findByText("The image couldn’t be shared. Try again.")).toBeVisible();
 });
+
+test("a shared month whose last days are not downloaded is titled with its dates", async () => {
+  const environment = await createEnvironmentAfter("refreshClimate");
+  environment.adapters.connectivity.setOnline(false);
+  environment.clock.setTime("2027-02-01T12:00:00Z");
+
+  await renderApp(environment, { name: "ShareSummary", params: { month: "2027-01" } });
+
+  expect(await screen.findByRole("image", { name: /^Sevilla/ })).toHaveAccessibleName(
+    /1 January to 8 January 2027/,
+  );
+});

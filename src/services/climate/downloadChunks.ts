@@ -1,6 +1,7 @@
 import { listEssentialChunks, planChunkRequest, type Chunk } from "@/domain/climate";
 import type { Site } from "@/types";
 import { getLocalDate, isPresent } from "@/utils";
+import { isProviderError } from "../http";
 import { siteTable } from "../places";
 import type { ClimateContext } from "./ClimateContext";
 import type { DownloadPriority } from "./createDownloadQueue";
@@ -17,6 +18,16 @@ interface Download {
 }
 
 type Step = () => Promise<void>;
+
+/** The archive can be down while the forecast host works. `dailyStep` then still adds the provisional days. */
+async function updateArchive(archiveStep: Step, dailyStep: Step): Promise<void> {
+  try {
+    await archiveStep();
+  } catch (error) {
+    if (isProviderError(error, "server", "timeout", "invalidResponse")) await dailyStep();
+    throw error;
+  }
+}
 
 /** Decides from the manifest alone, so that a download resumes after a restart and never repeats another's work. */
 async function findNextStep(
@@ -46,7 +57,12 @@ async function findNextStep(
 
   const dailyStep =
     manifest.dailyUpdateDate === today ? null : () => runDailyUpdate(context, { site, today, signal });
-  return findChunkStep(listEssentialChunks(today), true) ?? dailyStep ?? findChunkStep(chunks, false);
+  const essentialChunks = listEssentialChunks(today);
+  const essentialStep = findChunkStep(essentialChunks, true);
+  if (essentialStep && dailyStep && essentialChunks.every(({ id }) => manifest.chunks[id])) {
+    return () => updateArchive(essentialStep, dailyStep);
+  }
+  return essentialStep ?? dailyStep ?? findChunkStep(chunks, false);
 }
 
 /** Returns without waiting for the queue when nothing is due. */

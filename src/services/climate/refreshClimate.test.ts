@@ -117,3 +117,38 @@ test("a decade of nulls is a failure, and is not stored", async () => {
 
   expect(await environment.services.store.readAll(archiveTable)).toEqual([]);
 });
+
+test("yesterday is provisional while the archive is down", async () => {
+  const { services, site, clock, mockServer } = await createEnvironmentAfter("refreshClimate");
+  mockServer.controls.faults.archive = "500";
+  clock.setTime("2027-01-12T12:00:00Z");
+
+  await expect(services.climate.refreshClimate(site, {})).rejects.toMatchObject({ providerId: "archive" });
+
+  const days = await services.climate.listDays(site.id, { startDate: "2027-01-11", endDate: "2027-01-11" });
+  expect(days).toMatchObject([{ isProvisional: true, tMax: expect.any(Number) }]);
+});
+
+test("the first day of a new decade is provisional", async () => {
+  const { services, site, clock } = await createEnvironmentAfter("refreshClimate");
+  clock.setTime("2031-01-02T12:00:00Z");
+
+  await services.climate.refreshClimate(site, {});
+
+  const days = await services.climate.listDays(site.id, { startDate: "2031-01-01", endDate: "2031-01-01" });
+  expect(days).toMatchObject([{ isProvisional: true, tMax: expect.any(Number) }]);
+});
+
+test("this year's accumulation gains the days of an archive that recovers on the same day", async () => {
+  const { services, site, clock, mockServer } = await createEnvironmentAfter("refreshClimate");
+  clock.setTime("2027-06-01T12:00:00Z");
+  mockServer.controls.faults.archive = "500";
+  await Promise.allSettled([services.climate.refreshClimate(site, {})]);
+  const duringOutage = await services.climate.getCurrentYear(site.id);
+  mockServer.controls.faults.archive = undefined;
+
+  await services.climate.refreshClimate(site, {});
+
+  const afterOutage = await services.climate.getCurrentYear(site.id);
+  expect(afterOutage.precipMm.at(-1)).toBeGreaterThan(duringOutage.precipMm.at(-1));
+});

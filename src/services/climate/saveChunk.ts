@@ -3,6 +3,7 @@ import {
   computeYearTotals,
   getHistoryYears,
   hasOverlap,
+  isEssentialChunk,
   listChunks,
   listDatasetMetrics,
   measureCoverage,
@@ -41,10 +42,14 @@ export async function saveChunk(context: ClimateContext, download: ChunkDownload
   );
   if (chunk.dataset === "core") await updateSummary(context, download, series);
 
-  await repository.updateManifest(siteId, ({ chunks }) => {
+  await repository.updateManifest(siteId, ({ chunks, dailyUpdateDate }) => {
     const downloadedDate = (isUpdate && chunks[chunk.id]?.downloadedDate) || today;
     const state = { ...measureCoverage(series), downloadedDate, updatedDate: today };
-    return { chunks: { ...chunks, [chunk.id]: state } };
+    return {
+      chunks: { ...chunks, [chunk.id]: state },
+      // The daily update is computed from the essential chunks, so a change to one makes it due again.
+      dailyUpdateDate: isEssentialChunk(chunk) ? null : dailyUpdateDate,
+    };
   });
 }
 

@@ -1,6 +1,8 @@
 import { range } from "d3-array";
+import { yieldToEventLoop } from "@/utils";
 import { buildSeries } from "../../../tests/support/buildClimate";
 import { addPlace, createTestEnvironment, restartServices } from "../../../tests/support/environment";
+import { searchPlaces } from "../places";
 import { tripNormalsRef, tripPlanRef } from "./tables";
 
 const LISBON = { name: "Lisboa", lat: 38.7251, lon: -9.1498, elevationM: 68, timezone: "Europe/Lisbon" };
@@ -49,4 +51,35 @@ test("a saved place leaves no week normals that would outlive it", async () => {
   await environment.services.tripPlanner.loadWeekNormals(site);
 
   expect(await environment.services.store.read(tripNormalsRef)).toBeNull();
+});
+
+test.each([
+  ["Madrid", undefined],
+  ["Sevilla", "Madrid"],
+])("after %s is deleted, a trip to Madrid has the destination %s", async (deletedName, expectedName) => {
+  const environment = createTestEnvironment();
+  const { tripPlanner, places, store } = environment.services;
+  const placesByName = {
+    Madrid: await addPlace(environment, "Madrid"),
+    Sevilla: await addPlace(environment, "Sevilla"),
+  };
+  await tripPlanner.chooseDestination(placesByName.Madrid.site);
+
+  await places.deletePlace(placesByName[deletedName].id);
+  await yieldToEventLoop();
+
+  expect((await store.read(tripPlanRef)).destination?.name).toBe(expectedName);
+});
+
+test("deleting a place deletes the week normals from before it was saved", async () => {
+  const environment = createEnvironmentWithoutDownloads();
+  const { tripPlanner, places, store, http } = environment.services;
+  const [searchResult] = await searchPlaces(http, "Madrid", "en");
+  await tripPlanner.loadWeekNormals(searchResult);
+  const place = await addPlace(environment, "Madrid");
+
+  await places.deletePlace(place.id);
+  await yieldToEventLoop();
+
+  expect(await store.read(tripNormalsRef)).toEqual([]);
 });

@@ -1,28 +1,20 @@
-import { computeWeekNormal, WEEK_COUNT, type DailySeries, type WeekNormal } from "@/domain/climate";
+import { range } from "d3-array";
+import { computeWeekNormal, WEEK_COUNT, type WeekNormal } from "@/domain/climate";
 import { buildSiteId } from "@/domain/places";
 import type { NamedLocation, WeatherLocation } from "@/types";
-import { roundCoordinates, yieldToEventLoop } from "@/utils";
+import { mapInTimeSlices, roundCoordinates } from "@/utils";
 import type { ClimateService } from "../climate";
 import type { CoreServices } from "../createCoreServices";
+import { subscribeToSiteRemovals } from "../places/subscribeToSiteRemovals";
 import { tripNormalsRef, tripPlanRef, type TripPlan } from "./tables";
 
 const MAX_STORED_DESTINATION_COUNT = 5;
-const WEEKS_PER_TASK = 9;
 
 export interface TripPlannerService {
   chooseDestination(destination: NamedLocation): Promise<void>;
   chooseWeek(week: number): Promise<void>;
   /** Returns the normals of weeks 1 to 53. `location` does not have to be a saved place. */
   loadWeekNormals(location: WeatherLocation, signal?: AbortSignal): Promise<WeekNormal[]>;
-}
-
-async function computeWeekNormals(series: DailySeries): Promise<WeekNormal[]> {
-  const weeks: WeekNormal[] = [];
-  while (weeks.length < WEEK_COUNT) {
-    if (weeks.length % WEEKS_PER_TASK === 0) await yieldToEventLoop();
-    weeks.push(computeWeekNormal(series, weeks.length + 1));
-  }
-  return weeks;
 }
 
 export function createTripPlannerService(
@@ -32,6 +24,18 @@ export function createTripPlannerService(
   function updatePlan(patch: Partial<TripPlan>): Promise<void> {
     return store.update(tripPlanRef, (stored) => ({ destination: null, week: null, ...stored, ...patch }));
   }
+
+  async function removeDestination(siteId: string): Promise<void> {
+    await store.update(tripPlanRef, (plan) =>
+      plan?.destination && buildSiteId(plan.destination) === siteId ? { ...plan, destination: null } : plan,
+    );
+    await store.update(
+      tripNormalsRef,
+      (entries) => entries && entries.filter(({ locationId }) => locationId !== siteId),
+    );
+  }
+
+  subscribeToSiteRemovals(store, removeDestination);
 
   return {
     chooseDestination: (destination) =>
@@ -44,7 +48,10 @@ export function createTripPlannerService(
       const stored = (await store.read(tripNormalsRef))?.find((entry) => entry.locationId === locationId);
       if (stored) return stored.weeks;
 
-      const weeks = await computeWeekNormals(await climate.loadNormalPeriod(location, signal));
+      const series = await climate.loadNormalPeriod(location, signal);
+      const weeks = await mapInTimeSlices(range(1, WEEK_COUNT + 1), (week) =>
+        computeWeekNormal(series, week),
+      );
       // A saved place has its own archive, which is deleted with it.
       const isSavedPlace = (await places.listPlaces()).some((place) => place.siteId === locationId);
       if (!isSavedPlace) {

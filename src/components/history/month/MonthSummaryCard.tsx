@@ -8,7 +8,7 @@ import { formatAnomaly } from "../describeHistory";
 
 interface MonthSummaryCardProps {
   summary: PeriodSummary;
-  /** False while the month is still running. */
+  /** False while the month is still running or lacks a day. */
   isComplete: boolean;
   onShare(): void;
 }

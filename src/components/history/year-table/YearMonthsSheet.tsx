@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
 import { getMonthIndex, type MetricYear } from "@/domain/climate";
+import { mapPhrase } from "@/i18n/mapPhrase";
 import type { IsoDate } from "@/types";
 import { AppText, Sheet } from "../../ui";
 import { MonthPicker } from "../pickers/MonthPicker";
@@ -39,10 +40,7 @@ export function YearMonthsSheet({
         <AppText
           variant="secondary"
           className="-mt-2"
-          phrase={{
-            text: t("history.table.wholeYear", { value: total.text }),
-            spoken: t("history.table.wholeYear", { value: total.spoken }),
-          }}
+          phrase={mapPhrase(total, (value) => t("history.table.wholeYear", { value }))}
         />
       )}
       <MonthPicker

@@ -1,10 +1,10 @@
 import { getTrendValue, NORMAL_PERIOD, type AnnualReport, type AnnualValue } from "@/domain/climate";
 import { convertToPhrase, joinSentences, type Localization, type Phrase } from "@/i18n";
+import { mapPhrase } from "@/i18n/mapPhrase";
 import { colors } from "@/theme";
 import type { Measurement } from "@/types";
 import type { BarSeries, ChartModel } from "../../charts";
 import { formatTick, listYearTicks } from "../chartAxes";
-import { mapPhrase } from "../mapPhrase";
 import { convertAmount, describeAnnualValue, type AnnualUnit } from "./annualUnits";
 import { describeTrend } from "./describeTrend";
 

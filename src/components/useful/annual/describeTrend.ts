@@ -1,6 +1,6 @@
 import { computeTotalChange, hasNeverOccurred, type AnnualReport } from "@/domain/climate";
 import { convertToPhrase, type Localization, type Phrase } from "@/i18n";
-import { mapPhrase } from "../mapPhrase";
+import { mapPhrase } from "@/i18n/mapPhrase";
 import { describeChangeSize, type AnnualUnit } from "./annualUnits";
 
 /** Returns "0.17° warmer each decade". */

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useLocalization } from "@/contexts";
 import type { TripWeek } from "@/domain/trip-planner";
+import { mapPhrase } from "@/i18n/mapPhrase";
 import { PeriodStepper } from "../../history";
 import { Card } from "../../ui";
 import { describeDateRange } from "../describeDateRange";
-import { mapPhrase } from "../mapPhrase";
 import { WeekPickerSheet } from "./WeekPickerSheet";
 
 interface TripWeekStepperProps {

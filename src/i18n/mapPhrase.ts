@@ -1,4 +1,4 @@
-import type { Phrase } from "@/i18n";
+import type { Phrase } from "./createLocalization";
 
 /** Puts both forms of `phrase` into the same sentence. */
 export function mapPhrase({ text, spoken }: Phrase, buildText: (part: string) => string): Phrase {

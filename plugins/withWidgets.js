@@ -1,6 +1,8 @@
 const { withPlugins } = require("expo/config-plugins");
 const { withAndroidWidgets } = require("./widgets/withAndroidWidgets");
 const { withIosWidgets } = require("./widgets/withIosWidgets");
+const { withoutWidgetBackup } = require("./widgets/withoutWidgetBackup");
+const { withPrivateWidgetImages } = require("./widgets/withPrivateWidgetImages");
 
 module.exports = function withWidgets(config) {
   // The widget pickers of both systems show the names that the app's own catalogues have.
@@ -13,5 +15,7 @@ module.exports = function withWidgets(config) {
   return withPlugins(config, [
     [withAndroidWidgets, catalogues],
     [withIosWidgets, catalogues],
+    withPrivateWidgetImages,
+    withoutWidgetBackup,
   ]);
 };

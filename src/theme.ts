@@ -28,8 +28,6 @@ export const colors = {
   maroon: "#C2456B",
 } as const;
 
-export type ColorName = keyof typeof colors;
-
 export const radii = { control: 14, card: 20, glass: 24 } as const;
 
 export const spacing = {

@@ -34,6 +34,21 @@ export function checkAndroidProject(projectDirectory: string): void {
   const [application] = listElements(manifest, "manifest", "application");
 
   assert.deepEqual(listMergedPermissions(manifest), EXPECTED_PERMISSIONS);
+  assert.deepEqual(
+    listElements(application, "provider").map((provider) => [provider["@name"], provider["@node"]]),
+    [
+      ["com.reactnativeandroidwidget.RNWidgetImageProvider", "remove"],
+      ["app.verimeteo.widgetimages.WidgetImageProvider", undefined],
+    ],
+  );
+  assert(
+    existsSync(
+      path.join(
+        projectDirectory,
+        "android/app/src/main/java/app/verimeteo/widgetimages/WidgetImageProvider.java",
+      ),
+    ),
+  );
   assert.equal(application["@allowBackup"], "false", "allowBackup must be false");
   assert.equal(application["@dataExtractionRules"], "@xml/secure_store_data_extraction_rules");
   assert.match(

@@ -25,6 +25,10 @@ export function checkIosProject(projectDirectory: string): void {
   assert.deepEqual(infoPlist.UIBackgroundModes, ["processing"]);
   assert.deepEqual(infoPlist.UISupportedInterfaceOrientations, ["UIInterfaceOrientationPortrait"]);
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, true, "AsyncStorage must be excluded from backup");
+  assert.match(
+    readFileSync(path.join(appDirectory, "AppDelegate.swift"), "utf8"),
+    /isExcludedFromBackup = true/,
+  );
   assert(!("aps-environment" in entitlements), "The entitlements must not include aps-environment");
 
   for (const language of LANGUAGES) {

@@ -21,14 +21,14 @@ export function AirQualityCard({ place }: AirQualityCardProps): ReactNode {
 
   if (!airQuality) {
     return (
-      <Card title={t("airQuality.title")}>
+      <Card isStretched title={t("airQuality.title")}>
         <AppText variant="secondary">{error ? describeError(error, t) : t("airQuality.empty")}</AppText>
         <Button variant="secondary" label={t("common.retry")} onPress={retryTask} />
       </Card>
     );
   }
   return (
-    <Card title={t("airQuality.title")} onOpen={() => navigation.navigate("AirQuality")}>
+    <Card isStretched title={t("airQuality.title")} onOpen={() => navigation.navigate("AirQuality")}>
       <AirQualitySummary conditions={airQuality.conditions} pollen={airQuality.pollen} />
     </Card>
   );

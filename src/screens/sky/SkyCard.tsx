@@ -27,7 +27,7 @@ export function SkyCard({ place: { site } }: SkyCardProps): ReactNode {
       })
     : undefined;
   return (
-    <Card title={t("sky.title")} onOpen={() => navigation.navigate("SkyNow")}>
+    <Card isStretched title={t("sky.title")} onOpen={() => navigation.navigate("SkyNow")}>
       <MoonSummary phase={computeMoonPhase(site, now)} discSize={44} detail={detail} />
     </Card>
   );

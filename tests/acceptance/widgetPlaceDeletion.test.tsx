@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor } from "@testing-library/react-nativ
 import { AppRegistry, AppState, Platform } from "react-native";
 import { AndroidWidget } from "react-native-android-widget/lib/commonjs/AndroidWidget";
 import { widgetConfigTable } from "@/services/widgets";
+import { MINUTE_MS } from "@/utils";
 import { AppProviders } from "../../App";
 import { registerWidgets } from "../../registerWidgets";
 import { createWidgetAdapter } from "../../widget";
@@ -99,6 +100,15 @@ if (Platform.OS === "ios") {
       "Paris",
       "Choose a place",
     ]);
+  });
+
+  test("an update that changes nothing reloads no timeline", async () => {
+    mockIosWidgets.clear();
+    environment.clock.advanceTime(MINUTE_MS);
+
+    await environment.services.widgets.updateWidgets();
+
+    expect([...mockIosWidgets.keys()]).toEqual([]);
   });
 } else {
   test("the configuration screen draws the chosen place before it finishes", async () => {

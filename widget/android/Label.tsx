@@ -17,6 +17,7 @@ interface LabelProps {
   color?: WidgetColor;
   /** What happens to text that is too wide. With `shrink` and `wrap` the label is as wide as its parent. */
   overflow?: "truncate" | "shrink" | "wrap";
+  textAlign?: TextWidgetStyle["textAlign"];
   style?: TextWidgetStyle;
 }
 
@@ -26,6 +27,7 @@ export function Label({
   weight = "regular",
   color = colors.primary,
   overflow = "truncate",
+  textAlign,
   style,
 }: LabelProps): ReactNode {
   const overflowStyle: TextWidgetStyle =
@@ -44,6 +46,7 @@ export function Label({
         fontFamily: fonts[weight],
         fontSize: size,
         color,
+        textAlign,
         marginTop: -size * TOP_TRIM_EM,
         marginBottom: -size * BOTTOM_TRIM_EM,
         ...overflowStyle,

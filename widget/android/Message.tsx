@@ -18,7 +18,6 @@ const SYMBOL_PATHS: Record<MessageContent["state"], string> = {
 };
 
 export function Message({ content, area: { scale } }: ContentProps<MessageContent>): ReactNode {
-  const centredStyle = { textAlign: "center" } as const;
   return (
     <FlexWidget
       style={{
@@ -34,19 +33,13 @@ export function Message({ content, area: { scale } }: ContentProps<MessageConten
         height={BADGE_SIZE * scale}
         elements={[`<g transform="scale(${scale})">${drawBadge(content)}</g>`]}
       />
-      <Label
-        text={content.title}
-        size={13.5 * scale}
-        weight="semiBold"
-        overflow="wrap"
-        style={centredStyle}
-      />
+      <Label text={content.title} size={13.5 * scale} weight="semiBold" overflow="wrap" textAlign="center" />
       <Label
         text={content.detail}
         size={11.5 * scale}
         color={colors.secondary}
         overflow="shrink"
-        style={centredStyle}
+        textAlign="center"
       />
     </FlexWidget>
   );

@@ -26,7 +26,7 @@ function RecordRows({ content, area: { scale } }: ContentProps<OnThisDayContent>
               weight="medium"
               color={color}
               overflow="shrink"
-              style={{ textAlign: "right" }}
+              textAlign="right"
             />
           </Cell>
         </Row>
@@ -36,7 +36,6 @@ function RecordRows({ content, area: { scale } }: ContentProps<OnThisDayContent>
 }
 
 function RecordTiles({ content, area: { scale } }: ContentProps<OnThisDayContent>): ReactNode {
-  const centredStyle = { textAlign: "center" } as const;
   return (
     <Row style={{ height: "match_parent", paddingTop: 8 * scale, flexGap: 6 * scale }}>
       {content.records.map(({ label, year, value, color }) => (
@@ -57,7 +56,7 @@ function RecordTiles({ content, area: { scale } }: ContentProps<OnThisDayContent
             size={11.5 * scale}
             color={colors.secondary}
             overflow="shrink"
-            style={centredStyle}
+            textAlign="center"
           />
           <Label
             text={value}
@@ -65,7 +64,7 @@ function RecordTiles({ content, area: { scale } }: ContentProps<OnThisDayContent
             weight="medium"
             color={color}
             overflow="shrink"
-            style={centredStyle}
+            textAlign="center"
           />
           <Label text={year} size={13 * scale} />
         </Cell>

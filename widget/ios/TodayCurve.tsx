@@ -1,4 +1,4 @@
-import { Circle, HStack, RoundedRectangle, Spacer, VStack, ZStack } from "@expo/ui/swift-ui";
+import { Circle, HStack, Rectangle, RoundedRectangle, VStack, ZStack } from "@expo/ui/swift-ui";
 import { fixedSize, foregroundStyle, frame, offset, opacity } from "@expo/ui/swift-ui/modifiers";
 import type { ReactElement, ReactNode } from "react";
 import type { HourLabel, TodayCurveContent } from "@/types/widgetViewModels";
@@ -12,18 +12,23 @@ export function TodayCurve({ content, size, parts }: ContentProps<TodayCurveCont
   const plotHeight = 80;
   const points = temperatureLevels.map((level, hourIndex) => ({ x: String(hourIndex), y: level }));
 
+  function renderColumn(key: string, mark: ReactNode): ReactElement {
+    if (!mark) return <Rectangle key={key} modifiers={[opacity(0)]} />;
+    return (
+      <ZStack
+        key={key}
+        modifiers={[frame({ minWidth: 0, maxWidth: Infinity, maxHeight: Infinity, alignment: "bottom" })]}
+      >
+        {mark}
+      </ZStack>
+    );
+  }
+
   /** A layout is not told its width, so marks line up with the plot in one column of equal width per hour. */
   function renderColumns(height: number, renderMark: (hourIndex: number) => ReactNode): ReactElement {
     return (
       <HStack spacing={0} modifiers={[frame({ height })]}>
-        {points.map((point, hourIndex) => (
-          <ZStack
-            key={point.x}
-            modifiers={[frame({ minWidth: 0, maxWidth: Infinity, maxHeight: Infinity, alignment: "bottom" })]}
-          >
-            {renderMark(hourIndex) || <Spacer minLength={0} />}
-          </ZStack>
-        ))}
+        {points.map((point, hourIndex) => renderColumn(point.x, renderMark(hourIndex)))}
       </HStack>
     );
   }

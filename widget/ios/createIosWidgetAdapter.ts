@@ -1,6 +1,7 @@
 import { sort } from "d3-array";
 import { createWidget, type WidgetTimelineEntry } from "expo-widgets";
 import type { WidgetAdapter, WidgetTimeline } from "@/types/adapters/widgets";
+import type { WidgetKind } from "@/types/widgets";
 import definitions from "@/config/widgets.json";
 import { composeLayout } from "./composeLayout";
 import type { SlotProps } from "./types";
@@ -19,7 +20,14 @@ function mergeTimelines(timelines: WidgetTimeline[]): WidgetTimelineEntry<SlotPr
   return [...propsByTime].map(([time, props]) => ({ date: new Date(time), props }));
 }
 
+/** Leaves out the date of the first entry, which is always the present. */
+function serializeTimeline([firstEntry, ...laterEntries]: WidgetTimelineEntry<SlotProps>[]): string {
+  return JSON.stringify([firstEntry.props, laterEntries]);
+}
+
 export function createIosWidgetAdapter(): WidgetAdapter {
+  const lastTimelines = new Map<WidgetKind, string>();
+
   return {
     platform: "ios",
 
@@ -27,9 +35,13 @@ export function createIosWidgetAdapter(): WidgetAdapter {
       definitions.slotIds.map((widgetId, index) => ({ kind, widgetId, slotNumber: index + 1 })),
 
     async drawWidgets(kind, timelines) {
+      const entries = mergeTimelines(timelines);
+      const serializedTimeline = serializeTimeline(entries);
+      // `updateTimeline` always reloads the widgets, and iOS grants only about 40 to 70 background reloads a day.
+      if (serializedTimeline === lastTimelines.get(kind)) return;
       // `createWidget` writes the layout to shared storage, so it runs here instead of during start-up.
-      const widget = createWidget(definitions.widgets[kind].name, composeLayout(kind));
-      widget.updateTimeline(mergeTimelines(timelines));
+      createWidget(definitions.widgets[kind].name, composeLayout(kind)).updateTimeline(entries);
+      lastTimelines.set(kind, serializedTimeline);
     },
   };
 }

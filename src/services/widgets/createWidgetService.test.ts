@@ -6,6 +6,7 @@ import {
   addPlace,
   createTestEnvironment,
   restartServices,
+  suspendBulkProviders,
   type TestEnvironment,
 } from "../../../tests/support/environment";
 import { widgetConfigTable } from "./tables";
@@ -51,6 +52,18 @@ describe("links", () => {
       "Sevilla",
       "Paris",
     ]);
+  });
+
+  test("a widget is drawn again once the forecast of its new place is downloaded", async () => {
+    const { environment, services, widget, paris } = await arrangeWidget();
+    environment.adapters.connectivity.setOnline(true);
+    suspendBulkProviders(environment);
+
+    await services.widgets.linkWidget(widget, paris);
+    await services.refresh.refreshSiteForecast(paris.site);
+    await yieldToEventLoop();
+
+    expect(getViewModel(environment, widget).content.type).toBe("nextDays");
   });
 
   test("deleting a place removes its links and no others", async () => {

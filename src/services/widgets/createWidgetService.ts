@@ -64,7 +64,10 @@ export function createWidgetService(core: CoreServices, { climate, refresh }: De
 
   /** Never rejects: the widget shows what is missing, and the next refresh repeats the download. */
   async function downloadData(kind: WidgetKind, site: Site): Promise<void> {
+    await refresh.runTask("forecast", site);
     await Promise.allSettled([
+      // Android pauses timers when the configuration activity closes, so `startWidgetUpdates` would not redraw.
+      updateWidgets([kind]),
       refresh.refreshSite(site),
       kind === "onThisDay" && climate.downloadHistory(site, { requirement: {} }),
     ]);

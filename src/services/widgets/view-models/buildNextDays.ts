@@ -2,7 +2,7 @@ import { getWeatherIconName, listDayOutlooks, listUpcomingDays } from "@/domain/
 import { capitalizeText, joinSentences } from "@/i18n";
 import { describeDay } from "@/i18n/describeForecast";
 import type { WidgetViewModel } from "@/types/widgetViewModels";
-import { buildForecastHeader, describeAge } from "./forecastParts";
+import { buildUpdateTimeHeaders, describeAge } from "./forecastParts";
 import { buildDefaults, type ViewModelContext } from "./sharedParts";
 
 const DAY_COUNT = 6;
@@ -29,11 +29,6 @@ export function buildNextDays(context: ViewModelContext): WidgetViewModel | null
   }));
   const dayLines = days.map(({ name, high, low }) => `${name} ${high} / ${low}`);
   const age = describeAge(forecast, context);
-  const header = buildForecastHeader(
-    place.name,
-    display.formatTime(forecast.fetchedAt, forecast.timezone),
-    age,
-  );
 
   return {
     ...buildDefaults(context),
@@ -42,7 +37,7 @@ export function buildNextDays(context: ViewModelContext): WidgetViewModel | null
       age?.spoken,
       ...outlooks.map((day) => describeDay(day, localization)),
     ]),
-    headers: { small: header, medium: header },
+    headers: buildUpdateTimeHeaders(forecast, context),
     content: { type: "nextDays", days },
     lockScreen: { title: place.name, lines: age ? [dayLines[0], age.text] : dayLines.slice(0, 2) },
   };

@@ -1,7 +1,6 @@
 import { maxIndex, minIndex } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import {
-  findHour,
   findToday,
   getPresentWeather,
   getSkyState,
@@ -12,7 +11,7 @@ import {
 import { describeSkyState, joinSentences, type Localization, type Phrase } from "@/i18n";
 import type { Forecast, ForecastDay, ForecastHour } from "@/types";
 import type { HourLabel, WidgetViewModel } from "@/types/widgetViewModels";
-import { getLocalDate, getLocalHour } from "@/utils";
+import { getLocalDate, getLocalHour, HOUR_MS, isPresent } from "@/utils";
 import {
   buildForecastHeader,
   describeAge,
@@ -42,7 +41,6 @@ export function buildTodayCurve(context: ViewModelContext): WidgetViewModel | nu
   if (!temperaturesC) return null;
 
   const today = findToday(forecast, now);
-  const currentHour = findHour(forecast, now);
   const temperature = display.formatTemperature(present.tempC);
   const highAndLow = describeHighAndLow(today, localization);
   const nextRain = describeNextRain(forecast, context);
@@ -67,7 +65,7 @@ export function buildTodayCurve(context: ViewModelContext): WidgetViewModel | nu
       type: "todayCurve",
       temperatureLevels: computeTemperatureLevels(temperaturesC),
       rainLevels: hours.map(computeRainLevel),
-      currentHourIndex: hours.findIndex((hour) => hour === currentHour),
+      currentHourIndex: hours.findIndex(({ time }) => now < time + HOUR_MS),
       temperatureLabels: buildTemperatureLabels(temperaturesC, today, localization),
       timeLabels: buildTimeLabels(hours, forecast.timezone, localization),
     },
@@ -75,9 +73,9 @@ export function buildTodayCurve(context: ViewModelContext): WidgetViewModel | nu
   };
 }
 
-/** Bridges missing hours between known ones. Returns null when the first or the last hour is missing. */
+/** Returns null when the first or the last hour is missing. */
 function interpolateTemperatures(hours: ForecastHour[]): number[] | null {
-  if (hours[0].tempC === null || hours[hours.length - 1].tempC === null) return null;
+  if (!isPresent(hours.at(0)?.tempC) || !isPresent(hours.at(-1)?.tempC)) return null;
   const knownHours = hours.flatMap(({ time, tempC }) => (tempC === null ? [] : { time, tempC }));
   const getTemperature = scaleLinear(
     knownHours.map((hour) => hour.time),

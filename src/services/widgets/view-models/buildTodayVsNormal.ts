@@ -8,7 +8,7 @@ import type { ForecastDay } from "@/types";
 import type { LockScreenContent, TemperatureRange, WidgetViewModel } from "@/types/widgetViewModels";
 import { isPresent } from "@/utils";
 import {
-  buildForecastHeader,
+  buildUpdateTimeHeaders,
   describeAge,
   describeHighAndLow,
   describePresentWeather,
@@ -34,11 +34,6 @@ export function buildTodayVsNormal(context: ViewModelContext): WidgetViewModel |
   const temperature = display.formatTemperature(present.tempC);
   const highAndLow = describeHighAndLow(today, localization);
   const age = describeAge(forecast, context);
-  const header = buildForecastHeader(
-    place.name,
-    display.formatTime(forecast.fetchedAt, forecast.timezone),
-    age,
-  );
 
   return {
     ...buildDefaults(context),
@@ -50,7 +45,7 @@ export function buildTodayVsNormal(context: ViewModelContext): WidgetViewModel |
       highAndLow.spoken,
       age?.spoken,
     ]),
-    headers: { small: header, medium: header },
+    headers: buildUpdateTimeHeaders(forecast, context),
     content: {
       type: "todayVsNormal",
       temperature,

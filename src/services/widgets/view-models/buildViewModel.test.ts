@@ -106,7 +106,14 @@ describe("today's curve", () => {
     expect(content.temperatureLevels).toHaveLength(25);
   });
 
-  test("bridges a missing hour instead of drawing it as 0", () => {
+  test("marks the first hour just after midnight when DST has moved the hours by 30 minutes", () => {
+    const data = { forecast: buildForecast({ startDate: "2027-10-02", timezone: "Australia/Lord_Howe" }) };
+    const now = Date.parse("2027-10-04T00:10+11:00");
+
+    expect(buildExampleViewModel("todayCurve", { data, now }).content.currentHourIndex).toBe(0);
+  });
+
+  test("interpolates a missing hour instead of drawing it as 0", () => {
     const { temperatureLevels } = buildCurve((hour) => ({ tempC: hour === 10 ? null : 15 })).content;
 
     expect(temperatureLevels[10]).toBe(temperatureLevels[9]);

@@ -26,6 +26,16 @@ export function buildForecastHeader(title: string, caption: string, age: Phrase 
   return { title, caption, ...ageCaption, truncatedText: "title" };
 }
 
+/** Builds the headers that show the place and the time of the last download. */
+export function buildUpdateTimeHeaders(
+  forecast: Forecast,
+  context: ViewModelContext,
+): WidgetViewModel["headers"] {
+  const updateTime = context.localization.display.formatTime(forecast.fetchedAt, forecast.timezone);
+  const header = buildForecastHeader(context.data.place.name, updateTime, describeAge(forecast, context));
+  return { small: header, medium: header };
+}
+
 export function getSkyPalette(sceneKind: SceneKind): WidgetViewModel["palette"] {
   const [top, middle] = scenePalettes[sceneKind].sky;
   return {

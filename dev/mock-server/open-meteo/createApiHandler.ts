@@ -31,6 +31,17 @@ export function formatTimeLabel(time: Instant, { utcOffsetMs }: QueryLocation): 
   return new Date(time + utcOffsetMs).toISOString().slice(0, 16);
 }
 
+const dateLabelsByDayIndex = new Map<number, string>();
+
+/** Every history repeats the same 32,000 dates, and formatting one costs as much as simulating its day. */
+function formatDateLabel(dayIndex: number): string {
+  const cachedLabel = dateLabelsByDayIndex.get(dayIndex);
+  if (cachedLabel) return cachedLabel;
+  const label = getUtcDate(dayIndex * DAY_MS);
+  dateLabelsByDayIndex.set(dayIndex, label);
+  return label;
+}
+
 /** Implements what Open-Meteo's APIs share: parameters, errors, weights and the columnar response. */
 export function createApiHandler(api: MockApi, quota: Quota): MockHandler {
   return (request) => {
@@ -121,8 +132,6 @@ function buildBody(api: MockApi, request: MockRequest, location: QueryLocation, 
         range(start - location.utcOffsetMs, end - location.utcOffsetMs, HOUR_MS),
         (time) => formatTimeLabel(time, location),
       ),
-    daily:
-      query.daily &&
-      buildSection("daily", range(start / DAY_MS, end / DAY_MS), (dayIndex) => getUtcDate(dayIndex * DAY_MS)),
+    daily: query.daily && buildSection("daily", range(start / DAY_MS, end / DAY_MS), formatDateLabel),
   };
 }

@@ -99,7 +99,9 @@ export function createSimulator(
   }
 
   function getDay(dayIndex: number): SimulatedDay {
-    const day = days.get(dayIndex) ?? buildDay(dayIndex);
+    const cachedDay = days.get(dayIndex);
+    if (cachedDay) return cachedDay;
+    const day = buildDay(dayIndex);
     days.set(dayIndex, day);
     return day;
   }

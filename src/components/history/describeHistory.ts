@@ -1,4 +1,7 @@
+import { range } from "d3-array";
 import {
+  buildYearMonth,
+  FIRST_HISTORY_YEAR,
   getDayAnomaly,
   getHistorySkyState,
   type DayNormal,
@@ -51,4 +54,12 @@ export function describeHistoryDay(day: HistoryDay, normals: Normals, localizati
     anomalyC !== null && describeAnomaly(anomalyC, localization).spoken,
     day.isProvisional && t("history.source.provisional"),
   ]);
+}
+
+/** Returns the first letter of each month, from January. */
+export function listMonthInitials({ display }: Localization): string[] {
+  return range(12).map((monthIndex) => {
+    const monthName = display.formatDate(`${buildYearMonth(FIRST_HISTORY_YEAR, monthIndex)}-01`, "month");
+    return monthName[0].toUpperCase();
+  });
 }

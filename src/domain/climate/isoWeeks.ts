@@ -46,8 +46,8 @@ export function getIsoWeekRange({ weekYear, week }: IsoWeek): DateRange {
   const startDate =
     week === WEEK_COUNT
       ? `${weekYear}-12-28`
-      : addDays(fourthOfJanuary, (week - 1) * 7 - getWeekdayIndex(fourthOfJanuary));
-  return { startDate, endDate: addDays(startDate, 6) };
+      : addDays(fourthOfJanuary, (week - 1) * DAYS_PER_WEEK - getWeekdayIndex(fourthOfJanuary));
+  return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
 }
 
 /** Returns the days of the normal period's week-years, which reach a few days beyond its calendar years. */
@@ -71,7 +71,7 @@ export function computeWeekNormal(series: DailySeries, week: number): WeekNormal
   );
   const listValues = (variable: DailyVariable): number[] =>
     startIndexes
-      .flatMap((startIndex) => range(startIndex, startIndex + 7))
+      .flatMap((startIndex) => range(startIndex, startIndex + DAYS_PER_WEEK))
       .map((rowIndex) => getColumn(series, variable)[rowIndex])
       .filter(isPresent);
   const [highs, lows, rain] = [listValues("tMax"), listValues("tMin"), listValues("precipMm")];

@@ -60,21 +60,21 @@ export function MonthSegment({ site, selectedMonth, onSelectMonth }: MonthSegmen
           onShare={() => navigation.navigate("ShareSummary", { month: yearMonth })}
         />
       )}
+      {history?.summary.hottestDay && (
+        <ChartCard
+          title={buildPhrase((formatter) =>
+            t("history.month.range", {
+              low: formatter.formatTemperature(history.summary.coldestDay?.tMin),
+              high: formatter.formatTemperature(history.summary.hottestDay?.tMax),
+            }),
+          )}
+          chart={buildHistoryChart(history, localization)}
+        />
+      )}
     </>
   );
   const secondary = history?.summary.hottestDay && (
-    <>
-      <ChartCard
-        title={buildPhrase((formatter) =>
-          t("history.month.range", {
-            low: formatter.formatTemperature(history.summary.coldestDay?.tMin),
-            high: formatter.formatTemperature(history.summary.hottestDay?.tMax),
-          }),
-        )}
-        chart={buildHistoryChart(history, localization)}
-      />
-      <HistoryDayList days={history.days} normals={history.normals} onSelect={openDay} />
-    </>
+    <HistoryDayList days={history.days} normals={history.normals} onSelect={openDay} />
   );
   return (
     <>

@@ -1,6 +1,6 @@
 import { computeWeekNormal } from "@/domain/climate";
 import { createEnvironmentAfter } from "../../../tests/support/climateEnvironment";
-import { createTestEnvironment } from "../../../tests/support/environment";
+import { addPlace, createTestEnvironment, listRequests } from "../../../tests/support/environment";
 import { createRateLimiter } from "../providers/open-meteo/rateLimiter";
 
 const SYDNEY = { lat: -33.87, lon: 151.21, elevationM: 58, timezone: "Australia/Sydney" };
@@ -21,6 +21,17 @@ test("a saved place needs no request", async () => {
 
   expect(series.startYear).toBe(1991);
   expect(mockServer.requests).toEqual([]);
+});
+
+test("a saved place whose normals are still downloading shares that download", async () => {
+  const environment = createTestEnvironment();
+  const { climate } = environment.services;
+  const { site } = await addPlace(environment);
+
+  await Promise.all([climate.refreshClimate(site, {}), climate.loadNormalPeriod(site)]);
+
+  const startDates = listRequests(environment, "archive").map(({ query }) => query.start_date);
+  expect(startDates).toEqual(["1991-01-01", "2001-01-01", "2011-01-01", "2021-01-01"]);
 });
 
 test("the normals still load after other downloads have spent the history quota of the hour", async () => {

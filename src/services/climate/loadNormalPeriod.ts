@@ -20,6 +20,13 @@ function listRequestRanges(): DateRange[] {
   }));
 }
 
+/** Only one day of week 1 lies in the decade before the normal period, so that decade is optional. */
+async function readNormalPeriod({ repository }: ClimateContext, siteId: string): Promise<DailySeries | null> {
+  const { startYear, endYear } = NORMAL_PERIOD;
+  const chunks = listChunks("core", { startYear: startYear - 1, endYear: endYear + 1 });
+  return (await repository.getSeries(siteId, chunks)) ?? repository.getSeries(siteId, chunks.slice(1));
+}
+
 /** Returns the week-years of the normal period: a site's stored ones, or else a download that is not stored. */
 export async function loadNormalPeriod(
   context: ClimateContext,
@@ -27,14 +34,7 @@ export async function loadNormalPeriod(
   signal?: AbortSignal,
 ): Promise<DailySeries> {
   const siteId = buildSiteId(location);
-  const readYearsSince = (startYear: number): Promise<DailySeries | null> =>
-    context.repository.getSeries(
-      siteId,
-      listChunks("core", { startYear, endYear: NORMAL_PERIOD.endYear + 1 }),
-    );
-  // Only one day of week 1 lies in the decade before, which is not worth a download.
-  const stored =
-    (await readYearsSince(NORMAL_PERIOD.startYear - 1)) ?? (await readYearsSince(NORMAL_PERIOD.startYear));
+  let stored = await readNormalPeriod(context, siteId);
   if (stored) return stored;
 
   const ranges = listRequestRanges();
@@ -44,6 +44,9 @@ export async function loadNormalPeriod(
     priority: "onDemand",
     signal,
     async runStep() {
+      // The site's own download has a higher priority, so it can have stored the years in the meantime.
+      stored = await readNormalPeriod(context, siteId);
+      if (stored) return "done";
       const range = ranges[parts.length];
       parts.push(
         await requestDataset(context, { ...range, dataset: "core", location, canUseReserve: true, signal }),
@@ -51,5 +54,5 @@ export async function loadNormalPeriod(
       return parts.length < ranges.length ? "pending" : "done";
     },
   });
-  return mergeSeries(parts[0].startYear, parts);
+  return stored ?? mergeSeries(parts[0].startYear, parts);
 }

@@ -1,10 +1,9 @@
-import { range } from "d3-array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocalization } from "@/contexts";
-import { buildYearMonth, FIRST_HISTORY_YEAR } from "@/domain/climate";
 import { colors } from "@/theme";
 import { AppText, Icon, Touchable } from "../../ui";
+import { listMonthInitials } from "../describeHistory";
 import type { TableLayout } from "./computeTableLayout";
 import { TableLine } from "./TableLine";
 
@@ -15,7 +14,8 @@ interface YearTableHeaderProps {
 
 /** The month initials. The whole header opens the year picker, so a jump is at hand while scrolling. */
 export function YearTableHeader({ layout, onOpenYearPicker }: YearTableHeaderProps): ReactNode {
-  const { t, display } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const jumpLabel = (
     <View className="flex-row items-center gap-2">
       <Icon name="calendar-search" color={colors.amber} />
@@ -35,13 +35,9 @@ export function YearTableHeader({ layout, onOpenYearPicker }: YearTableHeaderPro
         style={{ height: layout.headerHeight }}
       >
         <TableLine layout={layout} year={jumpLabel}>
-          {range(12).map((monthIndex) => (
+          {listMonthInitials(localization).map((initial, monthIndex) => (
             <View key={monthIndex} className="flex-1 items-center justify-center">
-              <AppText variant="caption">
-                {display
-                  .formatDate(`${buildYearMonth(FIRST_HISTORY_YEAR, monthIndex)}-01`, "month")[0]
-                  .toUpperCase()}
-              </AppText>
+              <AppText variant="caption">{initial}</AppText>
             </View>
           ))}
         </TableLine>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { hasNeverOccurred, type AnnualMetric, type AnnualReport } from "@/domain/climate";
 import { ChartCard } from "../../charts";
 import { AppText, ChipGroup, IconBadge, StateCard } from "../../ui";
@@ -25,6 +25,7 @@ export function AnnualChartCard({
 }: AnnualChartCardProps): ReactNode {
   const localization = useLocalization();
   const { t, buildPhrase } = localization;
+  const { isCompact } = useLayout();
   const height = useChartHeight();
   const style = ANNUAL_METRIC_STYLES[metric];
   const { unit, definitionKey, threshold } = style;
@@ -37,6 +38,7 @@ export function AnnualChartCard({
   const title = describeTrend(report, unit, localization);
   const chips = metrics.length > 1 && (
     <ChipGroup
+      isScrollable={!isCompact}
       options={metrics.map((value) => ({ value, label: t(ANNUAL_METRIC_STYLES[value].nameKey) }))}
       selectedValue={metric}
       onSelect={onSelectMetric}

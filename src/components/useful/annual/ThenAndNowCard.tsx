@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { listReferencePeriods, type AnnualMetric, type AnnualReport } from "@/domain/climate";
 import { joinSentences } from "@/i18n";
 import { AppText, Card, RowList, SpokenGroup } from "../../ui";
@@ -15,6 +15,7 @@ interface ThenAndNowCardProps {
 export function ThenAndNowCard({ metric, report }: ThenAndNowCardProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
+  const { isCompact } = useLayout();
   return (
     <Card title={t("useful.annual.periods.title")}>
       <RowList>
@@ -30,9 +31,9 @@ export function ThenAndNowCard({ metric, report }: ThenAndNowCardProps): ReactNo
             <SpokenGroup
               key={name}
               label={joinSentences([label, years, spoken])}
-              className="flex-row flex-wrap items-center justify-between gap-x-3 py-2"
+              className={isCompact ? "py-2" : "flex-row items-center gap-3 py-2"}
             >
-              <View className="max-w-full">
+              <View className={isCompact ? undefined : "flex-1"}>
                 <AppText>{label}</AppText>
                 <AppText variant="caption">{years}</AppText>
               </View>

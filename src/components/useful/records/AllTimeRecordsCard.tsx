@@ -4,6 +4,7 @@ import { useLayout, useLocalization } from "@/contexts";
 import { FIRST_HISTORY_YEAR, type RecordKind, type RecordSet } from "@/domain/climate";
 import { describeRecords } from "@/i18n/describeRecords";
 import type { IsoDate } from "@/types";
+import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { AppText, Card, IconBadge, RowList, Touchable, type IconName } from "../../ui";
 
 const RECORD_ICONS: Record<RecordKind, IconName> = {
@@ -22,6 +23,7 @@ export function AllTimeRecordsCard({ records, onSelectDate }: AllTimeRecordsCard
   const localization = useLocalization();
   const { t, display } = localization;
   const { isCompact } = useLayout();
+  const hasIcons = !useIsRowStacked();
   return (
     <Card title={t("useful.records.allTime", { year: FIRST_HISTORY_YEAR })}>
       <RowList>
@@ -32,7 +34,7 @@ export function AllTimeRecordsCard({ records, onSelectDate }: AllTimeRecordsCard
             onPress={() => onSelectDate(date)}
             className={isCompact ? "py-2.5" : "flex-row items-center gap-3 py-2.5"}
           >
-            {!isCompact && <IconBadge name={RECORD_ICONS[kind]} color={color} />}
+            {hasIcons && <IconBadge name={RECORD_ICONS[kind]} color={color} />}
             <View className={isCompact ? undefined : "flex-1"}>
               <AppText weight="medium">{t(`useful.records.${kind}`)}</AppText>
               <AppText variant="label">{display.formatDate(date, "date")}</AppText>

@@ -15,7 +15,7 @@ export function DestinationButton({ name, onPress }: DestinationButtonProps): Re
     <Touchable
       accessibilityLabel={`${name}, ${t("useful.trip.chooseDestination")}`}
       onPress={() => onPress()}
-      className="min-h-[62px] flex-row items-center gap-3 rounded-card border border-outline bg-card py-2 pl-4 pr-5"
+      className="min-h-[66px] flex-row items-center gap-3 rounded-card border border-outline bg-card py-2 pl-4 pr-5"
     >
       {!isCompact && <IconBadge name="map-marker-outline" color={colors.violet} />}
       <AppText variant="cardTitle" phrase={name} className="flex-1" />

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useLocalization } from "@/contexts";
 import type { TripWeek } from "@/domain/trip-planner";
-import { mapPhrase } from "@/i18n/mapPhrase";
 import { PeriodStepper } from "../../history";
 import { Card } from "../../ui";
 import { describeDateRange } from "../describeDateRange";
@@ -19,12 +18,12 @@ export function TripWeekStepper({ weeks, selectedWeek, onSelect }: TripWeekStepp
   const { t } = localization;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const index = weeks.indexOf(selectedWeek);
+  const name = t("useful.trip.week", { week: selectedWeek.week });
+  const dates = describeDateRange(selectedWeek, localization);
   return (
     <Card>
       <PeriodStepper
-        title={mapPhrase(describeDateRange(selectedWeek, localization), (dates) =>
-          t("useful.point", { name: t("useful.trip.week", { week: selectedWeek.week }), value: dates }),
-        )}
+        title={{ text: `${name}\n${dates.text}`, spoken: t("useful.point", { name, value: dates.spoken }) }}
         pickerLabel={t("useful.week.choose")}
         onOpenPicker={() => setIsPickerOpen(true)}
         previous={{

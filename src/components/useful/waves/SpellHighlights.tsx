@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useLayout, useLocalization } from "@/contexts";
+import { useLocalization } from "@/contexts";
 import { findLongestSpell, type Spell, type SpellKind } from "@/domain/climate";
+import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { Grid, ValueTile } from "../../ui";
 import { SPELL_COLORS } from "./spellColors";
 
@@ -12,7 +13,7 @@ interface SpellHighlightsProps {
 
 export function SpellHighlights({ kind, spells }: SpellHighlightsProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
-  const { isCompact } = useLayout();
+  const isStacked = useIsRowStacked();
   const longest = findLongestSpell(spells);
   const latest = spells.at(-1);
   if (!longest || !latest) return null;
@@ -29,7 +30,7 @@ export function SpellHighlights({ kind, spells }: SpellHighlightsProps): ReactNo
   }
 
   return (
-    <Grid columnCount={isCompact ? 1 : 2}>
+    <Grid columnCount={isStacked ? 1 : 2}>
       {renderTile(t("useful.waves.longest"), longest)}
       {renderTile(t("useful.waves.latest"), latest)}
     </Grid>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { getSpellEndDate, isWarmSpell, type Normals, type Spell, type SpellKind } from "@/domain/climate";
 import { joinSentences } from "@/i18n";
 import { AppText, Touchable } from "../../ui";
@@ -17,6 +17,7 @@ interface SpellRowProps {
 export function SpellRow({ kind, spell, normals, onPress }: SpellRowProps): ReactNode {
   const localization = useLocalization();
   const { t, buildPhrase } = localization;
+  const { isCompact } = useLayout();
   const { startDate, dayCount, peakC } = spell;
   const name = t(
     kind === "heatWave" && isWarmSpell(spell, normals)
@@ -36,11 +37,11 @@ export function SpellRow({ kind, spell, normals, onPress }: SpellRowProps): Reac
         peakC !== null && t("useful.point", { name: peakName, value: peak.spoken }),
       ])}
       onPress={() => onPress()}
-      className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-raised px-3 py-2"
+      className={`rounded-xl bg-raised px-3 py-2 ${isCompact ? "" : "flex-row items-center gap-3"}`}
     >
-      <View className="max-w-full">
+      <View className={isCompact ? undefined : "flex-1"}>
         <AppText weight="medium">{dates.text}</AppText>
-        <AppText variant="label">{`${name} · ${duration}`}</AppText>
+        <AppText variant="label">{`${duration} · ${name}`}</AppText>
       </View>
       {peakC !== null && (
         <AppText variant="headline" color={SPELL_COLORS[kind]}>

@@ -2,14 +2,10 @@ import { range } from "d3-array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
-import {
-  buildYearMonth,
-  CALENDAR_DAY_COUNT,
-  FIRST_HISTORY_YEAR,
-  getCalendarIndex,
-  type Spell,
-} from "@/domain/climate";
+import { CALENDAR_DAY_COUNT, getCalendarIndex, type Spell } from "@/domain/climate";
 import { colors } from "@/theme";
+import { useIsRowStacked } from "../../forecast/useIsRowStacked";
+import { listMonthInitials } from "../../history";
 import { AppText, Icon, SpokenGroup, Touchable } from "../../ui";
 
 /** Column widths at text size 1. */
@@ -91,19 +87,18 @@ export function SpellYearRow({
 
 /** The initials of the months, aligned with the strips. */
 export function MonthScale(): ReactNode {
-  const { display } = useLocalization();
-  const { textScale, isCompact } = useLayout();
+  const initials = listMonthInitials(useLocalization());
+  const { textScale } = useLayout();
+  const isQuarterly = useIsRowStacked();
   return (
     <View
       aria-hidden
       className="-mb-3 flex-row"
       style={{ marginLeft: YEAR_WIDTH * textScale, marginRight: COUNT_WIDTH * textScale }}
     >
-      {range(0, 12, isCompact ? 3 : 1).map((monthIndex) => (
-        <AppText key={monthIndex} variant="caption" className={isCompact ? "flex-1" : "flex-1 text-center"}>
-          {display
-            .formatDate(`${buildYearMonth(FIRST_HISTORY_YEAR, monthIndex)}-01`, "month")[0]
-            .toUpperCase()}
+      {range(0, 12, isQuarterly ? 3 : 1).map((monthIndex) => (
+        <AppText key={monthIndex} variant="caption" className={isQuarterly ? "flex-1" : "flex-1 text-center"}>
+          {initials[monthIndex]}
         </AppText>
       ))}
     </View>

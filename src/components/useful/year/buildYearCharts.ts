@@ -7,6 +7,9 @@ import { addDays, countDaysBetween } from "@/utils";
 import type { ChartModel, ChartTick, LineSeries } from "../../charts";
 import { formatTick } from "../chartAxes";
 
+/** More labels collide in a narrow chart, which then drops them unevenly. */
+const MAX_MONTH_TICK_COUNT = 4;
+
 /** A chart without its summary, which repeats the sentences of its card. */
 type YearChart = Omit<ChartModel, "summary">;
 
@@ -27,7 +30,7 @@ function listTicks(comparison: YearComparison, { display }: Localization): Chart
       label: display.formatDate(getDate(comparison, index), "dayMonthShort"),
     }));
   }
-  return range(monthCount).map((monthIndex) => {
+  return range(0, monthCount, Math.ceil(monthCount / MAX_MONTH_TICK_COUNT)).map((monthIndex) => {
     const date = `${buildYearMonth(comparison.year, monthIndex)}-15`;
     return {
       index: countDaysBetween(getDate(comparison, 0), date),

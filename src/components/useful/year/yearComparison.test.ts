@@ -7,7 +7,7 @@ import { describeRainDifference } from "./describeRainDifference";
 
 test.each([
   [12.4, 15.6, "mm", "4 millimetres drier than normal"],
-  [20.4, 19.6, "mm", "Just the normal rain"],
+  [20.4, 19.6, "mm", "A normal amount of rain"],
   [254, 127, "in", "5 inches wetter than normal"],
 ])(
   "%d mm against %d mm is the difference of the totals displayed in %s",

@@ -43,12 +43,17 @@ function createNodeProject(displayName, testMatch) {
 
 function createNativeProject(platform, testMatch) {
   const preset = `jest-expo/${platform}`;
+  // Like Metro, and unlike the preset, this keeps the modern syntax that Hermes supports.
+  const transformer = [
+    "babel-jest",
+    { caller: { name: "metro", bundler: "metro", platform, engine: "hermes" } },
+  ];
   return {
     ...sharedConfig,
     displayName: platform,
     preset,
     testMatch,
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: { "\\.[jt]sx?$": transformer, "\\.mjs$": transformer },
     setupFilesAfterEnv: ["<rootDir>/tests/support/setupNative.ts"],
   };
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Coordinates, Instant, IsoDate, Measurement } from "./common";
+import { measurementSchema, type Coordinates, type Instant, type IsoDate, type Measurement } from "./common";
 
 /** The European index leaves out carbon monoxide. */
 export const EUROPEAN_POLLUTANTS = ["pm25", "pm10", "o3", "no2", "so2"] as const;
@@ -14,8 +14,6 @@ export type AnnualAirMetric = (typeof ANNUAL_AIR_METRICS)[number];
 
 /** Names an air-quality index, and the field that holds its value. */
 export type IndexScale = "europeanIndex" | "usIndex";
-
-const measurementSchema = z.number().nullable();
 
 /** In µg/m³. */
 const pollutantFields = {

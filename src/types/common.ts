@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
 
@@ -6,6 +8,8 @@ export type IsoDate = string;
 
 /** A metric value, or null when it is missing. */
 export type Measurement = number | null;
+
+export const measurementSchema = z.number().nullable();
 
 export type Unsubscribe = () => void;
 

@@ -1,24 +1,23 @@
 import { z } from "zod";
-
-const measurement = z.number().nullable();
+import { measurementSchema } from "./common";
 
 export const forecastHourSchema = z.object({
   time: z.number(),
-  tempC: measurement,
-  feelsLikeC: measurement,
-  humidityPercent: measurement,
-  dewPointC: measurement,
+  tempC: measurementSchema,
+  feelsLikeC: measurementSchema,
+  humidityPercent: measurementSchema,
+  dewPointC: measurementSchema,
   isDay: z.boolean(),
-  weatherCode: measurement,
-  cloudCoverPercent: measurement,
-  precipMm: measurement,
-  precipProb: measurement,
-  pressureHPa: measurement,
-  windKmh: measurement,
+  weatherCode: measurementSchema,
+  cloudCoverPercent: measurementSchema,
+  precipMm: measurementSchema,
+  precipProb: measurementSchema,
+  pressureHPa: measurementSchema,
+  windKmh: measurementSchema,
   /** The direction that the wind comes from. */
-  windDirectionDeg: measurement,
-  gustKmh: measurement,
-  uvIndex: measurement,
+  windDirectionDeg: measurementSchema,
+  gustKmh: measurementSchema,
+  uvIndex: measurementSchema,
 });
 
 /**
@@ -30,19 +29,19 @@ export type ForecastHour = z.infer<typeof forecastHourSchema>;
 export const forecastDaySchema = z.object({
   date: z.iso.date(),
   /** The provider's most severe code of the day. Display `getDaySkyState` instead. */
-  weatherCode: measurement,
-  tMax: measurement,
-  tMin: measurement,
-  precipMm: measurement,
-  precipProb: measurement,
-  snowfallCm: measurement,
-  windMaxKmh: measurement,
-  gustMaxKmh: measurement,
-  windDirectionDeg: measurement,
-  uvIndexMax: measurement,
-  sunrise: measurement,
-  sunset: measurement,
-  daylightSeconds: measurement,
+  weatherCode: measurementSchema,
+  tMax: measurementSchema,
+  tMin: measurementSchema,
+  precipMm: measurementSchema,
+  precipProb: measurementSchema,
+  snowfallCm: measurementSchema,
+  windMaxKmh: measurementSchema,
+  gustMaxKmh: measurementSchema,
+  windDirectionDeg: measurementSchema,
+  uvIndexMax: measurementSchema,
+  sunrise: measurementSchema,
+  sunset: measurementSchema,
+  daylightSeconds: measurementSchema,
 });
 
 export type ForecastDay = z.infer<typeof forecastDaySchema>;

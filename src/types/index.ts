@@ -1,5 +1,5 @@
 export type * from "./adapters";
-export type * from "./common";
+export * from "./common";
 export * from "./forecast";
 export type * from "./navigation";
 export * from "./place";

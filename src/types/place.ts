@@ -59,7 +59,13 @@ export interface Address {
 
 export interface GeocodingResult extends WeatherLocation, Address {}
 
+export const namedLocationSchema = siteSchema.pick({
+  name: true,
+  lat: true,
+  lon: true,
+  elevationM: true,
+  timezone: true,
+});
+
 /** A location that the user picked for one screen, without saving it as a place. */
-export interface NamedLocation extends WeatherLocation {
-  name: string;
-}
+export type NamedLocation = z.infer<typeof namedLocationSchema>;

@@ -1,7 +1,5 @@
 import { z } from "zod";
-import type { IsoDate } from "./common";
-
-const measurement = z.number().nullable();
+import { measurementSchema, type IsoDate } from "./common";
 
 /** Open-Meteo's model names. Stored `ModelForecast` values follow this order, so only append to it. */
 export const FORECAST_MODELS = [
@@ -32,10 +30,10 @@ const forecastKeyShape = {
 
 export const forecastSnapshotSchema = z.object({
   ...forecastKeyShape,
-  tMax: measurement,
-  tMin: measurement,
-  precipMm: measurement,
-  precipProb: measurement,
+  tMax: measurementSchema,
+  tMin: measurementSchema,
+  precipMm: measurementSchema,
+  precipProb: measurementSchema,
 });
 
 /** What the provider forecast for one date at one lead. */
@@ -43,8 +41,8 @@ export type ForecastSnapshot = z.infer<typeof forecastSnapshotSchema>;
 
 export const modelForecastSchema = z.object({
   ...forecastKeyShape,
-  tMax: z.array(measurement),
-  tMin: z.array(measurement),
+  tMax: z.array(measurementSchema),
+  tMin: z.array(measurementSchema),
 });
 
 /** What each of `FORECAST_MODELS` forecast for one date at one lead. A model is null beyond its horizon. */
@@ -55,10 +53,10 @@ export const observationSchema = z.object({
   source: z.enum(["station", "reanalysis"]),
   /** Null for reanalysis. */
   stationId: z.string().nullable(),
-  tMax: measurement,
-  tMin: measurement,
+  tMax: measurementSchema,
+  tMin: measurementSchema,
   /** Null for a station, because METAR has no daily rain. */
-  precipMm: measurement,
+  precipMm: measurementSchema,
 });
 
 export type Observation = z.infer<typeof observationSchema>;

@@ -1,13 +1,12 @@
 import { z } from "zod";
-
-const measurement = z.number().nullable();
+import { measurementSchema } from "./common";
 
 export const weatherStationSchema = z.object({
   stationId: z.string(),
   name: z.string(),
   lat: z.number(),
   lon: z.number(),
-  elevationM: measurement,
+  elevationM: measurementSchema,
 });
 
 export type WeatherStation = z.infer<typeof weatherStationSchema>;
@@ -15,9 +14,9 @@ export type WeatherStation = z.infer<typeof weatherStationSchema>;
 const stationReadingSchema = z.object({
   time: z.number(),
   tempC: z.number(),
-  windKmh: measurement,
+  windKmh: measurementSchema,
   /** At sea level. */
-  pressureHPa: measurement,
+  pressureHPa: measurementSchema,
 });
 
 export type StationReading = z.infer<typeof stationReadingSchema>;

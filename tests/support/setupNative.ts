@@ -1,5 +1,7 @@
 import "./setupNode";
 import "react-native-gesture-handler/jestSetup";
+import { setInterval as setNodeInterval, setTimeout as setNodeTimeout } from "node:timers";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
@@ -17,6 +19,17 @@ jest.mock(
 // The preset's default window is as wide as a tablet.
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+
+// A query that settles after its test starts a five-minute collection timer, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setNodeTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval: setNodeInterval,
+  clearInterval,
+});
+
+// React's development build records a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -27,7 +27,7 @@ async function interruptDownload(environment, requestCount, download) {
   interceptArchiveRequest(environment, requestCount, () =>
     environment.adapters.connectivity.setOnline(false),
   );
-  await expect(download()).rejects.toMatchObject({ kind: "offline" });
+  await expect(downloadHistory()).rejects.toMatchObject({ kind: "offline" });
   environment.adapters.connectivity.setOnline(true);
 }
 
@@ -44,7 +44,7 @@ function overrideHigh({ mockServer }, providerId, date, tMax) {
 
 test("after a restart the download resumes with the next decade", async () => {
   const environment = await createEnvironmentAfter("refreshClimate");
-  const download = () => restartServices(environment).climate.downloadHistory(environment.site, {});
+  const downloadHistory = () => restartServices(environment).climate.downloadHistory(environment.site, {});
 
   await interruptDownload(environment, 2, download);
   await interruptDownload(environment, 3, download);
@@ -54,10 +54,11 @@ test("after a restart the download resumes with the next decade", async () => {
 
 test("overlapping calls request each decade once", async () => {
   const environment = await createEnvironmentAfter("refreshClimate");
-  const download = (options) => environment.services.climate.downloadHistory(environment.site, options);
+  const downloadHistory = (options) =>
+    environment.services.climate.downloadHistory(environment.site, options);
   interceptArchiveRequest(environment, 2, () => environment.adapters.connectivity.setOnline(false));
 
-  await Promise.allSettled([download({}), download({}), download({ requirement: {} })]);
+  await Promise.allSettled([downloadHistory({}), downloadHistory({}), downloadHistory({ requirement: {} })]);
 
   expect(listStartYears(environment)).toEqual([1981, 1971]);
 });

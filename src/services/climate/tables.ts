@@ -12,7 +12,7 @@ import {
   type YearComparison,
   type YearTotals,
 } from "@/domain/climate";
-import type { IsoDate, Measurement } from "@/types";
+import { measurementSchema, type IsoDate, type Measurement } from "@/types";
 import { convertRowsToColumns, createColumnsSchema, defineTable } from "../storage";
 
 /** What is stored for a site. It is written last, so a step that was interrupted is repeated. */
@@ -36,15 +36,13 @@ function isColumn(value: unknown): boolean {
   return true;
 }
 
-const measurement = z.number().nullable();
 const column = z.custom<Measurement[]>(isColumn);
 const calendarColumn = column.refine((values) => values.length === CALENDAR_DAY_COUNT);
 const monthlyColumn = z.custom<number[]>(isColumn).refine((values) => values.length === 12);
 const recordColumns = z.object({ values: calendarColumn, years: calendarColumn });
-const dayValues = Object.fromEntries(DAILY_VARIABLES.map((variable) => [variable, measurement])) as Record<
-  DailyVariable,
-  typeof measurement
->;
+const dayValues = Object.fromEntries(
+  DAILY_VARIABLES.map((variable) => [variable, measurementSchema]),
+) as Record<DailyVariable, typeof measurementSchema>;
 
 export const manifestTable = defineTable<ClimateManifest>({
   name: "climateManifest",
@@ -110,7 +108,7 @@ export const currentYearTable = defineTable<YearComparison>({
   }),
 });
 
-const spellSchema = z.object({ startDate: z.string(), dayCount: z.number(), peakC: measurement });
+const spellSchema = z.object({ startDate: z.string(), dayCount: z.number(), peakC: measurementSchema });
 const spellColumns = createColumnsSchema(spellSchema);
 
 export const spellsTable = defineTable<StoredSpells>({

@@ -4,7 +4,7 @@ import { buildSiteId } from "@/domain/places";
 import type { Forecast, NamedLocation, Site, WeatherLocation } from "@/types";
 import { isPresent, isStale, roundCoordinates } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
-import { siteTable } from "../places";
+import { subscribeToSiteRemovals } from "../places";
 import { fetchForecast } from "../providers/open-meteo";
 import { ignoreStorageError, type RecordRef } from "../storage";
 import { comparisonChoiceRef, comparisonForecastTable } from "./tables";
@@ -37,10 +37,7 @@ export function createCompareService({ store, clock, openMeteo, forecast }: Core
   }
 
   // The chosen location is stored outside any site, so deleting its site would leave its name and position.
-  store.subscribeToChanges(({ tableName, siteId }) => {
-    if (tableName === siteTable.name && siteId && store.isSiteRemoved(siteId))
-      void removeLocation(siteId).catch(ignoreStorageError);
-  });
+  subscribeToSiteRemovals(store, removeLocation);
 
   return {
     chooseLocation: (location) =>

@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { siteSchema, type Forecast } from "@/types";
+import { namedLocationSchema, type Forecast } from "@/types";
 import { forecastTable } from "../forecast";
 import { defineTable } from "../storage";
 
 const comparisonChoiceSchema = z.object({
-  location: siteSchema.pick({ name: true, lat: true, lon: true, elevationM: true, timezone: true }),
+  location: namedLocationSchema,
   /** Puts `location` first, and the selected place second. */
   isSwapped: z.boolean(),
 });

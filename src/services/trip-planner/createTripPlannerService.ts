@@ -5,7 +5,7 @@ import type { NamedLocation, WeatherLocation } from "@/types";
 import { mapInTimeSlices, roundCoordinates } from "@/utils";
 import type { ClimateService } from "../climate";
 import type { CoreServices } from "../createCoreServices";
-import { subscribeToSiteRemovals } from "../places/subscribeToSiteRemovals";
+import { subscribeToSiteRemovals } from "../places";
 import { tripNormalsRef, tripPlanRef, type TripPlan } from "./tables";
 
 const MAX_STORED_DESTINATION_COUNT = 5;

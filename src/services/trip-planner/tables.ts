@@ -1,13 +1,11 @@
 import { z } from "zod";
 import { WEEK_COUNT } from "@/domain/climate";
-import { siteSchema } from "@/types";
+import { measurementSchema, namedLocationSchema } from "@/types";
 import { defineTable } from "../storage";
 
 const tripPlanSchema = z.object({
   /** Null stands for the selected place. */
-  destination: siteSchema
-    .pick({ name: true, lat: true, lon: true, elevationM: true, timezone: true })
-    .nullable(),
+  destination: namedLocationSchema.nullable(),
   /** Null stands for the current week. */
   week: z.int().min(1).max(WEEK_COUNT).nullable(),
 });
@@ -20,16 +18,15 @@ export const tripPlanRef = defineTable({
   schema: tripPlanSchema,
 }).getRef();
 
-const measurement = z.number().nullable();
 const usualRange = z.object({ low: z.number(), high: z.number() }).nullable();
 const weekNormalSchema = z.object({
   week: z.int(),
-  tMax: measurement,
-  tMin: measurement,
-  precipMm: measurement,
+  tMax: measurementSchema,
+  tMin: measurementSchema,
+  precipMm: measurementSchema,
   tMaxRange: usualRange,
   tMinRange: usualRange,
-  wetDayPercent: measurement,
+  wetDayPercent: measurementSchema,
 });
 
 /** The week normals of the latest destinations that are not saved places, newest first. */

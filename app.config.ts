@@ -35,6 +35,7 @@ export default function getAppConfig({ config }: ConfigContext): Partial<ExpoCon
     plugins: [
       // Mods run in reverse order, so the first plugin sees the changes of all the others.
       "./plugins/withoutUnusedCapabilities",
+      "./plugins/withoutKeyForwarding",
       "./plugins/withAsyncStorageSize",
       "./plugins/withWidgets",
       [

@@ -49,6 +49,13 @@ export function checkAndroidProject(projectDirectory: string): void {
       ),
     ),
   );
+  assert.match(
+    readFileSync(
+      path.join(projectDirectory, "android/app/src/main/java/app/verimeteo/MainApplication.kt"),
+      "utf8",
+    ),
+    /removeHeader\("api_key"\)/,
+  );
   assert.equal(application["@allowBackup"], "false", "allowBackup must be false");
   assert.equal(application["@dataExtractionRules"], "@xml/secure_store_data_extraction_rules");
   assert.match(

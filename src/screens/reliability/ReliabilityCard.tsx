@@ -32,7 +32,7 @@ export function ReliabilityCard({ place }: ReliabilityCardProps): ReactNode {
   const { verdict, latestHigh, calibration, leads = [], station = null } = summary ?? {};
   const tomorrow = calibration?.days.find((day) => day.date === addDays(today, 1));
   return (
-    <Card title={t("reliability.card.title")} onOpen={() => navigation.navigate("Reliability")}>
+    <Card isStretched title={t("reliability.card.title")} onOpen={() => navigation.navigate("Reliability")}>
       {verdict ? (
         <VerdictSummary
           title={t(`reliability.card.${getTrustLevel(verdict)}`)}

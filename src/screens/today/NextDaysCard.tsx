@@ -33,6 +33,7 @@ export function NextDaysCard({
   const tomorrow = days.find((day) => day.leadDays === 1);
   return (
     <Card
+      isStretched
       title={t("today.nextDays.title")}
       onOpen={() => navigation.navigate("Tabs", { screen: "Forecast", params: { segment: "days" } })}
     >

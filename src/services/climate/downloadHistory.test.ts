@@ -46,8 +46,8 @@ test("after a restart the download resumes with the next decade", async () => {
   const environment = await createEnvironmentAfter("refreshClimate");
   const downloadHistory = () => restartServices(environment).climate.downloadHistory(environment.site, {});
 
-  await interruptDownload(environment, 2, download);
-  await interruptDownload(environment, 3, download);
+  await interruptDownload(environment, 2, downloadHistory);
+  await interruptDownload(environment, 3, downloadHistory);
 
   expect(listStartYears(environment)).toEqual([1981, 1971, 1961]);
 });

@@ -6,7 +6,7 @@ import { isPresent, isStale, roundCoordinates } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
 import { subscribeToSiteRemovals } from "../places";
 import { fetchForecast } from "../providers/open-meteo";
-import { ignoreStorageError, type RecordRef } from "../storage";
+import type { RecordRef } from "../storage";
 import { comparisonChoiceRef, comparisonForecastTable } from "./tables";
 
 /** The charts use the dates of the user's place, and the other location can be a day ahead. */

@@ -46,7 +46,8 @@ function containsControl(node: TestNode): boolean {
 export function listFocusStops(parent: TestNode = screen.root): FocusStop[] {
   return listHostChildren(parent).flatMap((node) => {
     if (typeof node === "string") return [];
-    if (!node.props.accessible && String(node.type) !== "Text" && !isControl(node)) return listFocusStops(node);
+    if (!node.props.accessible && String(node.type) !== "Text" && !isControl(node))
+      return listFocusStops(node);
     return {
       spokenText: getSpokenText(node),
       isControl: isControl(node),

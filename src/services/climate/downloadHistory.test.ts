@@ -22,8 +22,8 @@ function interceptArchiveRequest(environment, requestCount, listener) {
   };
 }
 
-/** Runs `download` until `requestCount` archive requests are answered and the phone goes offline. */
-async function interruptDownload(environment, requestCount, download) {
+/** Runs `downloadHistory` until `requestCount` archive requests are answered and the phone goes offline. */
+async function interruptDownload(environment, requestCount, downloadHistory) {
   interceptArchiveRequest(environment, requestCount, () =>
     environment.adapters.connectivity.setOnline(false),
   );

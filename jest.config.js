@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ES_MODULE_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -73,6 +75,8 @@ process.env.TZ = "America/New_York";
 
 module.exports = {
   projects: PROJECTS_BY_SUITE[process.env.JEST_SUITE ?? "default"],
+  // The default would leave a 2-core machine with one worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 180_000,
   workerIdleMemoryLimit: "1500MB",
 };

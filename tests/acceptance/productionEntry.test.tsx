@@ -79,6 +79,8 @@ function renderRootComponent() {
   render(<RootComponent />);
 }
 
+afterAll(() => jest.useRealTimers());
+
 test("the background task downloads the forecast from the live endpoint without any view", async () => {
   const [[taskName, runTask]] = jest.mocked(defineTask).mock.calls;
 

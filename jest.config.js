@@ -78,5 +78,5 @@ module.exports = {
   // The default would leave a 2-core machine with one worker.
   maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 180_000,
-  workerIdleMemoryLimit: "1500MB",
+  workerIdleMemoryLimit: "900MB",
 };

@@ -23,7 +23,7 @@ function listPoints(values: Measurement[]): { value: number; index: number }[] {
 }
 
 function LineMark({ series, layout, yScale }: MarkProps<LineSeries>): ReactNode {
-  const id = useId().replace(/\W/g, "");
+  const id = useId();
   const { values, color, getColor, strokeWidth = 2.5 } = series;
   const [bottom, top] = yScale.range();
   const getX = (_: Measurement, index: number): number => layout.xScale(index);

@@ -28,8 +28,6 @@ export interface Scenario {
   performSteps?(page: Page, t: Translate): Promise<unknown>;
   /** The screenshot shows a skeleton, so the run does not wait for loading to end. */
   isLoadingState?: boolean;
-  /** Limits a scenario whose layout another one already covers. */
-  variants?: VariantName[];
 }
 
 /** Adds Sevilla and downloads everything that the app downloads when it opens. */

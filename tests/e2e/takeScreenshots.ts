@@ -16,7 +16,7 @@ const SETTLE_MS = 500;
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
-    variants: { type: "string", default: "phone,german,tablet" },
+    variants: { type: "string", default: Object.keys(VARIANTS).join() },
     "skip-export": { type: "boolean" },
   },
 });
@@ -74,13 +74,9 @@ async function main(): Promise<void> {
   const browser = await launchChromium();
   try {
     for (const scenario of loadScenarios(new RegExp(positionals[0] ?? ""))) {
-      const variantNames = (options.variants.split(",") as VariantName[]).filter(
-        (name) => scenario.variants?.includes(name) ?? true,
-      );
-      if (variantNames.length === 0) continue;
       const environment = createTestEnvironment({ time: scenario.time });
       await (scenario.arrangeData ?? arrangeSevilla)(environment);
-      for (const variantName of variantNames) {
+      for (const variantName of options.variants.split(",") as VariantName[]) {
         const problems = await captureVariant(browser, scenario, environment, variantName);
         if (problems.length > 0) process.exitCode = 1;
       }

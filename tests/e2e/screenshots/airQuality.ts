@@ -75,19 +75,17 @@ function listStateScenarios(namePrefix: string, base: Omit<Scenario, "name">): S
     ...base,
     ...state,
     name: `${namePrefix}-${state.name}`,
-    variants: ["phone"],
   }));
 }
 
 export const scenarios: Scenario[] = [
   { ...current, name: "air-quality" },
-  { ...current, name: "air-quality-card", route: undefined, variants: ["phone"] },
+  { ...current, name: "air-quality-card", route: undefined },
   {
     name: "air-quality-card-error",
     performSteps: (page, t) => page.getByRole("heading", { name: t("airQuality.title") }).waitFor(),
     arrangeData: arrangeCity("Sevilla"),
     devState: { faults: { ...BULK_FAULTS, airQuality: "500" } },
-    variants: ["phone"],
   },
   { ...current, name: "air-quality-pollen", time: POLLEN_SEASON_TIME },
   { ...current, name: "air-quality-outside-europe", arrangeData: arrangeCity("Delhi") },
@@ -109,13 +107,11 @@ export const scenarios: Scenario[] = [
     ...annual,
     name: "annual-air-no-station",
     arrangeData: arrangeYears("Ronda", TEST_KEYS.openaq),
-    variants: ["phone"],
   },
   {
     ...annual,
     name: "annual-air-key-rejected",
     arrangeData: arrangeYears("Sydney", "wrong-key"),
-    variants: ["phone"],
   },
   {
     ...annual,
@@ -123,7 +119,6 @@ export const scenarios: Scenario[] = [
     arrangeData: arrangePartialDownload,
     devState: { faults: { ...BULK_FAULTS, airQuality: "hang", openaq: "hang" } },
     isLoadingState: true,
-    variants: ["phone"],
   },
   ...listStateScenarios("annual-air", annual),
 ];

@@ -36,7 +36,7 @@ const detail: Omit<Scenario, "name"> = {
   route: { name: "WarningDetail" },
   arrangeData: arrangeCity("Sevilla"),
 };
-const today: Omit<Scenario, "name"> = { ...base, arrangeData: arrangeCity("Sevilla"), variants: ["phone"] };
+const today: Omit<Scenario, "name"> = { ...base, arrangeData: arrangeCity("Sevilla") };
 
 export const scenarios: Scenario[] = [
   { ...keys, name: "keys" },
@@ -62,12 +62,11 @@ export const scenarios: Scenario[] = [
     arrangeData: arrangeCity("Marseille"),
     devState: { faults, warningLevel: "red" },
   },
-  { ...detail, name: "warning-detail-none", devState: { faults, warningLevel: null }, variants: ["phone"] },
+  { ...detail, name: "warning-detail-none", devState: { faults, warningLevel: null } },
   {
     ...detail,
     name: "warning-detail-failed",
     devState: { faults: { ...faults, aemet: "429" } },
-    variants: ["phone"],
   },
   {
     ...detail,
@@ -83,7 +82,6 @@ export const scenarios: Scenario[] = [
     name: "warnings-today",
     arrangeData: arrangeCity("Cádiz"),
     devState: { faults, warningLevel: "orange" },
-    variants: ["phone", "german", "tablet"],
   },
   {
     ...today,

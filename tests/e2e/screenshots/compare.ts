@@ -27,7 +27,6 @@ function arrangeChoice(cityName: string, { isDownloaded = false } = {}): Scenari
 }
 
 const base: Omit<Scenario, "name"> = { route: { name: "Compare" }, arrangeData: arrangeChoice("Paris") };
-const phoneOnly: Omit<Scenario, "name"> = { ...base, variants: ["phone"] };
 
 export const scenarios: Scenario[] = [
   { ...base, name: "compare" },
@@ -39,15 +38,15 @@ export const scenarios: Scenario[] = [
   },
   { ...base, name: "compare-empty", arrangeData: arrangeFavourites },
   {
-    ...phoneOnly,
+    ...base,
     name: "compare-picker",
     arrangeData: arrangeFavourites,
     performSteps: (page, t) => page.getByRole("button", { name: t("compare.choose") }).click(),
   },
-  { ...phoneOnly, name: "compare-loading", devState: { faults: { all: "hang" } }, isLoadingState: true },
-  { ...phoneOnly, name: "compare-failed", devState: { faults: { all: "500" } } },
+  { ...base, name: "compare-loading", devState: { faults: { all: "hang" } }, isLoadingState: true },
+  { ...base, name: "compare-failed", devState: { faults: { all: "500" } } },
   {
-    ...phoneOnly,
+    ...base,
     name: "compare-offline",
     arrangeData: arrangeChoice("Tromsø", { isDownloaded: true }),
     devState: { isOffline: true },

@@ -35,11 +35,10 @@ async function arrangePausedArchive(environment: TestEnvironment): Promise<void>
 
 const route = { name: "History" } as const;
 const recentDayRoute = { name: "HistoryDay", params: { date: "2026-12-28" } } as const;
-const phoneOnly: Pick<Scenario, "variants"> = { variants: ["phone"] };
 
 export const scenarios: Scenario[] = [
   { name: "history-month", route, performSteps: (page, t) => pressButton(page, t("history.month.previous")) },
-  { name: "history-month-current", route, ...phoneOnly },
+  { name: "history-month-current", route },
   {
     name: "history-picker-year",
     route,
@@ -70,23 +69,20 @@ export const scenarios: Scenario[] = [
   {
     name: "history-counts-sunshine",
     route,
-    ...phoneOnly,
     performSteps: (page, t) => openMeasure(page, t, "sunshine"),
   },
   {
     name: "history-counts-fog",
     route,
-    ...phoneOnly,
     performSteps: (page, t) => openMeasure(page, t, "fogDays"),
   },
   {
     name: "history-counts-dust",
     route,
-    ...phoneOnly,
     performSteps: (page, t) => openMeasure(page, t, "dustHazeDays"),
   },
   { name: "history-day", route: recentDayRoute },
-  { name: "history-day-1953", route: { name: "HistoryDay", params: { date: "1953-02-01" } }, ...phoneOnly },
+  { name: "history-day-1953", route: { name: "HistoryDay", params: { date: "1953-02-01" } } },
   { name: "history-help", route, performSteps: (page, t) => pressButton(page, t("common.help")) },
   {
     name: "history-state-downloading",
@@ -98,13 +94,11 @@ export const scenarios: Scenario[] = [
   {
     name: "history-state-paused",
     route: { name: "HistoryDay", params: { date: "1953-02-01" } },
-    ...phoneOnly,
     arrangeData: arrangePausedArchive,
   },
   {
     name: "history-state-loading",
     route,
-    ...phoneOnly,
     arrangeData: addPlace,
     devState: { faults: { all: "hang" } },
     isLoadingState: true,
@@ -112,14 +106,12 @@ export const scenarios: Scenario[] = [
   {
     name: "history-state-offline",
     route,
-    ...phoneOnly,
     arrangeData: addPlace,
     devState: { isOffline: true },
   },
   {
     name: "history-state-error",
     route,
-    ...phoneOnly,
     arrangeData: addPlace,
     devState: { faults: { archive: "500" } },
   },

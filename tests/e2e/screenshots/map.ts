@@ -25,8 +25,7 @@ const base: Omit<Scenario, "name"> = {
   route: { name: "Map" },
   arrangeData: (environment) => arrangePlaces(environment, ["Lisboa", "Madrid", "Sevilla"]),
 };
-const phoneOnly: Omit<Scenario, "name"> = { ...base, variants: ["phone"] };
-const withoutTiles = { ...phoneOnly, devState: { hasTileSources: false } };
+const withoutTiles = { ...base, devState: { hasTileSources: false } };
 
 export const scenarios: Scenario[] = [
   { ...base, name: "map-temperature" },
@@ -37,7 +36,7 @@ export const scenarios: Scenario[] = [
   { ...withoutTiles, name: "map-modelled-rain", time: RAINY_TIME, performSteps: selectLayer("rain") },
   { ...withoutTiles, name: "map-modelled-clouds", performSteps: selectLayer("clouds") },
   {
-    ...phoneOnly,
+    ...base,
     name: "map-antimeridian",
     arrangeData: (environment) => arrangePlaces(environment, ["Auckland"]),
     async performSteps(page) {
@@ -47,7 +46,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...phoneOnly,
+    ...base,
     name: "map-loading",
     devState: { faults: { all: "hang" } },
     isLoadingState: true,
@@ -55,9 +54,9 @@ export const scenarios: Scenario[] = [
   },
   { ...base, name: "map-layer-failed", devState: { faults: { all: "500" } } },
   { ...base, name: "map-offline", devState: { isOffline: true } },
-  { ...phoneOnly, name: "map-missing-key", devState: { hasMapKey: false } },
+  { ...base, name: "map-missing-key", devState: { hasMapKey: false } },
   {
-    ...phoneOnly,
+    ...base,
     name: "map-help",
     performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
   },

@@ -35,7 +35,6 @@ export const scenarios: Scenario[] = [
   {
     ...base,
     name: "reliability-all-lows",
-    variants: ["phone"],
     arrangeData: (environment) => openRepeatedly(environment, "Tromsø", 6, 25),
     async performSteps(page, t) {
       for (const name of [t("reliability.all"), t("common.low"), t("reliability.lead", { count: 3 })]) {
@@ -64,15 +63,13 @@ export const scenarios: Scenario[] = [
   {
     ...base,
     name: "reliability-collecting-offline",
-    variants: ["phone"],
     arrangeData: (environment) => arrangeWithoutBackfill(environment, 6),
     devState: { isOffline: true },
   },
-  { ...base, name: "reliability-offline", variants: ["phone"], devState: { isOffline: true } },
+  { ...base, name: "reliability-offline", devState: { isOffline: true } },
   {
     ...base,
     name: "reliability-help",
-    variants: ["phone", "german"],
     performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
   },
 ];

@@ -61,19 +61,16 @@ export const scenarios: Scenario[] = [
     ...settings,
     name: "settings-language",
     performSteps: pressButton("settings.language"),
-    variants: ["phone"],
   },
   {
     ...settings,
     name: "settings-text-size",
     performSteps: pressButton("settings.textSize.title"),
-    variants: ["phone", "german"],
   },
   { ...storage, name: "settings-storage", arrangeData: arrangeStorage },
   {
     ...storage,
     name: "settings-storage-empty-damaged",
-    variants: ["phone"],
     arrangeData(environment) {
       environment.adapters.keyValueStore.entries.set("user/place/damaged", "{");
       return completeOnboarding(environment);
@@ -83,27 +80,23 @@ export const scenarios: Scenario[] = [
     ...storage,
     name: "settings-storage-erase",
     performSteps: pressButton("settings.storage.erase.action"),
-    variants: ["phone"],
   },
   { ...backup, name: "settings-backup" },
   {
     ...backup,
     name: "settings-backup-preview",
     performSteps: chooseFile("tests/fixtures/export-v1.json"),
-    variants: ["phone", "german"],
   },
   {
     ...backup,
     name: "settings-backup-wrong-file",
     performSteps: chooseFile("app.json"),
-    variants: ["phone"],
   },
   { name: "settings-privacy", route: { name: "Privacy" } },
   { ...about, name: "settings-about" },
   {
     ...about,
     name: "settings-about-licences",
-    variants: ["phone"],
     async performSteps(page, t) {
       await pressButton("settings.about.libraries")(page, t);
       await page.getByRole("button", { name: "@lucide/lab" }).click();

@@ -45,28 +45,23 @@ export const scenarios: Scenario[] = [
   buildScenario("night", "Sevilla", { time: SEVILLA_NIGHT }),
   buildScenario("day", "Sevilla"),
   buildScenario("day-no-stars", "Sevilla", {
-    variants: ["phone"],
     performSteps: (page, t) => page.getByRole("radio", { name: t("sky.filters.star") }).click(),
   }),
   buildScenario("southern-constellations", "Sydney", {
     time: "2027-03-20T11:00:00Z",
-    variants: ["phone"],
     performSteps: (page, t) => page.getByRole("radio", { name: t("sky.filters.constellation") }).click(),
   }),
-  buildScenario("polar-night", "Tromsø", { time: "2027-01-09T11:00:00Z", variants: ["phone"] }),
-  buildScenario("midnight-sun", "Tromsø", { time: "2027-06-21T22:00:00Z", variants: ["phone"] }),
+  buildScenario("polar-night", "Tromsø", { time: "2027-01-09T11:00:00Z" }),
+  buildScenario("midnight-sun", "Tromsø", { time: "2027-06-21T22:00:00Z" }),
   buildScenario("offline", "Sevilla", {
     arrangeData: addPlace,
     devState: { isOffline: true },
-    variants: ["phone"],
   }),
   buildScenario("help", "Sevilla", {
-    variants: ["phone"],
     performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
   }),
   buildCompassScenario("compass", "jupiter"),
   buildCompassScenario("compass-found", "jupiter", {
-    variants: ["phone"],
     async performSteps(page, t) {
       await aimAtJupiter(page);
       await page.getByText(t("sky.guidance.found")).waitFor();
@@ -78,6 +73,5 @@ export const scenarios: Scenario[] = [
   }),
   buildCompassScenario("compass-no-sensor", "saturn", {
     devState: { hasHeadingSensor: false },
-    variants: ["phone", "german"],
   }),
 ];

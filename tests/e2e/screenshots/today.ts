@@ -12,7 +12,6 @@ function buildForecastScenario(
   return {
     name,
     time,
-    variants: ["phone"],
     devState: { ...controls, faults: { archive: "hang", previousRuns: "hang" } },
     isLoadingState: true,
     performSteps: (page, t) =>
@@ -44,7 +43,6 @@ export const scenarios: Scenario[] = [
   { name: "today" },
   {
     ...buildForecastScenario("today-feedback", "London", { skyState: "showers" }),
-    variants: ["phone", "german"],
     performSteps: (page, t) => page.getByRole("radio", { name: t("clothing.feedback.tooCold") }).click(),
   },
   buildForecastScenario("today-scene-partly-cloudy", "Sevilla", { skyState: "partlyCloudy" }),
@@ -59,7 +57,7 @@ export const scenarios: Scenario[] = [
   buildForecastScenario("today-polar-night", "Tromsø", { skyState: "clear" }, "2027-01-09T11:00:00Z"),
   buildForecastScenario("today-midnight-sun", "Tromsø", { skyState: "clear" }, "2027-06-21T21:30:00Z"),
   buildForecastScenario("today-no-values", "London", { hasOnlyNulls: true }),
-  { name: "today-offline", devState: { isOffline: true }, variants: ["phone"] },
+  { name: "today-offline", devState: { isOffline: true } },
   { ...loadingState, name: "today-loading" },
   { ...errorState, name: "today-error" },
   {
@@ -73,7 +71,6 @@ export const scenarios: Scenario[] = [
   {
     ...buildForecastScenario("forecast-hourly", "London", {}),
     route: { name: "Forecast" },
-    variants: undefined,
   },
   {
     name: "forecast-days",
@@ -83,7 +80,6 @@ export const scenarios: Scenario[] = [
   {
     ...buildForecastScenario("forecast-clothing", "Sevilla", {}),
     route: CLOTHING_ROUTE,
-    variants: undefined,
   },
   { ...buildForecastScenario("forecast-no-values", "London", { hasOnlyNulls: true }), route: DAYS_ROUTE },
   {
@@ -91,6 +87,6 @@ export const scenarios: Scenario[] = [
     route: DAYS_ROUTE,
     devState: { isOffline: true },
   },
-  { ...loadingState, name: "forecast-loading", route: DAYS_ROUTE, variants: ["phone"] },
-  { ...errorState, name: "forecast-error", route: DAYS_ROUTE, variants: ["phone"] },
+  { ...loadingState, name: "forecast-loading", route: DAYS_ROUTE },
+  { ...errorState, name: "forecast-error", route: DAYS_ROUTE },
 ];

@@ -50,13 +50,11 @@ function buildScenario(screenName: ScreenName, options: Omit<Scenario, "name"> =
   return { name: `useful-${SCREEN_NAMES[screenName]}`, route: { name: screenName }, ...options };
 }
 
-/** Another state of a screen, shown on the phone only unless `options` has `variants`. */
 function buildState(screenName: ScreenName, stateName: string, options: Omit<Scenario, "name">): Scenario {
-  const scenario = buildScenario(screenName, { variants: ["phone"], ...options });
+  const scenario = buildScenario(screenName, options);
   return { ...scenario, name: `${scenario.name}-${stateName}` };
 }
 
-const everyVariant = { variants: undefined };
 const downloading = { arrangeData: addRefreshedPlace, devState: { faults: { archive: "hang" } } } as const;
 const loading = {
   arrangeData: addPlace,
@@ -83,13 +81,11 @@ export const scenarios: Scenario[] = [
     }),
   ),
   buildState("AnnualReports", "stripes", {
-    ...everyVariant,
     performSteps: pressControl("button", "useful.stripes.share"),
   }),
   buildState("AnnualReports", "downloading", downloading),
   buildScenario("Records"),
   buildState("Records", "picker", {
-    ...everyVariant,
     performSteps: pressControl("button", "history.picker.day"),
   }),
   buildState("Records", "error", failing),
@@ -102,7 +98,6 @@ export const scenarios: Scenario[] = [
   buildState("AnyDay", "downloading", downloading),
   buildScenario("TripPlanner", { arrangeData: arrangeTripAndComparison }),
   buildState("TripPlanner", "picker", {
-    ...everyVariant,
     performSteps: pressControl("button", "useful.week.choose"),
   }),
   buildState("TripPlanner", "empty", {
@@ -112,7 +107,6 @@ export const scenarios: Scenario[] = [
   buildState("TripPlanner", "offline", offline),
   buildScenario("ShareSummary"),
   buildState("ShareSummary", "month", {
-    ...everyVariant,
     route: { name: "ShareSummary", params: { month: "2026-11" } },
   }),
   buildState("ShareSummary", "error", failing),

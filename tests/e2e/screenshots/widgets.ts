@@ -34,7 +34,6 @@ export const scenarios: Scenario[] = [
   {
     ...base,
     name: "widgets-background-off",
-    variants: ["phone"],
     arrangeData: ({ services }) =>
       services.settings.updateSettings({ isOnboardingComplete: true, backgroundDownloadOn: false }),
   },

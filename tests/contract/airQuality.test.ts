@@ -43,7 +43,7 @@ test.each([
   ["no2", "nitrogen_dioxide"],
   ["so2", "sulphur_dioxide"],
 ] as const)("the US index of %s, which needs no past hours, equals the provider's", (pollutant, variable) => {
-  const aqi = computeUsAqi(pollutant, readCurrentValue(europeSample, variable));
+  const aqi = computeUsAqi(pollutant, () => readCurrentValue(europeSample, variable));
   expect(aqi).toBe(readCurrentValue(europeSample, `us_aqi_${variable}`));
 });
 

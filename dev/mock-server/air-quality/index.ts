@@ -1,5 +1,5 @@
 import { max, mean, range } from "d3-array";
-import { computeEuropeanAqi, computeUsAqi, isInEuropeanDomain, US_STANDARDS } from "@/domain/air-quality";
+import { computeEuropeanAqi, computeUsAqi, isInEuropeanDomain } from "@/domain/air-quality";
 import type { Instant, Measurement } from "@/types";
 import { EUROPEAN_POLLUTANTS, POLLEN_TYPES, POLLUTANTS } from "@/types/airQuality";
 import { addDays, DAY_MS, HOUR_MS } from "@/utils";
@@ -31,13 +31,13 @@ function simulateEuropeanAqi({ getHourlyValue }: AirSimulator, time: Instant): M
 }
 
 function simulateUsAqi({ getHourlyValue }: AirSimulator, time: Instant): Measurement {
-  const subIndices = POLLUTANTS.map((pollutant) => {
-    const hourOffsets = range(US_STANDARDS[pollutant].averagingHours);
-    return computeUsAqi(
+  const subIndices = POLLUTANTS.map((pollutant) =>
+    computeUsAqi(
       pollutant,
-      mean(hourOffsets, (offset) => getHourlyValue(pollutant, time - offset * HOUR_MS)) ?? 0,
-    );
-  });
+      (hourCount) =>
+        mean(range(hourCount), (offset) => getHourlyValue(pollutant, time - offset * HOUR_MS)) ?? null,
+    ),
+  );
   return Math.max(...subIndices);
 }
 

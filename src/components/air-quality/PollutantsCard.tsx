@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
-import { US_STANDARDS, type AirConditions, type PollutantReading } from "@/domain/air-quality";
+import { getUsAveragingHours, type AirConditions, type PollutantReading } from "@/domain/air-quality";
 import { joinSentences } from "@/i18n";
 import { colors } from "@/theme";
 import { HOUR_MS } from "@/utils";
@@ -39,8 +39,8 @@ export function PollutantsCard({ conditions }: PollutantsCardProps): ReactNode {
           variant="caption"
           phrase={buildPhrase((formatter) =>
             t("airQuality.pollutants.averaging", {
-              particlePeriod: formatter.formatDuration(US_STANDARDS.pm25.averagingHours * HOUR_MS),
-              gasPeriod: formatter.formatDuration(US_STANDARDS.o3.averagingHours * HOUR_MS),
+              particlePeriod: formatter.formatDuration(getUsAveragingHours("pm25") * HOUR_MS),
+              gasPeriod: formatter.formatDuration(getUsAveragingHours("o3") * HOUR_MS),
             }),
           )}
         />

@@ -2,7 +2,8 @@ import { greatest, mean } from "d3-array";
 import type { Instant, Measurement } from "@/types";
 import { POLLUTANTS, type AirQualityHour, type IndexScale, type Pollutant } from "@/types/airQuality";
 import { HOUR_MS } from "@/utils";
-import { computeEuropeanAqi, computeUsAqi, rateAqi, US_STANDARDS, type AqiRating } from "./indices";
+import { computeEuropeanAqi, rateAqi, type AqiRating } from "./indices";
+import { computeUsAqi, getUsAveragingHours } from "./usIndex";
 
 const HEALTH_ADVICE = {
   good: "ideal",
@@ -19,7 +20,7 @@ const HEALTH_ADVICE = {
 
 export interface PollutantReading {
   pollutant: Pollutant;
-  /** In µg/m³, averaged over the hours that its rating uses. */
+  /** In µg/m³. On the US scale it is the mean over `getUsAveragingHours`. */
   concentration: Measurement;
   rating: AqiRating | null;
 }
@@ -78,12 +79,13 @@ function readPollutant(
   scale: IndexScale,
   now: Instant,
 ): PollutantReading {
+  const getMean = (hourCount: number): Measurement =>
+    mean(listTrailingHours(hours, now, hourCount), (hour) => hour[pollutant]) ?? null;
   const isEuropean = scale === "europeanIndex" && pollutant !== "co";
-  const hourCount = isEuropean ? 1 : US_STANDARDS[pollutant].averagingHours;
-  const concentration = mean(listTrailingHours(hours, now, hourCount), (hour) => hour[pollutant]) ?? null;
+  const concentration = getMean(isEuropean ? 1 : getUsAveragingHours(pollutant));
   if (concentration === null) return { pollutant, concentration, rating: null };
   const rating = isEuropean
     ? rateAqi("europeanIndex", computeEuropeanAqi(pollutant, concentration))
-    : rateAqi("usIndex", computeUsAqi(pollutant, concentration));
+    : rateAqi("usIndex", computeUsAqi(pollutant, getMean));
   return { pollutant, concentration, rating };
 }

@@ -7,3 +7,4 @@ export * from "./indices";
 export * from "./outlook";
 export * from "./pollen";
 export * from "./stations";
+export * from "./usIndex";

@@ -12,6 +12,18 @@ test("the same count gives a different level for each plant", () => {
   expect(levels).toEqual(["moderate", "moderate", "moderate", "high", "low", "veryHigh"]);
 });
 
+test.each([
+  ["alder", 70, "high"],
+  ["birch", 300, "veryHigh"],
+  ["grass", 20, "moderate"],
+  ["mugwort", 15, "high"],
+  ["olive", 50, "moderate"],
+  ["ragweed", 40, "veryHigh"],
+])("%s at its threshold of %d grains/m³ is already %s", (pollenType, grainCount, expectedLevel) => {
+  const hours = buildAirHours(NOON, [{ [pollenType]: grainCount }]);
+  expect(summarizePollen(hours, NOW, "UTC")?.highestLevel).toBe(expectedLevel);
+});
+
 test("the count is the mean of the local date", () => {
   const hours = buildAirHours("2027-05-05T23:00+02:00", [{ alder: 900 }, { alder: 4 }, { alder: 12 }]);
   expect(summarizePollen(hours, NOW, "Europe/Madrid")?.readings[0]).toEqual({

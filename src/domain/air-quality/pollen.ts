@@ -8,14 +8,14 @@ export const POLLEN_LEVELS = ["none", "low", "moderate", "high", "veryHigh"] as 
 
 export type PollenLevel = (typeof POLLEN_LEVELS)[number];
 
-/** The highest daily mean, in grains/m³, of each level but the last. */
+/** The highest daily mean, in grains/m³, of each level but the last. docs/air-quality.md names the sources. */
 const LEVEL_LIMITS: Record<PollenType, number[]> = {
-  alder: [0, 10, 70, 250],
-  birch: [0, 10, 70, 300],
-  grass: [0, 20, 50, 150],
-  mugwort: [0, 5, 15, 50],
-  olive: [0, 50, 200, 400],
-  ragweed: [0, 5, 10, 40],
+  alder: [0, 10, 69, 249],
+  birch: [0, 10, 69, 299],
+  grass: [0, 19, 49, 149],
+  mugwort: [0, 5, 14, 49],
+  olive: [0, 49, 200, 400],
+  ragweed: [0, 5, 10, 39],
 };
 
 export interface PollenReading {

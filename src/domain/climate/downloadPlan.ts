@@ -60,6 +60,17 @@ export function getHistoryYears(today: IsoDate): YearRange {
   return { startYear: FIRST_HISTORY_YEAR, endYear: getYear(addDays(today, -1)) };
 }
 
+/**
+ * Returns the years that make `dataset` complete. A decade that began after the previous one was downloaded
+ * only adds the latest days, like any daily update, so it is left out until it is stored.
+ */
+export function getDatasetYears(dataset: Dataset, states: ChunkStates, today: IsoDate): YearRange {
+  const years = getHistoryYears(today);
+  const [newestChunk, previousChunk] = listChunks(dataset, years).reverse();
+  const previousState = previousChunk && states[previousChunk.id];
+  return previousState && !states[newestChunk.id] ? getHistoryYears(previousState.downloadedDate) : years;
+}
+
 export function isEssentialChunk({ dataset, startYear }: Chunk): boolean {
   return dataset === "core" && startYear >= NORMAL_PERIOD.startYear;
 }

@@ -4,6 +4,7 @@ import type { YearRange } from "./calendar";
 import type { Dataset } from "./dailySeries";
 import {
   DATASET_START_YEARS,
+  getDatasetYears,
   getHistoryYears,
   hasOverlap,
   isEssentialChunk,
@@ -49,11 +50,14 @@ export function computeDownloadProgress(
 ): DownloadProgress {
   const estimateMinutes = (chunks: Chunk[]): number =>
     sum(chunks, (chunk) => 1 / CHUNKS_PER_MINUTE[chunk.dataset]);
+  const isMissing = (chunk: Chunk): boolean =>
+    !states[chunk.id] && hasOverlap(chunk, getDatasetYears(chunk.dataset, states, today));
   const requiredChunks = listRequiredChunks(requirement, today);
-  const remainingMinutes = estimateMinutes(requiredChunks.filter((chunk) => !states[chunk.id]));
+  const remainingMinutes = estimateMinutes(requiredChunks.filter(isMissing));
 
+  const { dataset = "core" } = requirement;
   let readySinceYear: number | null = null;
-  for (const chunk of listChunks(requirement.dataset ?? "core", getHistoryYears(today)).reverse()) {
+  for (const chunk of listChunks(dataset, getDatasetYears(dataset, states, today)).reverse()) {
     if (!states[chunk.id]) break;
     readySinceYear = chunk.startYear;
   }

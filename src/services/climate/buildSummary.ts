@@ -1,7 +1,6 @@
 import {
   computeDateRecords,
   computeNormals,
-  getHistoryYears,
   listChunks,
   NORMAL_PERIOD,
   type ClimateSummary,
@@ -20,6 +19,7 @@ export async function buildSummary(
   if (!normalSeries) return null;
   const normals = computeNormals(normalSeries);
   await yieldToEventLoop();
-  const wholeSeries = await repository.getSeries(siteId, listChunks("core", getHistoryYears(today)));
+  const chunks = await repository.listDatasetChunks(siteId, "core", today);
+  const wholeSeries = await repository.getSeries(siteId, chunks);
   return { normals, records: wholeSeries && computeDateRecords(wholeSeries) };
 }

@@ -1,5 +1,6 @@
 import {
   DATASETS,
+  getDatasetYears,
   getHistoryDay,
   listChunks,
   mergeSeries,
@@ -12,6 +13,7 @@ import {
   type YearComparison,
   type YearTotals,
 } from "@/domain/climate";
+import type { IsoDate } from "@/types";
 import { getYear, isPresent, listDates } from "@/utils";
 import type { Store, Table } from "../storage";
 import {
@@ -36,6 +38,8 @@ export interface ClimateRepository {
   getSummary(siteId: string): Promise<ClimateSummary | null>;
   /** Returns the year of the last daily update against normal, without loading the archive. */
   getCurrentYear(siteId: string): Promise<YearComparison | null>;
+  /** Lists the chunks that make `dataset` complete, oldest first. */
+  listDatasetChunks(siteId: string, dataset: Dataset, today: IsoDate): Promise<Chunk[]>;
   /** Joins consecutive `chunks` of one dataset. Returns null unless all of them are stored. */
   getSeries(siteId: string, chunks: Chunk[]): Promise<DailySeries | null>;
   /** Lists the years of `chunks` that follow the last missing one, so that they are consecutive. */
@@ -45,6 +49,10 @@ export interface ClimateRepository {
 }
 
 export function createClimateRepository(store: Store): ClimateRepository {
+  async function getManifest(siteId: string): Promise<ClimateManifest> {
+    return (await store.read(manifestTable.getRef({ siteId }))) ?? EMPTY_MANIFEST;
+  }
+
   async function readDailyRecord<T>(table: Table<T>, siteId: string): Promise<T | null> {
     const value = await store.read(table.getRef({ siteId }));
     if (value === null) {
@@ -73,7 +81,7 @@ export function createClimateRepository(store: Store): ClimateRepository {
   }
 
   return {
-    getManifest: async (siteId) => (await store.read(manifestTable.getRef({ siteId }))) ?? EMPTY_MANIFEST,
+    getManifest,
 
     updateManifest: (siteId, getPatch) =>
       store.update(manifestTable.getRef({ siteId }), (stored) => {
@@ -83,6 +91,11 @@ export function createClimateRepository(store: Store): ClimateRepository {
 
     getSummary: (siteId) => readDailyRecord(summaryTable, siteId),
     getCurrentYear: (siteId) => readDailyRecord(currentYearTable, siteId),
+
+    async listDatasetChunks(siteId, dataset, today) {
+      const { chunks } = await getManifest(siteId);
+      return listChunks(dataset, getDatasetYears(dataset, chunks, today));
+    },
 
     async getSeries(siteId, chunks) {
       const parts = await readChunkRecords(archiveTable, siteId, chunks);

@@ -1,17 +1,13 @@
 import { REGULAR_VISIT_DAY_COUNT } from "@/config";
 import {
-  getHistoryYears,
   getMetricDataset,
   getMetricYear,
-  listChunks,
   listDateAcrossYears,
   listPlannedChunks,
   listRequiredChunks,
   NORMAL_PERIOD,
-  type Chunk,
   type ClimateMetric,
   type DailySeries,
-  type Dataset,
   type HistoryDay,
   type HistoryRequirement,
   type MetricYear,
@@ -60,8 +56,6 @@ export function createClimateService({ store, clock, openMeteo, places }: CoreSe
   };
 
   const getToday = (site: Site): IsoDate => getLocalDate(clock.now(), site.timezone);
-  const listAllChunks = (site: Site, dataset: Dataset): Chunk[] =>
-    listChunks(dataset, getHistoryYears(getToday(site)));
 
   async function isBriefVisit(site: Site): Promise<boolean> {
     const isFavourite = (await places.listPlaces()).some(
@@ -92,12 +86,14 @@ export function createClimateService({ store, clock, openMeteo, places }: CoreSe
     },
 
     async listMetricYears(site, metric) {
-      const years = await repository.listYearTotals(site.id, listAllChunks(site, getMetricDataset(metric)));
+      const chunks = await repository.listDatasetChunks(site.id, getMetricDataset(metric), getToday(site));
+      const years = await repository.listYearTotals(site.id, chunks);
       return years.map((totals) => getMetricYear(totals, metric));
     },
 
     async listDateAcrossYears(site, date) {
-      const series = await repository.getSeries(site.id, listAllChunks(site, "core"));
+      const chunks = await repository.listDatasetChunks(site.id, "core", getToday(site));
+      const series = await repository.getSeries(site.id, chunks);
       return series && listDateAcrossYears(series, date);
     },
 

@@ -1,4 +1,10 @@
-import { listEssentialChunks, planChunkRequest, type Chunk } from "@/domain/climate";
+import {
+  computeDownloadProgress,
+  listEssentialChunks,
+  NORMAL_PERIOD,
+  planChunkRequest,
+  type Chunk,
+} from "@/domain/climate";
 import type { Site } from "@/types";
 import { getLocalDate, isPresent } from "@/utils";
 import { isProviderError } from "../http";
@@ -57,11 +63,9 @@ async function findNextStep(
 
   const dailyStep =
     manifest.dailyUpdateDate === today ? null : () => runDailyUpdate(context, { site, today, signal });
-  const essentialChunks = listEssentialChunks(today);
-  const essentialStep = findChunkStep(essentialChunks, true);
-  if (essentialStep && dailyStep && essentialChunks.every(({ id }) => manifest.chunks[id])) {
-    return () => updateArchive(essentialStep, dailyStep);
-  }
+  const essentialStep = findChunkStep(listEssentialChunks(today), true);
+  const hasEssentialChunks = computeDownloadProgress(manifest.chunks, NORMAL_PERIOD, today).fraction === 1;
+  if (essentialStep && dailyStep && hasEssentialChunks) return () => updateArchive(essentialStep, dailyStep);
   return essentialStep ?? dailyStep ?? findChunkStep(chunks, false);
 }
 

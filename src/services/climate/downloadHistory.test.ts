@@ -1,4 +1,4 @@
-import { getRecordsOfDate } from "@/domain/climate";
+import { computeDownloadProgress, getRecordsOfDate } from "@/domain/climate";
 import { DAY_MS } from "@/utils";
 import { createEnvironmentAfter } from "../../../tests/support/climateEnvironment";
 import {
@@ -7,6 +7,7 @@ import {
   listRequests,
   restartServices,
 } from "../../../tests/support/environment";
+import { manifestTable } from "./tables";
 
 function listStartYears(environment) {
   return listRequests(environment, "archive").map(({ query }) => Number(query.start_date.slice(0, 4)));
@@ -193,5 +194,41 @@ describe("with the complete history", () => {
     const { drySpell } = await services.climate.refreshSpells(site);
 
     expect(drySpell.at(-1).startDate).toMatch(/^2027/);
+  });
+});
+
+describe.each(["2028-01-02", "2031-01-02"])("before any request on %s", (today) => {
+  async function createEnvironment() {
+    const environment = await createEnvironmentAfter("downloadHistory");
+    environment.clock.setTime(`${today}T12:00:00Z`);
+    return environment;
+  }
+
+  test.each(["core", "extended", "stormsAndFog"])("the stored %s dataset is ready", async (dataset) => {
+    const { services, site } = await createEnvironment();
+
+    const { chunks } = await services.store.read(manifestTable.getRef({ siteId: site.id }));
+
+    expect(computeDownloadProgress(chunks, { dataset }, today).fraction).toBe(1);
+  });
+
+  test("the stored years from 1940 to 2027 are listed", async () => {
+    const { services, site } = await createEnvironment();
+
+    expect(await services.climate.listMetricYears(site, "rain")).toHaveLength(88);
+  });
+
+  test("1 June is listed for the stored years from 1940 to 2026", async () => {
+    const { services, site } = await createEnvironment();
+
+    expect(await services.climate.listDateAcrossYears(site, "2000-06-01")).toHaveLength(87);
+  });
+
+  test("the spells are computed from the stored years", async () => {
+    const { services, site } = await createEnvironment();
+
+    const spells = await services.climate.refreshSpells(site);
+
+    expect(spells?.drySpell[0].startDate).toMatch(/^1940/);
   });
 });

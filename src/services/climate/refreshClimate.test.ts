@@ -118,24 +118,28 @@ test("a decade of nulls is a failure, and is not stored", async () => {
   expect(await environment.services.store.readAll(archiveTable)).toEqual([]);
 });
 
-test("yesterday is provisional while the archive is down", async () => {
+test.each([
+  { today: "2027-01-12", yesterday: "2027-01-11" },
+  { today: "2031-01-02", yesterday: "2031-01-01" },
+])("$yesterday is provisional while the archive is down on $today", async ({ today, yesterday }) => {
   const { services, site, clock, mockServer } = await createEnvironmentAfter("refreshClimate");
   mockServer.controls.faults.archive = "500";
-  clock.setTime("2027-01-12T12:00:00Z");
+  clock.setTime(`${today}T12:00:00Z`);
 
   await expect(services.climate.refreshClimate(site, {})).rejects.toMatchObject({ providerId: "archive" });
 
-  const days = await services.climate.listDays(site.id, { startDate: "2027-01-11", endDate: "2027-01-11" });
+  const days = await services.climate.listDays(site.id, { startDate: yesterday, endDate: yesterday });
   expect(days).toMatchObject([{ isProvisional: true, tMax: expect.any(Number) }]);
 });
 
-test("the first day of a new decade is provisional", async () => {
+test.each([2028, 2031])("1 January %i is provisional on the day after it", async (year) => {
   const { services, site, clock } = await createEnvironmentAfter("refreshClimate");
-  clock.setTime("2031-01-02T12:00:00Z");
+  const date = `${year}-01-01`;
+  clock.setTime(`${year}-01-02T12:00:00Z`);
 
   await services.climate.refreshClimate(site, {});
 
-  const days = await services.climate.listDays(site.id, { startDate: "2031-01-01", endDate: "2031-01-01" });
+  const days = await services.climate.listDays(site.id, { startDate: date, endDate: date });
   expect(days).toMatchObject([{ isProvisional: true, tMax: expect.any(Number) }]);
 });
 

@@ -1,8 +1,6 @@
 import {
   computeSpellThresholds,
   findSpells,
-  getHistoryYears,
-  listChunks,
   type DailySeries,
   type Spell,
   type SpellKind,
@@ -28,7 +26,7 @@ export async function refreshSpells(
   siteId: string,
   today: IsoDate,
 ): Promise<StoredSpells | null> {
-  const chunks = listChunks("core", getHistoryYears(today));
+  const chunks = await repository.listDatasetChunks(siteId, "core", today);
   const states = (await repository.getManifest(siteId)).chunks;
   if (!chunks.every(({ id }) => states[id])) return null;
 

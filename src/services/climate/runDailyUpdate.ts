@@ -1,6 +1,7 @@
 import {
   compareYearWithNormal,
   computeModelOffset,
+  getDatasetYears,
   getHistoryDay,
   listChunks,
   MODEL_OFFSET_DAY_COUNT,
@@ -27,7 +28,8 @@ export async function runDailyUpdate(
   const siteId = site.id;
   const startDate = addDays(today, -MODEL_OFFSET_DAY_COUNT);
   const endDate = addDays(today, -1);
-  const recentChunks = listChunks("core", { startYear: getYear(startDate), endYear: getYear(endDate) });
+  const { endYear } = getDatasetYears("core", (await repository.getManifest(siteId)).chunks, today);
+  const recentChunks = listChunks("core", { startYear: Math.min(getYear(startDate), endYear), endYear });
   const modelSeries = await fetchRecentDays(openMeteo, {
     location: site,
     startDate,

@@ -1,4 +1,5 @@
 import { gzipSync } from "node:zlib";
+import { range } from "d3-array";
 import fc from "fast-check";
 import { HOUR_MS } from "@/utils";
 import { buildCapArchive, type MockCapMessage } from "../../../../dev/mock-server/aemet/capArchive";
@@ -22,6 +23,7 @@ const RAIN: MockCapMessage = {
   onset: SENT - HOUR_MS,
   expires: SENT + 6 * HOUR_MS,
 };
+const RETIRO_ROW = { idema: "3195", ubi: "MADRID RETIRO", lat: 40.41, lon: -3.68, alt: 667, ta: 9 };
 
 let environment: TestEnvironment;
 let request: KeyedRequest;
@@ -162,8 +164,23 @@ test("a damaged observation gives numbers or a typed error", async () => {
 });
 
 test("a row without coordinates is left out of the station list", async () => {
-  const retiro = { idema: "3195", ubi: "MADRID RETIRO", lat: 40.41, lon: -3.68, alt: 667, ta: 9 };
-  serveData(Buffer.from(JSON.stringify([{ idema: "0000X", ta: 9 }, retiro])));
+  serveData(Buffer.from(JSON.stringify([{ idema: "0000X", ta: 9 }, RETIRO_ROW])));
 
   expect(await fetchAemetStations(request)).toMatchObject([{ stationId: "3195" }]);
+});
+
+test.each([0, 2])("a list of 500 stations with an indent of %d is read whole", async (indent) => {
+  const stationIds = range(500).map(String);
+  const rows = stationIds.map((idema) => ({ ...RETIRO_ROW, idema }));
+  serveData(Buffer.from(JSON.stringify(rows, null, indent)));
+
+  const stations = await fetchAemetStations(request);
+
+  expect(stations.map(({ stationId }) => stationId)).toEqual(stationIds);
+});
+
+test("a station list that is cut between two rows is invalid", async () => {
+  serveData(Buffer.from(`[${JSON.stringify(RETIRO_ROW)},`));
+
+  await expect(fetchAemetStations(request)).rejects.toMatchObject({ kind: "invalidResponse" });
 });

@@ -2,12 +2,12 @@ import { buf as updateCrc32 } from "crc-32";
 import { range } from "d3-array";
 import { Gunzip } from "fflate";
 import { parseTar } from "nanotar";
-import { mapInTimeSlices } from "@/utils";
+import { mapInTimeSlices, yieldToEventLoop } from "@/utils";
 import { ProviderError } from "../../http";
 import { MAX_AEMET_BYTES } from "./transport";
 
-/** The XML compresses about thirtyfold, so one chunk inflates to about 60 KB. */
-const GZIP_CHUNK_BYTES = 2_048;
+/** The XML compresses about thirtyfold, so one chunk inflates to about 15 KB. */
+const GZIP_CHUNK_BYTES = 512;
 const TAR_END_MARKER_BYTES = 1_024;
 
 export interface ArchiveFile {
@@ -19,6 +19,7 @@ export interface ArchiveFile {
 export async function readArchive(bytes: Uint8Array): Promise<ArchiveFile[]> {
   const isGzipped = bytes[0] === 0x1f && bytes[1] === 0x8b;
   const tar = isGzipped ? await decompressGzip(bytes) : bytes;
+  await yieldToEventLoop();
   const files = parseTar(tar).flatMap(({ name, data }) => (data ? { name, data } : []));
 
   // nanotar stops without an error at a damaged header, and at a cut between two files.

@@ -25,13 +25,15 @@ const PHENOMENA_BY_CODE: Partial<Record<string, Phenomenon>> = {
 const xmlParser = new XMLParser({
   parseTagValue: false,
   isArray: (tagName) => ["info", "area", "polygon"].includes(tagName),
+  // Outlines are most of a file. A stop node is copied in one piece, not character by character.
+  stopNodes: ["alert.info.area.polygon"],
 });
 
 const instantSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
 
 const areaSchema = z.object({
   areaDesc: z.string(),
-  polygon: z.array(z.string()),
+  polygon: z.array(z.string().trim()),
   geocode: z.object({ value: z.string().regex(/^\d{6}C?$/) }),
 });
 

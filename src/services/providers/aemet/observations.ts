@@ -1,15 +1,14 @@
-import { greatest, range } from "d3-array";
+import { greatest } from "d3-array";
 import { decode } from "iso-8859-15";
 import { z } from "zod";
 import { formatStationName } from "@/domain/stations";
 import type { StationReading, WeatherStation } from "@/types/stations";
-import { isPresent, mapInTimeSlices } from "@/utils";
+import { mapInTimeSlices, yieldToEventLoop } from "@/utils";
 import { isProviderError, ProviderError } from "../../http";
 import { convertWindSpeed } from "../convertWindSpeed";
 import type { KeyedRequest } from "../keyedRequest";
 import { fetchAemetData } from "./transport";
-
-const DECODING_CHUNK_BYTES = 50_000;
+import { visitJsonRows } from "./visitJsonRows";
 
 const stationRowSchema = z.object({
   idema: z.string().regex(/^\w+$/),
@@ -57,13 +56,13 @@ export async function fetchAemetReading(
 
 /** Lists the stations that report a temperature. Each has one row per hour. */
 export async function parseAemetStations(bytes: Uint8Array): Promise<WeatherStation[]> {
-  const textChunks = await mapInTimeSlices(range(0, bytes.length, DECODING_CHUNK_BYTES), (start) =>
-    decode(bytes.subarray(start, start + DECODING_CHUNK_BYTES)),
-  );
-  const rawRows = z.array(z.unknown()).parse(JSON.parse(textChunks.join("")));
-  const rows = await mapInTimeSlices(rawRows, (row) => stationRowSchema.safeParse(row).data);
-  const rowsById = new Map(rows.filter(isPresent).map((row) => [row.idema, row]));
+  const rowsById = new Map<string, z.infer<typeof stationRowSchema>>();
+  await visitJsonRows(bytes, (rawRow) => {
+    const row = stationRowSchema.safeParse(rawRow).data;
+    if (row) rowsById.set(row.idema, row);
+  });
   if (rowsById.size === 0) throw new ProviderError("aemet", "invalidResponse");
+  await yieldToEventLoop();
   return mapInTimeSlices([...rowsById.values()], ({ idema, ubi, lat, lon, alt }) => ({
     stationId: idema,
     name: formatStationName(ubi),

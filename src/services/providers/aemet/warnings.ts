@@ -1,5 +1,5 @@
 import type { ZoneOutline } from "@/domain/warnings";
-import { mapInTimeSlices } from "@/utils";
+import { mapInTimeSlices, yieldToEventLoop } from "@/utils";
 import type { KeyedRequest } from "../keyedRequest";
 import { readArchive } from "./archive";
 import { listZoneNotices, listZoneOutlines, parseCapMessage, type ZoneNotice } from "./capMessage";
@@ -30,6 +30,11 @@ export async function parseArchiveNotices(bytes: Uint8Array): Promise<ZoneNotice
 
 export async function parseArchiveOutlines(bytes: Uint8Array): Promise<ZoneOutline[]> {
   const files = (await readArchive(bytes)).filter(({ name }) => !REDUNDANT_GREEN_FILE_PATTERN.test(name));
-  const outlines = await mapInTimeSlices(files, ({ data }) => listZoneOutlines(parseCapMessage(data)));
-  return [...new Map(outlines.flat().map((outline) => [outline.code, outline])).values()];
+  const outlinesByCode = new Map<string, ZoneOutline>();
+  for (const { data } of files) {
+    // The outlines of one area can take a whole frame, so each file gets its own task.
+    await yieldToEventLoop();
+    for (const outline of listZoneOutlines(parseCapMessage(data))) outlinesByCode.set(outline.code, outline);
+  }
+  return [...outlinesByCode.values()];
 }

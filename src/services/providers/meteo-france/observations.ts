@@ -3,7 +3,7 @@ import { dsvFormat } from "d3-dsv";
 import { z } from "zod";
 import { formatStationName } from "@/domain/stations";
 import type { StationReading, WeatherStation } from "@/types/stations";
-import { isPresent, mapInTimeSlices, roundTo } from "@/utils";
+import { isPresent, mapInTimeSlices, roundTo, yieldToEventLoop } from "@/utils";
 import { ProviderError } from "../../http";
 import { convertWindSpeed } from "../convertWindSpeed";
 import type { KeyedRequest } from "../keyedRequest";
@@ -61,6 +61,7 @@ export function fetchMeteoFranceReading(
 export async function parseMeteoFranceStations(csv: string): Promise<WeatherStation[]> {
   // Trimming also removes a byte order mark.
   const rows = dsvFormat(";").parse(csv.trim());
+  await yieldToEventLoop();
   const stations = (await mapInTimeSlices(rows, (row) => stationRowSchema.safeParse(row).data)).filter(
     isPresent,
   );

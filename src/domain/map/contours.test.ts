@@ -86,3 +86,11 @@ test("interpolation invents no rain away from a single wet point", () => {
 
   expect(traceBands(field, [0.1])).toHaveLength(1);
 });
+
+test("a field from 25 to 33 is traced only at the thresholds of the bands that it reaches", () => {
+  const field = buildField((column) => 25 + column);
+
+  const { levels } = traceContours(field, [10, 20, 30, 40]);
+
+  expect(levels.map(({ value }) => value)).toEqual([20, 30]);
+});

@@ -9,9 +9,18 @@ import { getGridCoordinates } from "./grid";
 /** In samples. A map cannot fill a polygon whose hole touches its exterior, so nested rings keep this gap. */
 const BORDER_GAP = 0.002;
 
-/** A position in d3-contour's output, where the sample at index 0 lies at 0.5 and the border at 0. */
+/**
+ * A position in d3-contour's output, where the sample at index 0 lies at 0.5 and the border at 0.
+ * Loops read it by index, because destructuring an array is slow without a JIT.
+ */
 type ContourPoint = [number, number];
 type Ring = ContourPoint[];
+
+/** A ring that separates two bands. Both use it, so it is converted to coordinates once. */
+interface BandEdge {
+  ring: Ring;
+  coordinates: Coordinates[];
+}
 
 export interface Band {
   /** The threshold at which the band starts. It ends at the next one. */
@@ -31,8 +40,12 @@ interface Contours {
   levels: { value: number; polygons: Ring[][] }[];
 }
 
+/** `thresholds` is ascending. Each one costs a pass over the field, so those of empty bands are skipped. */
 export function traceContours(field: Field, thresholds: number[]): Contours {
-  const generateContours = contours().size([field.width, field.height]).thresholds(thresholds);
+  const usedThresholds = thresholds.filter(
+    (threshold, index) => threshold <= field.max && field.min < (thresholds[index + 1] ?? Infinity),
+  );
+  const generateContours = contours().size([field.width, field.height]).thresholds(usedThresholds);
   const levels = generateContours(field.samples).map(({ value, coordinates }) => ({
     value,
     polygons: coordinates as Ring[][],
@@ -45,15 +58,15 @@ export function traceContours(field: Field, thresholds: number[]): Contours {
  * They do not overlap, so that translucent fills keep their colour.
  */
 export function computeBands({ field, levels }: Contours): Band[] {
-  const trimmedLevels = levels.map(({ polygons }, index) =>
+  const levelEdges = levels.map(({ polygons }, index) =>
     polygons.map((rings) =>
-      rings.map((ring) => trimBorder(field, ring, (levels.length - index) * BORDER_GAP)),
+      rings.map((ring) => buildBandEdge(field, ring, (levels.length - index) * BORDER_GAP)),
     ),
   );
   return levels.flatMap(({ value }, index) =>
-    subtractNestedPolygons(trimmedLevels[index], trimmedLevels[index + 1] ?? []).map((rings) => ({
+    subtractNestedPolygons(levelEdges[index], levelEdges[index + 1] ?? []).map((edges) => ({
       value,
-      rings: rings.map((ring) => convertToCoordinates(field, ring)),
+      rings: edges.map(({ coordinates }) => coordinates),
     })),
   );
 }
@@ -68,41 +81,49 @@ export function computeIsolines({ field, levels }: Contours): Isoline[] {
 }
 
 /** Moves the points on the border to `margin` outside the outermost samples. */
-function trimBorder({ width, height }: Field, ring: Ring, margin: number): Ring {
+function buildBandEdge(field: Field, contourRing: Ring, margin: number): BandEdge {
   const inset = 0.5 - margin;
-  return ring.map(([x, y]) => [clampValue(x, inset, width - inset), clampValue(y, inset, height - inset)]);
+  const ring = contourRing.map((point): ContourPoint =>
+    isOnBorder(field, point)
+      ? [clampValue(point[0], inset, field.width - inset), clampValue(point[1], inset, field.height - inset)]
+      : point,
+  );
+  return { ring, coordinates: convertToCoordinates(field, ring) };
+}
+
+function isOnBorder({ width, height }: Field, point: ContourPoint): boolean {
+  return point[0] === 0 || point[1] === 0 || point[0] === width || point[1] === height;
 }
 
 /** `inner` lies within `outer`, so its exteriors become holes and its holes become exteriors. */
-function subtractNestedPolygons(outer: Ring[][], inner: Ring[][]): Ring[][] {
-  const listExteriors = (polygons: Ring[][]): Ring[] => polygons.map((rings) => rings[0]);
-  const listHoles = (polygons: Ring[][]): Ring[] => polygons.flatMap((rings) => rings.slice(1));
+function subtractNestedPolygons(outer: BandEdge[][], inner: BandEdge[][]): BandEdge[][] {
+  const listExteriors = (polygons: BandEdge[][]): BandEdge[] => polygons.map((edges) => edges[0]);
+  const listHoles = (polygons: BandEdge[][]): BandEdge[] => polygons.flatMap((edges) => edges.slice(1));
 
-  const polygonsBySize = sort([...listExteriors(outer), ...listHoles(inner)], (ring) =>
+  const polygonsBySize = sort([...listExteriors(outer), ...listHoles(inner)], ({ ring }) =>
     Math.abs(polygonArea(ring)),
   ).map((exterior) => [exterior]);
   for (const hole of [...listHoles(outer), ...listExteriors(inner)]) {
-    polygonsBySize.find(([exterior]) => polygonContains(exterior, hole[0]))?.push(hole);
+    polygonsBySize.find(([exterior]) => polygonContains(exterior.ring, hole.ring[0]))?.push(hole);
   }
   return polygonsBySize;
 }
 
 /** d3-contour closes each ring along the border. Returns the parts of `ring` that are true contours. */
-function splitAtBorder({ width, height }: Field, ring: Ring): Ring[] {
-  const isOnBorder = ([x, y]: ContourPoint): boolean => x === 0 || y === 0 || x === width || y === height;
-  const startIndex = ring.findIndex(isOnBorder);
+function splitAtBorder(field: Field, ring: Ring): Ring[] {
+  const startIndex = ring.findIndex((point) => isOnBorder(field, point));
   if (startIndex === -1) return [ring];
 
   const lines: Ring[] = [];
   for (const point of [...ring.slice(startIndex, -1), ...ring.slice(0, startIndex)]) {
-    if (isOnBorder(point)) lines.push([]);
+    if (isOnBorder(field, point)) lines.push([]);
     else lines[lines.length - 1].push(point);
   }
   return lines.filter((line) => line.length > 1);
 }
 
 function convertToCoordinates({ gridWindow, samplesPerCell }: Field, ring: Ring): Coordinates[] {
-  return ring.map(([x, y]) =>
-    getGridCoordinates(gridWindow, (x - 0.5) / samplesPerCell, (y - 0.5) / samplesPerCell),
+  return ring.map((point) =>
+    getGridCoordinates(gridWindow, (point[0] - 0.5) / samplesPerCell, (point[1] - 0.5) / samplesPerCell),
   );
 }

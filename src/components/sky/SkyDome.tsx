@@ -1,8 +1,8 @@
 import { groups } from "d3-array";
 import { scaleLinear } from "d3-scale";
-import { memo, useId, type ReactNode } from "react";
+import { memo, useId, useMemo, type ReactNode } from "react";
 import { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from "react-native-svg";
-import type { BodyId, Sky } from "@/domain/sky";
+import { computeStarField, type BodyId, type Sky } from "@/domain/sky";
 import { colors, scenePalettes, skyColors } from "@/theme";
 import { buildDotPath, buildLinePath } from "./buildPaths";
 
@@ -28,11 +28,12 @@ interface SkyDomeProps {
 
 /** The sky's colour, stars and constellation lines, as SVG elements around the origin. */
 export const SkyDome = memo(function SkyDome({
-  sky: { starField, sunAltitudeDeg },
+  sky: { coordinates, time, sunAltitudeDeg },
   radius,
   selectedId,
 }: SkyDomeProps): ReactNode {
   const id = useId();
+  const starField = useMemo(() => computeStarField(coordinates, time), [coordinates, time]);
   const selectedFigure = starField.figures.find(({ constellationId }) => constellationId === selectedId);
   return (
     <>

@@ -1,8 +1,10 @@
+import { SearchRiseSet } from "astronomy-engine";
 import fc from "fast-check";
 import { DAY_MS, getLocalDate, MINUTE_MS } from "@/utils";
 import { computeBodies, type BodyId } from "./bodies";
+import { createObserver, SEARCH_DIRECTIONS } from "./horizon";
 import { findNextCrossingTime, listBodyCrossings, listNextCrossings } from "./riseAndSet";
-import { PLANET_IDS } from "./solarSystem";
+import { ENGINE_BODIES, PLANET_IDS } from "./solarSystem";
 
 const SEVILLA = { lat: 37.39, lon: -5.99 };
 const TROMSO = { lat: 69.65, lon: 18.96 };
@@ -11,6 +13,15 @@ function listCrossingsAt(bodyId: BodyId, coordinates: typeof SEVILLA, isoTime: s
   const [body] = computeBodies(coordinates, Date.parse(isoTime), [bodyId]);
   return listNextCrossings(body, coordinates, Date.parse(isoTime));
 }
+
+const searchCrossingTime: typeof findNextCrossingTime = (bodyId, direction, coordinates, time) =>
+  SearchRiseSet(
+    ENGINE_BODIES[bodyId],
+    createObserver(coordinates),
+    SEARCH_DIRECTIONS[direction],
+    new Date(time),
+    370,
+  )!.date.getTime();
 
 test("in Tromsø's polar night the Sun's only crossing is the sunrise of 15 January", () => {
   const crossings = listCrossingsAt("sun", TROMSO, "2027-01-09T11:00Z");
@@ -40,6 +51,20 @@ test("at the South Pole the next sunrise after April is in September", () => {
   expect(getLocalDate(sunrise!, "UTC")).toBe("2027-09-21");
 });
 
+test.each([
+  ["rise", "2027-10-30"],
+  ["set", "2027-04-25"],
+] as const)(
+  "in Longyearbyen the Sun's next %s after %s is within 5 minutes of astronomy-engine's",
+  (direction, date) => {
+    const query = ["sun", direction, { lat: 78.22, lon: 15.63 }, Date.parse(date)] as const;
+
+    expect(Math.abs(findNextCrossingTime(...query)! - searchCrossingTime(...query)!)).toBeLessThan(
+      5 * MINUTE_MS,
+    );
+  },
+);
+
 test("interpolated rises and sets are within a minute of astronomy-engine's search", () => {
   fc.assert(
     fc.property(
@@ -48,7 +73,7 @@ test("interpolated rises and sets are within a minute of astronomy-engine's sear
       fc.integer({ min: Date.parse("2027-01-01"), max: Date.parse("2040-01-01") }),
       (bodyId, coordinates, start) => {
         const [crossing] = listBodyCrossings(bodyId, coordinates, { start, end: start + DAY_MS });
-        const expectedTime = findNextCrossingTime(bodyId, crossing.direction, coordinates, start);
+        const expectedTime = searchCrossingTime(bodyId, crossing.direction, coordinates, start);
         expect(Math.abs(crossing.time - expectedTime!)).toBeLessThan(MINUTE_MS);
       },
     ),

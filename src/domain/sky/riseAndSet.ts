@@ -2,13 +2,13 @@ import {
   Body,
   Equator,
   EquatorFromVector,
-  GeoVector,
+  HelioVector,
   KM_PER_AU,
   MakeTime,
   RotateVector,
   Rotation_EQJ_EQD,
-  SearchRiseSet,
   SiderealTime,
+  Vector,
 } from "astronomy-engine";
 import { pairs, range } from "d3-array";
 import type { Coordinates, Instant } from "@/types";
@@ -22,7 +22,7 @@ import {
   RADIANS_PER_DEGREE,
 } from "@/utils";
 import { getDiscRadiusDeg, type SkyBody } from "./bodies";
-import { createObserver, SEARCH_DIRECTIONS, type HorizonCrossing, type TimeInterval } from "./horizon";
+import { createObserver, type HorizonCrossing, type TimeInterval } from "./horizon";
 import { ENGINE_BODIES, isSolarSystemBodyId, type SolarSystemBodyId } from "./solarSystem";
 import { convertToVector, FIXED_BODIES, type FixedBodyId } from "./stars";
 
@@ -38,7 +38,7 @@ const LOOK_AHEAD_MS = 26 * HOUR_MS;
 const SAMPLE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** A whole year, because at a pole the Sun rises and sets once in it. */
-const MAX_SEARCH_DAY_COUNT = 370;
+const MAX_SEARCH_MS = 370 * DAY_MS;
 const MAX_DAILY_SUN_DECLINATION_CHANGE_DEG = 0.42;
 
 interface HeightSample {
@@ -55,15 +55,32 @@ function computeLocalSiderealDeg(lon: number, time: Instant): number {
   return SiderealTime(new Date(time)) * DEGREES_PER_SIDEREAL_HOUR + lon;
 }
 
-/** Advances `time` over the days on which the Sun's daily circle cannot reach the horizon. */
-function skipPolarDays(coordinates: Coordinates, time: Instant): Instant {
+/** Returns how far the noon Sun stays below the horizon (`rise`), or the midnight Sun above it (`set`). */
+function computePolarGapDeg(
+  direction: HorizonCrossing["direction"],
+  coordinates: Coordinates,
+  time: Instant,
+): number {
   const { dec } = Equator(Body.Sun, new Date(time), createObserver(coordinates), true, true);
   const noonAltitudeDeg = 90 - Math.abs(coordinates.lat - dec);
   const midnightAltitudeDeg = Math.abs(coordinates.lat + dec) - 90;
   const riseAltitudeDeg = getRiseAltitudeDeg("sun");
-  const gapDeg = Math.max(riseAltitudeDeg - noonAltitudeDeg, midnightAltitudeDeg - riseAltitudeDeg);
-  const dayCount = Math.floor(gapDeg / MAX_DAILY_SUN_DECLINATION_CHANGE_DEG);
-  return dayCount > 1 ? skipPolarDays(coordinates, time + (dayCount - 1) * DAY_MS) : time;
+  return direction === "rise" ? riseAltitudeDeg - noonAltitudeDeg : midnightAltitudeDeg - riseAltitudeDeg;
+}
+
+/** Advances `start` to two days before the end of polar night or midnight sun. */
+function skipPolarDays(
+  direction: HorizonCrossing["direction"],
+  coordinates: Coordinates,
+  start: Instant,
+): Instant {
+  let time = start;
+  let gapDeg = computePolarGapDeg(direction, coordinates, time);
+  while (gapDeg > 0) {
+    time += Math.ceil(gapDeg / MAX_DAILY_SUN_DECLINATION_CHANGE_DEG) * DAY_MS;
+    gapDeg = computePolarGapDeg(direction, coordinates, time);
+  }
+  return Math.max(start, time - 2 * DAY_MS);
 }
 
 /** Returns the first rise or set after `time`, which at a polar place can be months away. */
@@ -73,14 +90,20 @@ export function findNextCrossingTime(
   coordinates: Coordinates,
   time: Instant,
 ): Instant | null {
-  const crossing = SearchRiseSet(
-    ENGINE_BODIES[bodyId],
-    createObserver(coordinates),
-    SEARCH_DIRECTIONS[direction],
-    new Date(bodyId === "sun" ? skipPolarDays(coordinates, time) : time),
-    MAX_SEARCH_DAY_COUNT,
-  );
-  return crossing && crossing.date.getTime();
+  const firstStart = bodyId === "sun" ? skipPolarDays(direction, coordinates, time) : time;
+  for (let start = firstStart; start < time + MAX_SEARCH_MS; start += DAY_MS) {
+    const crossings = listBodyCrossings(bodyId, coordinates, { start, end: start + DAY_MS });
+    const crossing = crossings.find((candidate) => candidate.direction === direction);
+    if (crossing) return crossing.time;
+  }
+  return null;
+}
+
+/** Leaves out light time and aberration, which triple the cost and move a rise by a few seconds. */
+function computeGeocentricVector(bodyId: SolarSystemBodyId, time: Instant): Vector {
+  const body = HelioVector(ENGINE_BODIES[bodyId], new Date(time));
+  const earth = HelioVector(Body.Earth, body.t);
+  return new Vector(body.x - earth.x, body.y - earth.y, body.z - earth.z, body.t);
 }
 
 /** Returns a function from time to geometric altitude, which follows a parabola through three exact positions. */
@@ -91,7 +114,7 @@ function createAltitudeInterpolator(
 ): (time: Instant) => number {
   const precession = Rotation_EQJ_EQD(new Date(start));
   const [first, middle, last] = [start, (start + end) / 2, end].map((time) =>
-    RotateVector(precession, GeoVector(ENGINE_BODIES[bodyId], new Date(time), true)),
+    RotateVector(precession, computeGeocentricVector(bodyId, time)),
   );
   const distanceAu = middle.Length();
   const startSiderealDeg = computeLocalSiderealDeg(lon, start);

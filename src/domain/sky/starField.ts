@@ -13,7 +13,7 @@ export interface DomePoint {
   y: number;
 }
 
-export interface StarField {
+interface StarField {
   /** The stars above the horizon. */
   stars: { point: DomePoint; magnitude: number }[];
   /** Each constellation's lines that are at least partly above the horizon. */

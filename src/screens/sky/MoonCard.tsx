@@ -6,7 +6,7 @@ import { useLayout, useLocalization, useNow } from "@/contexts";
 import { computeMoonPhase, listNextNewAndFullMoon } from "@/domain/sky";
 import { capitalizeText } from "@/i18n";
 import type { Site } from "@/types";
-import { getLocalDate } from "@/utils";
+import { getLocalDate, getLocalInstant } from "@/utils";
 
 interface MoonCardProps {
   site: Site;
@@ -17,7 +17,8 @@ export function MoonCard({ site }: MoonCardProps): ReactNode {
   const { isCompact } = useLayout();
   const now = useNow();
   const today = getLocalDate(now, site.timezone);
-  const phaseTimes = useMemo(() => listNextNewAndFullMoon(now), [now]);
+  const dayStart = getLocalInstant(today, 0, site.timezone);
+  const phaseTimes = useMemo(() => listNextNewAndFullMoon(dayStart), [dayStart]);
   return (
     <Card title={t("sky.bodies.moon")}>
       <MoonSummary phase={computeMoonPhase(site, now)} discSize={72} />

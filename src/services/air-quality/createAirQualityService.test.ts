@@ -29,9 +29,10 @@ describe("refreshAirQuality", () => {
   });
 
   test("keeps the record that Today reads under 12 KB", async () => {
-    const { store, address, refreshAirQuality } = await arrangeCity("Sevilla");
+    const { adapters, address, refreshAirQuality } = await arrangeCity("Sevilla");
     await refreshAirQuality();
-    expect((await store.readText(airQualityTable.getRef(address).key))?.length).toBeLessThan(12_000);
+    const storedText = adapters.keyValueStore.entries.get(airQualityTable.getRef(address).key);
+    expect(storedText?.length).toBeLessThan(12_000);
   });
 
   test("sends no request while the forecast is under three hours old", async () => {
@@ -69,9 +70,10 @@ describe("downloadModelYears", () => {
   });
 
   test("stores four years in under 1 KB", async () => {
-    const { store, address, downloadYears } = await arrangeCity("Sydney");
+    const { adapters, address, downloadYears } = await arrangeCity("Sydney");
     await downloadYears();
-    expect((await store.readText(airQualityYearsTable.getRef(address).key))?.length).toBeLessThan(1000);
+    const storedText = adapters.keyValueStore.entries.get(airQualityYearsTable.getRef(address).key);
+    expect(storedText?.length).toBeLessThan(1000);
   });
 
   test("resumes at the year that failed", async () => {

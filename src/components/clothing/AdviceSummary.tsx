@@ -29,7 +29,7 @@ export function AdviceSummary({ advice, timezone }: AdviceSummaryProps): ReactNo
     <View className="gap-3">
       <View className="gap-0.5">
         <AppText variant="headline">{describeOutfit(advice, t)}</AppText>
-        <AppText variant="secondary" phrase={describeWarmth(advice, localization)} />
+        <AppText variant="secondary" phrase={describeWarmth(advice, timezone, localization)} />
         <AppText variant="secondary" phrase={describeRain(advice, now, timezone, localization)} />
       </View>
       <GarmentRow garments={advice.garments} />

@@ -23,7 +23,7 @@ export function DayDetails({ day, timezone, columnCount }: DayDetailsProps): Rea
       <Grid columnCount={columnCount}>
         <Detail
           icon="weather-pouring"
-          labelKey="common.rain"
+          labelKey={day.leadDays === 0 ? "forecast.details.remainingRain" : "common.rain"}
           formatValue={({ formatRain }) => formatRain(day.precipMm)}
         />
         <Detail

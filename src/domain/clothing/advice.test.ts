@@ -33,12 +33,36 @@ describe("outfit", () => {
     );
   });
 
+  test("for now starts from the current conditions, not from the start of the hour", () => {
+    const forecast = buildForecast({ getHour: (hour) => ({ feelsLikeC: hour === 7 ? 3 : 8 }) });
+    forecast.current = { time: parseTime("07:45"), feelsLikeC: 6 };
+    const [nowPeriod] = listUpcomingPeriods(parseTime("07:50"), forecast.timezone);
+
+    expect(computeClothingAdvice(forecast, nowPeriod, 0).feelsLike).toEqual({ minC: 6, maxC: 8 });
+  });
+
   test("treats 0 °C as a temperature", () => {
     expect(computeAdvice("14:00", "now", () => ({ feelsLikeC: 0 })).band).toBe("cold");
   });
 
   test("is null without any feels-like temperature", () => {
     expect(computeAdvice("14:00", "now", () => ({ feelsLikeC: null }))).toBeNull();
+  });
+});
+
+describe("later change", () => {
+  test.each([
+    [14.9, undefined],
+    [15, "rising"],
+    [5, "falling"],
+  ])("from 10 °C now to %d °C in the evening is %s", (eveningC, expectedDirection) => {
+    const advice = computeAdvice("07:00", "now", (hour) => ({ feelsLikeC: hour === 20 ? eveningC : 10 }));
+    expect(advice.laterChange?.direction).toBe(expectedDirection);
+  });
+
+  test("is left out late at night", () => {
+    const advice = computeAdvice("00:10", "now", (hour) => ({ feelsLikeC: hour === 15 ? 20 : 10 }));
+    expect(advice.laterChange).toBeNull();
   });
 });
 
@@ -74,6 +98,16 @@ describe("rain gear", () => {
     expect(computeAdvice("23:00", "now", (hour) => ({ precipProb: hour === 1 ? 70 : 0 })).rain.gear).toBe(
       "umbrella",
     );
+  });
+
+  test.each([
+    ["00:10", 2, "umbrella"],
+    ["00:10", 20, null],
+    ["03:59", 20, null],
+    ["04:00", 20, "umbrella"],
+  ])("at %s for rain at %d:00 is %s", (time, wetHour, expectedGear) => {
+    const advice = computeAdvice(time, "now", (hour) => ({ precipProb: hour === wetHour ? 70 : 0 }));
+    expect(advice.rain.gear).toBe(expectedGear);
   });
 
   test("for the afternoon ignores rain in the evening", () => {

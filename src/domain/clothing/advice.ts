@@ -1,94 +1,97 @@
-import { extent, max } from "d3-array";
-import type { Forecast, ForecastHour, Measurement } from "@/types";
-import { getLocalDate, getLocalInstant, HOUR_MS } from "@/utils";
-import { getSkyState, isRainExpected, listHoursOverlapping, needsSunProtection } from "../forecast";
+import { extent, greatest } from "d3-array";
+import type { Forecast, ForecastHour, Instant } from "@/types";
+import { isPresent } from "@/utils";
+import {
+  getEndOfDay,
+  getPresentWeather,
+  getSkyState,
+  isLateNight,
+  isPrecipitation,
+  listHoursBetween,
+  listHoursOverlapping,
+  needsSunProtection,
+} from "../forecast";
 import { selectOutfit, type Outfit, type TemperatureRange } from "./outfit";
-import type { ClothingPeriod, TimeRange } from "./periods";
-
-export const RAINCOAT_GUST_KMH = 50;
-
-/** The probability comes from other models than the amount, and can be 0 or missing in an hour of rain. */
-const WET_HOUR_AMOUNT_MM = 1;
+import type { ClothingPeriod } from "./periods";
+import { computeRainAdvice, listRainHours, type RainAdvice } from "./rainAdvice";
 
 const MAX_GARMENT_COUNT = 4;
 const HARD_FROST_FEELS_LIKE_C = -10;
 const EXTREME_HEAT_FEELS_LIKE_C = 35;
 
+/** Nearly the width of a clothing band. */
+const MIN_LATER_CHANGE_C = 5;
+
 export type ClothingNote = "thunderstorm" | "hardFrost" | "extremeHeat" | "uv";
 
-export interface RainAdvice {
-  gear: "umbrella" | "raincoat" | "boots";
-  /** Runs of consecutive hours in which rain or snow is expected. */
-  wetRanges: TimeRange[];
-  /** Null when the hours are wet by their amount only. */
-  maxProbability: Measurement;
-  maxGustKmh: Measurement;
+interface LaterChange {
+  direction: "rising" | "falling";
+  time: Instant;
+  feelsLikeC: number;
 }
 
 export interface ClothingAdvice extends Outfit {
   feelsLike: TemperatureRange;
+  /** For "now", the hour later today that feels most unlike the period, when it calls for other clothes. */
+  laterChange: LaterChange | null;
   rain: RainAdvice | null;
   /** False when an hour has no rain probability, so that a null `rain` does not mean dry weather. */
   isRainKnown: boolean;
+  /** An hour of the period shows rain or snow, even if too little for `rain`. */
+  hasPrecipitation: boolean;
   notes: ClothingNote[];
 }
 
-/** Returns null when `period` has no feels-like temperature. For "now", rain covers the rest of today too. */
+/** Returns null when `period` has no feels-like temperature. */
 export function computeClothingAdvice(
   forecast: Forecast,
   period: ClothingPeriod,
   comfortOffsetC: number,
 ): ClothingAdvice | null {
   const hours = listHoursOverlapping(forecast, period.start, period.end);
-  const [minC, maxC] = extent(hours, (hour) => hour.feelsLikeC);
+  const conditions = listConditions(forecast, period, hours);
+  const [minC, maxC] = extent(conditions, (hour) => hour.feelsLikeC);
   if (minC === undefined) return null;
 
-  const { timezone } = forecast;
-  const endOfDay = getLocalInstant(getLocalDate(period.start, timezone), 24, timezone);
-  const rainHours =
-    period.name === "now"
-      ? listHoursOverlapping(forecast, period.start, Math.max(period.end, endOfDay))
-      : hours;
   const feelsLike = { minC, maxC };
   const outfit = selectOutfit(feelsLike, comfortOffsetC);
-  const rain = computeRainAdvice(rainHours);
+  const rain = computeRainAdvice(forecast, period);
   const notes = listNotes(hours, feelsLike);
   const accessory = rain?.gear ?? (notes.includes("uv") ? "sunglasses" : null);
   return {
     ...outfit,
     garments: accessory ? [...outfit.garments.slice(0, MAX_GARMENT_COUNT - 1), accessory] : outfit.garments,
     feelsLike,
+    laterChange: findLaterChange(forecast, period, feelsLike),
     rain,
-    isRainKnown: rainHours.every((hour) => hour.precipProb !== null),
+    isRainKnown: listRainHours(forecast, period).every((hour) => hour.precipProb !== null),
+    hasPrecipitation: conditions.map(getSkyState).filter(isPresent).some(isPrecipitation),
     notes,
   };
 }
 
-function computeRainAdvice(hours: ForecastHour[]): RainAdvice | null {
-  const wetHours = hours.filter((hour) => isRainExpected(hour) || (hour.precipMm ?? 0) >= WET_HOUR_AMOUNT_MM);
-  if (wetHours.length === 0) return null;
-  const maxGustKmh = max(wetHours, (hour) => hour.gustKmh) ?? null;
-  return {
-    gear: selectRainGear(wetHours, maxGustKmh),
-    wetRanges: mergeConsecutiveHours(wetHours),
-    maxProbability: max(wetHours.filter(isRainExpected), (hour) => hour.precipProb) ?? null,
-    maxGustKmh,
-  };
+/** "Now" starts from the current conditions instead of its first hour, so that it agrees with those on Today. */
+function listConditions(forecast: Forecast, period: ClothingPeriod, hours: ForecastHour[]): ForecastHour[] {
+  const present = period.name === "now" ? getPresentWeather(forecast, period.start) : null;
+  return present ? [present, ...hours.slice(1)] : hours;
 }
 
-function selectRainGear(wetHours: ForecastHour[], maxGustKmh: Measurement): RainAdvice["gear"] {
-  if (wetHours.some((hour) => getSkyState(hour) === "snow")) return "boots";
-  return maxGustKmh !== null && maxGustKmh >= RAINCOAT_GUST_KMH ? "raincoat" : "umbrella";
-}
-
-function mergeConsecutiveHours(hours: ForecastHour[]): TimeRange[] {
-  const ranges: TimeRange[] = [];
-  for (const { time } of hours) {
-    const lastRange = ranges.at(-1);
-    if (lastRange?.end === time) lastRange.end += HOUR_MS;
-    else ranges.push({ start: time, end: time + HOUR_MS });
-  }
-  return ranges;
+function findLaterChange(
+  forecast: Forecast,
+  { name, start, end }: ClothingPeriod,
+  { minC, maxC }: TemperatureRange,
+): LaterChange | null {
+  if (name !== "now" || isLateNight(start, forecast.timezone)) return null;
+  const changes = listHoursBetween(forecast, end, getEndOfDay(start, forecast.timezone)).flatMap(
+    ({ time, feelsLikeC }) =>
+      feelsLikeC === null
+        ? []
+        : [{ time, feelsLikeC, sizeC: Math.max(feelsLikeC - maxC, minC - feelsLikeC) }],
+  );
+  const largest = greatest(changes, (change) => change.sizeC);
+  if (!largest || largest.sizeC < MIN_LATER_CHANGE_C) return null;
+  const { time, feelsLikeC } = largest;
+  return { direction: feelsLikeC > maxC ? "rising" : "falling", time, feelsLikeC };
 }
 
 /** Notes concern health, so the comfort offset does not move them. */

@@ -13,14 +13,11 @@ export const NOW_PERIOD_MS = 3 * HOUR_MS;
 export type DayPartName = (typeof DAY_PARTS)[number]["name"];
 export type PeriodName = DayPartName | "now" | "tomorrow";
 
-/** `end` is exclusive. */
-export interface TimeRange {
-  start: Instant;
-  end: Instant;
-}
-
-export interface ClothingPeriod<Name extends PeriodName = PeriodName> extends TimeRange {
+export interface ClothingPeriod<Name extends PeriodName = PeriodName> {
   name: Name;
+  start: Instant;
+  /** Exclusive. */
+  end: Instant;
 }
 
 export function listDayParts(date: IsoDate, timezone: string): ClothingPeriod<DayPartName>[] {

@@ -31,3 +31,19 @@ test("a day of polar night has no daylight", () => {
     { hasDaylight: true },
   ]);
 });
+
+test("today's row leaves out rain that has passed", () => {
+  const forecast = buildForecast({
+    getHour: (hour) => (hour < 5 ? { weatherCode: 63, precipMm: 2, precipProb: 90 } : { precipProb: 10 }),
+    getDay: () => ({ precipMm: 10, precipProb: 90 }),
+  });
+  expect(listDayOutlooks(forecast, NOW).slice(0, 2)).toMatchObject([
+    { skyState: "clear", precipMm: 0, precipProb: 10 },
+    { skyState: "rain", precipMm: 10, precipProb: 90 },
+  ]);
+});
+
+test("today has no daylight left at 23:30", () => {
+  const [today] = listDayOutlooks(buildForecast(), Date.parse("2027-01-09T23:30+01:00"));
+  expect(today.hasDaylight).toBe(false);
+});

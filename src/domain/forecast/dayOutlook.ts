@@ -1,15 +1,17 @@
-import type { Forecast, ForecastDay, Instant, SkyState } from "@/types";
+import { max } from "d3-array";
+import type { Forecast, ForecastDay, ForecastHour, Instant, SkyState } from "@/types";
 import { countDaysBetween, getLocalDate } from "@/utils";
 import { getPresentWeather } from "./currentConditions";
-import { findDay, listUpcomingDays } from "./selectors";
-import { getDaySkyState } from "./skyState";
+import { sumPrecipitation } from "./rain";
+import { findDay, listRemainingHoursOfDay, listUpcomingDays } from "./selectors";
+import { getDaySkyState, getPeriodSkyState } from "./skyState";
 import { getSunCycle } from "./sunCycle";
 
 export interface DayOutlook extends ForecastDay {
   /** 0 for today. */
   leadDays: number;
   skyState: SkyState | null;
-  /** False in polar night, when a clear sky is not sunny. */
+  /** False in polar night and after today's sunset, when a clear sky is not sunny. */
   hasDaylight: boolean;
 }
 
@@ -28,13 +30,30 @@ export function findToday(forecast: Forecast, now: Instant): ForecastDay | null 
   };
 }
 
+/** Lists today and the following days. Today's sky and rain are those of its remaining hours. */
 export function listDayOutlooks(forecast: Forecast, now: Instant): DayOutlook[] {
   const today = findToday(forecast, now);
   const todayDate = getLocalDate(now, forecast.timezone);
-  return listUpcomingDays(forecast, now).map((day) => ({
-    ...(day.date === today?.date ? today : day),
-    leadDays: countDaysBetween(todayDate, day.date),
-    skyState: getDaySkyState(forecast, day),
-    hasDaylight: getSunCycle(day)?.kind !== "polarNight",
-  }));
+  return listUpcomingDays(forecast, now).map((day) => {
+    const outlook = {
+      ...day,
+      leadDays: countDaysBetween(todayDate, day.date),
+      skyState: getDaySkyState(forecast, day),
+      hasDaylight: getSunCycle(day)?.kind !== "polarNight",
+    };
+    return day.date === todayDate
+      ? restrictToHours({ ...outlook, ...today }, listRemainingHoursOfDay(forecast, now))
+      : outlook;
+  });
+}
+
+/** Takes the sky and the rain from `hours`, and keeps the whole day's where `hours` have none. */
+function restrictToHours(outlook: DayOutlook, hours: ForecastHour[]): DayOutlook {
+  return {
+    ...outlook,
+    skyState: getPeriodSkyState(hours) ?? outlook.skyState,
+    hasDaylight: outlook.hasDaylight && hours.some((hour) => hour.isDay),
+    precipMm: sumPrecipitation(hours) ?? outlook.precipMm,
+    precipProb: max(hours, (hour) => hour.precipProb) ?? outlook.precipProb,
+  };
 }

@@ -20,10 +20,14 @@ export function listHoursOverlapping(forecast: Forecast, start: Instant, end: In
   return listHoursBetween(forecast, start - HOUR_MS + 1, end);
 }
 
+/** Returns the local midnight that follows `instant`. */
+export function getEndOfDay(instant: Instant, timezone: string): Instant {
+  return getLocalInstant(getLocalDate(instant, timezone), 24, timezone);
+}
+
 /** Lists the hours from the current one to the end of the local date. */
 export function listRemainingHoursOfDay(forecast: Forecast, now: Instant): ForecastHour[] {
-  const { timezone } = forecast;
-  return listHoursOverlapping(forecast, now, getLocalInstant(getLocalDate(now, timezone), 24, timezone));
+  return listHoursOverlapping(forecast, now, getEndOfDay(now, forecast.timezone));
 }
 
 /** Lists the hours of whole local dates. A date with a DST change has 23 or 25. */

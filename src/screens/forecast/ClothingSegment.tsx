@@ -11,7 +11,7 @@ import {
   type ClothingPeriod,
   type DayPartName,
 } from "@/domain/clothing";
-import { getPeriodSkyState, listHoursBetween } from "@/domain/forecast";
+import { getPeriodSkyState, isLateNight, listHoursBetween } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
 import { describeSkyState } from "@/i18n";
 import { describeComfortOffset } from "@/i18n/describeComfortOffset";
@@ -21,6 +21,7 @@ import { SegmentScrollView } from "./SegmentScrollView";
 import { useIsWideWindow } from "./useIsWideWindow";
 
 const LEAD_DAYS = [1, 2];
+const LATE_NIGHT_LEAD_DAYS = [0, ...LEAD_DAYS];
 
 interface ClothingSegmentProps {
   place: Place;
@@ -33,7 +34,8 @@ export function ClothingSegment({ place, weather: { forecast, now } }: ClothingS
   const { isTablet } = useLayout();
   const isWideWindow = useIsWideWindow();
   const today = getLocalDate(now, forecast.timezone);
-  const dates = LEAD_DAYS.map((leadDays) => addDays(today, leadDays));
+  const shownLeads = isLateNight(now, forecast.timezone) ? LATE_NIGHT_LEAD_DAYS : LEAD_DAYS;
+  const dates = shownLeads.map((leadDays) => addDays(today, leadDays));
   return (
     <SegmentScrollView place={place}>
       <Grid columnCount={isTablet && !isWideWindow ? 2 : 1}>

@@ -3,15 +3,13 @@ import { ChartCard } from "@/components/charts";
 import { buildDaysChart, DayList } from "@/components/forecast";
 import { AppText, Card, TwoPaneLayout } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
-import { listDayOutlooks, summarizeWeek, type WeekSummary } from "@/domain/forecast";
+import { isLateNight, listDayOutlooks, summarizeWeek, type WeekSummary } from "@/domain/forecast";
 import { useReliabilitySummary } from "@/hooks/reliability";
 import type { TodayWeather } from "@/hooks/today";
 import type { Localization } from "@/i18n";
 import type { Place } from "@/types";
 import { ReliabilityCard } from "../reliability";
 import { SegmentScrollView } from "./SegmentScrollView";
-
-const NEAR_DAY_NAMES = ["today", "tomorrow"] as const;
 
 interface DaysSegmentProps {
   place: Place;
@@ -40,7 +38,7 @@ export function DaysSegment({ place, weather: { forecast, present, now } }: Days
         primary={
           <>
             <ChartCard
-              title={describeWeekRain(week, localization)}
+              title={describeWeekRain(week, isLateNight(now, forecast.timezone), localization)}
               header={trendPhrase && <AppText variant="secondary" phrase={trendPhrase} className="-mt-2" />}
               chart={buildDaysChart(days, leadScores, localization)}
             />
@@ -64,9 +62,14 @@ export function DaysSegment({ place, weather: { forecast, present, now } }: Days
   );
 }
 
-function describeWeekRain({ firstWetDay, isDry }: WeekSummary, { t, display }: Localization): string {
+function describeWeekRain(
+  { firstWetDay, isDry }: WeekSummary,
+  isTomorrowAmbiguous: boolean,
+  { t, display }: Localization,
+): string {
   if (!firstWetDay) return t(isDry ? "forecast.days.dryWeek" : "today.nextDays.title");
-  return t(`forecast.days.wet.${NEAR_DAY_NAMES.at(firstWetDay.leadDays) ?? "weekday"}`, {
+  const nearDayNames = isTomorrowAmbiguous ? (["today"] as const) : (["today", "tomorrow"] as const);
+  return t(`forecast.days.wet.${nearDayNames.at(firstWetDay.leadDays) ?? "weekday"}`, {
     precipitation: t(firstWetDay.skyState === "snow" ? "common.sky.snow" : "common.sky.rain"),
     weekday: display.formatDate(firstWetDay.date, "weekday"),
   });

@@ -3,16 +3,24 @@ import { View } from "react-native";
 import { AdviceSummary, FeedbackPanel } from "@/components/clothing";
 import { Card, ChipGroup, Divider } from "@/components/ui";
 import { useLayout, useLocalization, useSettings } from "@/contexts";
-import { computeClothingAdvice, listUpcomingPeriods, type PeriodName } from "@/domain/clothing";
+import {
+  computeClothingAdvice,
+  listUpcomingPeriods,
+  type ClothingPeriod,
+  type PeriodName,
+} from "@/domain/clothing";
+import { isLateNight } from "@/domain/forecast";
 import { useClothingFeedback } from "@/hooks/clothing";
 import type { TodayWeather } from "@/hooks/today";
+import { capitalizeText } from "@/i18n";
+import { getLocalDate } from "@/utils";
 
 interface ClothingCardProps {
   weather: TodayWeather;
 }
 
 export function ClothingCard({ weather: { forecast, now } }: ClothingCardProps): ReactNode {
-  const { t } = useLocalization();
+  const { t, display } = useLocalization();
   const { comfortOffsetC } = useSettings();
   const { isCompact } = useLayout();
   const [selectedName, setSelectedName] = useState<PeriodName>("now");
@@ -20,12 +28,19 @@ export function ClothingCard({ weather: { forecast, now } }: ClothingCardProps):
   // The selected period leaves the list when it is nearly over.
   const period = periods.find(({ name }) => name === selectedName) ?? periods[0];
   const advice = computeClothingAdvice(forecast, period, comfortOffsetC);
+
+  function describePeriod({ name, start }: ClothingPeriod): string {
+    return name === "tomorrow" && isLateNight(now, forecast.timezone)
+      ? capitalizeText(display.formatDate(getLocalDate(start, forecast.timezone), "weekday"))
+      : t(`clothing.periods.${name}`);
+  }
+
   return (
     <Card title={t("clothing.title")}>
       <View className="-my-1">
         <ChipGroup<PeriodName>
           isScrollable={!isCompact}
-          options={periods.map(({ name }) => ({ value: name, label: t(`clothing.periods.${name}`) }))}
+          options={periods.map((option) => ({ value: option.name, label: describePeriod(option) }))}
           selectedValue={period.name}
           onSelect={setSelectedName}
         />

@@ -5,14 +5,14 @@ import { AppText, Card } from "@/components/ui";
 import { useLocalization } from "@/contexts";
 import {
   getDifferenceDirection,
+  isLateNight,
   listDayOutlooks,
   subtractDisplayedTemperatures,
   type DayOutlook,
 } from "@/domain/forecast";
 import { useReliabilitySummary } from "@/hooks/reliability";
 import type { TodayWeather } from "@/hooks/today";
-import { describeSkyState, type Localization, type Phrase } from "@/i18n";
-import type { ForecastDay } from "@/types";
+import { capitalizeText, describeSkyState, type Localization, type Phrase } from "@/i18n";
 
 const DAY_COUNT = 5;
 
@@ -21,10 +21,8 @@ interface NextDaysCardProps {
   weather: TodayWeather;
 }
 
-export function NextDaysCard({
-  siteId,
-  weather: { forecast, present, today, now },
-}: NextDaysCardProps): ReactNode {
+export function NextDaysCard({ siteId, weather }: NextDaysCardProps): ReactNode {
+  const { forecast, present, now } = weather;
   const localization = useLocalization();
   const navigation = useNavigation();
   const leadScores = useReliabilitySummary(siteId)?.leads ?? [];
@@ -39,7 +37,7 @@ export function NextDaysCard({
     >
       <AppText
         variant="secondary"
-        phrase={tomorrow ? describeTomorrow(tomorrow, today, localization) : t("common.noData")}
+        phrase={tomorrow ? describeTomorrow(tomorrow, weather, localization) : t("common.noData")}
       />
       <DayList days={days} leadScores={leadScores} currentC={present.tempC} timezone={forecast.timezone} />
     </Card>
@@ -48,16 +46,22 @@ export function NextDaysCard({
 
 function describeTomorrow(
   tomorrow: DayOutlook,
-  today: ForecastDay | null,
-  { t, units, buildPhrase }: Localization,
+  { forecast, today, now }: TodayWeather,
+  { t, display, units, buildPhrase }: Localization,
 ): Phrase | string {
   const sky = describeSkyState(tomorrow.skyState, tomorrow.hasDaylight, t);
+  const day = isLateNight(now, forecast.timezone)
+    ? t("today.nextDays.onWeekday", { weekday: display.formatDate(tomorrow.date, "weekday") })
+    : t("format.tomorrow");
   const differenceC = subtractDisplayedTemperatures(tomorrow.tMax, today?.tMax, units);
-  if (differenceC === null) return t("today.nextDays.tomorrow.skyOnly", { sky });
+  if (differenceC === null) return capitalizeText(t("today.nextDays.tomorrow.skyOnly", { sky, day }));
   return buildPhrase((formatter) =>
-    t(`today.nextDays.tomorrow.${getDifferenceDirection(differenceC, units)}`, {
-      sky,
-      difference: formatter.formatTemperatureDifference(Math.abs(differenceC)),
-    }),
+    capitalizeText(
+      t(`today.nextDays.tomorrow.${getDifferenceDirection(differenceC, units)}`, {
+        sky,
+        day,
+        difference: formatter.formatTemperatureDifference(Math.abs(differenceC)),
+      }),
+    ),
   );
 }

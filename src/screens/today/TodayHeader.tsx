@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, HelpButton, Icon, IconButton } from "@/components/ui";
 import { useLocalization } from "@/contexts";
-import { COMFORT_STEP_C, NOW_PERIOD_MS, RAINCOAT_GUST_KMH } from "@/domain/clothing";
+import { COMFORT_STEP_C, NOW_PERIOD_MS, RAINCOAT_GUST_KMH, WET_HOUR_AMOUNT_MM } from "@/domain/clothing";
 import { RAIN_PROBABILITY_THRESHOLD } from "@/domain/forecast";
 import type { Place } from "@/types";
 import { PlaceSwitcherButton } from "../shared";
@@ -19,6 +19,7 @@ export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
     t("today.help", {
       nowDuration: formatter.formatDuration(NOW_PERIOD_MS),
       rainChance: formatter.formatPercent(RAIN_PROBABILITY_THRESHOLD),
+      rainAmount: formatter.formatRain(WET_HOUR_AMOUNT_MM),
       gust: formatter.formatWind(RAINCOAT_GUST_KMH),
       comfortStep: formatter.formatTemperatureDifference(COMFORT_STEP_C, { decimalCount: 1 }),
     }),

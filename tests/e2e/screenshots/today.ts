@@ -1,3 +1,4 @@
+import { getDefaultUnits } from "@/domain/units";
 import type { MockControls } from "../../../dev/mock-server/types";
 import { addPlace } from "../../support/environment";
 import type { Scenario } from "../scenario";
@@ -23,6 +24,19 @@ function buildForecastScenario(
       const { site } = await addPlace(environment, cityName);
       Object.assign(environment.mockServer.controls, controls);
       await environment.services.refresh.runTask("forecast", site);
+    },
+  };
+}
+
+/** Shows `scenario` in °F, mph, inches and inHg. */
+function applyUsUnits(scenario: Scenario): Scenario {
+  return {
+    ...scenario,
+    async arrangeData(environment) {
+      await scenario.arrangeData?.(environment);
+      await environment.services.settings.updateSettings(
+        getDefaultUnits({ measurementSystem: "us", temperatureUnit: "fahrenheit" }),
+      );
     },
   };
 }
@@ -56,6 +70,10 @@ export const scenarios: Scenario[] = [
   buildForecastScenario("today-heat", "Dubai", { skyState: "clear" }, "2027-07-09T07:20:00Z"),
   buildForecastScenario("today-polar-night", "Tromsø", { skyState: "clear" }, "2027-01-09T11:00:00Z"),
   buildForecastScenario("today-midnight-sun", "Tromsø", { skyState: "clear" }, "2027-06-21T21:30:00Z"),
+  buildForecastScenario("today-early-morning", "Sevilla", {}, "2027-01-09T06:00:00Z"),
+  buildForecastScenario("today-late-evening", "Sevilla", {}, "2027-01-09T22:30:00Z"),
+  buildForecastScenario("today-after-midnight", "Sevilla", {}, "2027-01-08T23:10:00Z"),
+  applyUsUnits(buildForecastScenario("today-us-units", "New York", { skyState: "showers" })),
   buildForecastScenario("today-no-values", "London", { hasOnlyNulls: true }),
   { name: "today-offline", devState: { isOffline: true } },
   { ...loadingState, name: "today-loading" },

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import {
-  findDay,
   findPeakHour,
   isRainExpected,
   listHoursOfDates,
   listRemainingHoursOfDay,
+  summarizeTodayPrecipitation,
 } from "@/domain/forecast";
 import type { Phrase } from "@/i18n";
 import type { ForecastHour, Instant } from "@/types";
@@ -20,33 +20,38 @@ const MIN_BAR_HEIGHT = 2;
 
 export function RainTile({ forecast, now }: WeatherTileProps): ReactNode {
   const { t, display, buildPhrase } = useLocalization();
-  const today = getLocalDate(now, forecast.timezone);
-  const totalMm = findDay(forecast, today)?.precipMm ?? null;
+  const { timezone } = forecast;
+  const { kind, totalAmount, remainingAmount, peakTime } = summarizeTodayPrecipitation(forecast, now);
 
   function describeRestOfDay(): Phrase | string | null {
-    const hours = listRemainingHoursOfDay(forecast, now);
-    const wettestHour = findPeakHour(hours, "precipMm");
-    if (wettestHour)
-      return t("today.tiles.rain.heaviest", {
-        time: display.formatTime(wettestHour.time, forecast.timezone),
-      });
-    const likeliestHour = findPeakHour(hours.filter(isRainExpected), "precipProb");
+    if (peakTime !== null)
+      return t("today.tiles.rain.heaviest", { time: display.formatTime(peakTime, timezone) });
+    if (remainingAmount)
+      return buildPhrase(({ formatQuantity }) =>
+        t("today.tiles.rain.remaining", { amount: formatQuantity(kind, remainingAmount) }),
+      );
+    const likeliestHour = findPeakHour(
+      listRemainingHoursOfDay(forecast, now).filter(isRainExpected),
+      "precipProb",
+    );
     if (likeliestHour)
       return buildPhrase(({ formatPercent }) =>
         t("forecast.spoken.rainChance", { chance: formatPercent(likeliestHour.precipProb) }),
       );
-    if (hours.some((hour) => hour.precipMm === null)) return null;
-    return t(totalMm === 0 ? "today.tiles.rain.dryDay" : "today.tiles.rain.dryFromNow");
+    if (remainingAmount === null) return null;
+    return t(totalAmount === 0 ? "today.tiles.rain.dryDay" : "today.tiles.rain.dryFromNow");
   }
 
   return (
     <QuantityTile
-      icon="weather-pouring"
-      title={t("today.tiles.rain.title")}
-      kind="rain"
-      value={totalMm}
+      icon={kind === "snow" ? "weather-snowy" : "weather-pouring"}
+      title={t(`today.tiles.${kind}.title`)}
+      kind={kind}
+      value={totalAmount}
       caption={describeRestOfDay()}
-      renderDrawing={() => <RainBars hours={listHoursOfDates(forecast, today)} now={now} />}
+      renderDrawing={() => (
+        <RainBars hours={listHoursOfDates(forecast, getLocalDate(now, timezone))} now={now} />
+      )}
     />
   );
 }

@@ -23,6 +23,10 @@ export function ChartCursor({ chart, layout }: ChartCursorProps): ReactNode {
   const cursorIndex = storedIndex === null ? null : clampIndex(storedIndex);
   const getIndexAt = (x: number): number => clampIndex(layout.xScale.invert(x));
 
+  function isOnCursor(x: number): boolean {
+    return cursorIndex !== null && Math.abs(getIndexAt(x) - cursorIndex) * layout.step <= DOT_SIZE;
+  }
+
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
@@ -33,7 +37,7 @@ export function ChartCursor({ chart, layout }: ChartCursorProps): ReactNode {
       .onEnd(() => setStoredIndex(null)),
     Gesture.Tap()
       .runOnJS(true)
-      .onEnd(({ x }) => setStoredIndex(cursorIndex === null ? getIndexAt(x) : null)),
+      .onEnd(({ x }) => setStoredIndex(isOnCursor(x) ? null : getIndexAt(x))),
   );
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

@@ -4,7 +4,8 @@ import { Circle, G, Line, Svg, Text } from "react-native-svg";
 import { colors, fonts } from "@/theme";
 import { clampValue, isPresent } from "@/utils";
 import type { ChartLabel, ChartModel } from "./chartModel";
-import { CHART_ICON_SIZE, fitLabelX, type ChartLayout } from "./computeChartLayout";
+import { CHART_ICON_SIZE, type ChartLayout } from "./computeChartLayout";
+import { fitLabelX } from "./labelLayout";
 import { SeriesMarks } from "./SeriesMarks";
 
 interface ChartPlotProps {
@@ -102,20 +103,26 @@ interface PointLabelProps {
   layout: ChartLayout;
 }
 
+/** Draws the text over an outline in the card's colour, which hides the lines that cross it. */
 function PointLabel({ label, layout }: PointLabelProps): ReactNode {
   const fontSize = layout.fontSize + (label.isOnLowerPanel ? 0 : 1);
   const pointY = (label.isOnLowerPanel ? layout.lowerScale : layout.yScale)(label.value);
   const distance = label.isOnLowerPanel ? 4 : 9;
+  const textProps = {
+    x: fitLabelX(layout.xScale(label.index), label.text, fontSize, [layout.plotLeft, layout.width]),
+    y: label.isBelow ? pointY + fontSize + 5 : pointY - distance,
+    textAnchor: "middle",
+    fontSize,
+    fontFamily: fonts.medium,
+  } as const;
   return (
-    <Text
-      x={fitLabelX(layout.xScale(label.index), label.text, fontSize, [layout.plotLeft, layout.width])}
-      y={label.isBelow ? pointY + fontSize + 5 : pointY - distance}
-      textAnchor="middle"
-      fontSize={fontSize}
-      fontFamily={fonts.medium}
-      fill={label.color ?? colors.primary}
-    >
-      {label.text}
-    </Text>
+    <>
+      <Text {...textProps} stroke={colors.card} strokeWidth={4} strokeLinejoin="round">
+        {label.text}
+      </Text>
+      <Text {...textProps} fill={label.color ?? colors.primary}>
+        {label.text}
+      </Text>
+    </>
   );
 }

@@ -75,7 +75,7 @@ export interface ChartModel {
   describePoint(index: number): Phrase;
   /** The values that the audio graph plays. */
   audioValues: Measurement[];
-  /** Labels that would overlap are left out. */
+  /** Equally spaced. Where they would overlap, every nth is drawn, counted from the first emphasised one. */
   xTicks: ChartTick[];
   /** Omit it to hide the value axis and its grid lines. */
   formatYTick?(value: number): string;
@@ -84,8 +84,8 @@ export interface ChartModel {
   /** Bars on their own scale below the main panel, such as rain. The scale reaches at least `minTopValue`. */
   lowerPanel?: { series: BarSeries[]; minTopValue: number };
   labels?: ChartLabel[];
-  /** A dashed vertical line, such as "now", with a dot at `value`. `index` can be fractional. */
-  marker?: { index: number; value?: Measurement };
+  /** A dashed vertical line with a dot at `value` and a bold `label` on the axis. `index` can be fractional. */
+  marker?: { index: number; value?: Measurement; label?: string };
   /** A row of 32-point pictures above the plot. */
   icons?: { index: number; node: ReactNode }[];
   height?: number;

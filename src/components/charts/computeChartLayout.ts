@@ -1,17 +1,16 @@
 import { extent, max, sort } from "d3-array";
 import { scaleLinear, type ScaleLinear } from "d3-scale";
 import { clampValue, isPresent } from "@/utils";
-import type { ChartModel, ChartSeries, ChartTick } from "./chartModel";
+import type { ChartModel, ChartSeries } from "./chartModel";
+import { estimateTextWidth, LABEL_GAP, layOutXTicks, type PositionedTick } from "./labelLayout";
 
 export const CHART_ICON_SIZE = 32;
 
 const DEFAULT_HEIGHT = 190;
 const BASE_FONT_SIZE = 11;
 const MAX_TEXT_SCALE = 1.3;
-const CHARACTER_WIDTH_EM = 0.6;
 const LOWER_PANEL_HEIGHT = 32;
 const Y_TICK_COUNT = 4;
-const LABEL_GAP = 6;
 
 export type LinearScale = ScaleLinear<number, number>;
 
@@ -28,7 +27,7 @@ export interface ChartLayout {
   xScale: LinearScale;
   yScale: LinearScale;
   lowerScale: LinearScale;
-  xTicks: (ChartTick & { x: number })[];
+  xTicks: PositionedTick[];
   yTicks: { y: number; label: string }[];
 }
 
@@ -39,21 +38,6 @@ function listSeriesValues(series: ChartSeries): number[] {
 
 export function hasChartValues(chart: ChartModel): boolean {
   return chart.series.some((series) => series.values.some(isPresent));
-}
-
-function estimateTextWidth(text: string, fontSize: number): number {
-  return text.length * fontSize * CHARACTER_WIDTH_EM;
-}
-
-/** Moves the centre `x` of a label so that `text` stays between `left` and `right`. */
-export function fitLabelX(
-  x: number,
-  text: string,
-  fontSize: number,
-  [left, right]: [number, number],
-): number {
-  const halfWidth = estimateTextWidth(text, fontSize) / 2 + 1;
-  return clampValue(x, left + halfWidth, right - halfWidth);
 }
 
 function createValueScale({ series, includedValues = [], formatYTick }: ChartModel): LinearScale {
@@ -69,18 +53,6 @@ function listValueTicks(scale: LinearScale, formatTick: (value: number) => strin
   return (
     candidates.find((ticks) => new Set(ticks.map((tick) => formatTick(tick))).size === ticks.length) ?? []
   );
-}
-
-function removeOverlappingTicks(ticks: ChartLayout["xTicks"], fontSize: number): ChartLayout["xTicks"] {
-  const keptTicks: ChartLayout["xTicks"] = [];
-  for (const tick of sort(ticks, ({ isEmphasized }) => !isEmphasized)) {
-    const isOverlapping = keptTicks.some(
-      (kept) =>
-        Math.abs(kept.x - tick.x) < estimateTextWidth(kept.label + tick.label, fontSize) / 2 + LABEL_GAP,
-    );
-    if (!isOverlapping) keptTicks.push(tick);
-  }
-  return keptTicks;
 }
 
 export function computeChartLayout(chart: ChartModel, width: number, textScale: number): ChartLayout {
@@ -110,11 +82,7 @@ export function computeChartLayout(chart: ChartModel, width: number, textScale: 
     ? Math.max(lowerPanel.minTopValue, ...lowerPanel.series.flatMap(listSeriesValues))
     : 1;
   const lowerScale = scaleLinear([0, lowerTopValue], [plotBottom, plotBottom - LOWER_PANEL_HEIGHT]);
-  const positionedTicks = chart.xTicks.map((tick) => ({
-    ...tick,
-    x: fitLabelX(xScale(tick.index), tick.label, fontSize, [0, width]),
-  }));
-  const xTicks = removeOverlappingTicks(positionedTicks, fontSize);
+  const xTicks = layOutXTicks(chart, xScale, fontSize);
 
   return {
     width,

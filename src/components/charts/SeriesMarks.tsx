@@ -18,7 +18,12 @@ interface MarkProps<Series> {
   yScale: LinearScale;
 }
 
-function listPoints(values: Measurement[]): { value: number; index: number }[] {
+interface Point {
+  value: number;
+  index: number;
+}
+
+function listPoints(values: Measurement[]): Point[] {
   return values.flatMap((value, index) => (value === null ? [] : [{ value, index }]));
 }
 
@@ -112,17 +117,20 @@ interface BarMarksProps extends MarkProps<BarSeries> {
   siblings: ChartSeries[];
 }
 
+/** A zero is grey, so that a dry day does not look like drizzle. */
+function getBarColor(series: BarSeries, { value, index }: Point): string {
+  if (value === 0) return colors.outline;
+  if (series.getColor) return series.getColor(value, index);
+  return value < 0 && series.negative ? series.negative.color : series.color;
+}
+
 /** Draws one path per colour instead of one native view per bar. */
 function BarMarks({ series, siblings, layout, yScale }: BarMarksProps): ReactNode {
   const barWidth = Math.min(MAX_BAR_WIDTH, (layout.step * 0.72) / siblings.length);
   const offsetX = (siblings.indexOf(series) - siblings.length / 2) * barWidth;
-  const negativeColor = series.negative?.color ?? series.color;
-  const barsByColor = group(
-    listPoints(series.values),
-    ({ value, index }) => series.getColor?.(value, index) ?? (value < 0 ? negativeColor : series.color),
-  );
+  const barsByColor = group(listPoints(series.values), (point) => getBarColor(series, point));
 
-  function buildBarPath({ value, index }: { value: number; index: number }): string {
+  function buildBarPath({ value, index }: Point): string {
     const height = Math.max(MIN_BAR_HEIGHT, Math.abs(yScale(value) - yScale(0)));
     const top = value < 0 ? yScale(0) : yScale(0) - height;
     return buildRoundedRectanglePath(

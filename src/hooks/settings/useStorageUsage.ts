@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useServices } from "@/contexts";
 import type { StorageUsage } from "@/services/user-data";
 
-/** Clearing removes thousands of keys in a row, and each measurement lists them all. */
+/** The least time between two measurements, as while thousands of keys are cleared, and between two progress steps. */
 const THROTTLE_MS = 300;
 
 interface StorageUsageState {
@@ -14,29 +14,32 @@ interface StorageUsageState {
 }
 
 export function useStorageUsage(): StorageUsageState {
-  const { store, userData } = useServices();
+  const { clock, store, userData } = useServices();
   const [partialUsage, setPartialUsage] = useState<StorageUsage>();
-  const [revision, setRevision] = useState(0);
-  const { data, error, refetch } = useQuery({
-    queryKey: ["storageUsage", revision],
-    queryFn: () => userData.measureStorage(setPartialUsage),
-    placeholderData: keepPreviousData,
+  const [isOutdated, setIsOutdated] = useState(false);
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ["storageUsage"],
+    queryFn() {
+      let nextProgressAt = 0;
+      return userData.measureStorage((usage) => {
+        if (clock.now() < nextProgressAt) return;
+        nextProgressAt = clock.now() + THROTTLE_MS;
+        setPartialUsage(usage);
+      });
+    },
     gcTime: 0,
   });
 
+  useEffect(() => store.subscribeToChanges(() => setIsOutdated(true)), [store]);
+
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = store.subscribeToChanges(() => {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        setRevision((previous) => previous + 1);
-      }, THROTTLE_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [store]);
+    if (!isOutdated || isFetching) return undefined;
+    const timer = setTimeout(() => {
+      setIsOutdated(false);
+      void refetch();
+    }, THROTTLE_MS);
+    return () => clearTimeout(timer);
+  }, [isOutdated, isFetching, refetch]);
 
   return { usage: data ?? partialUsage, error, retryMeasurement: () => void refetch() };
 }

@@ -1,8 +1,9 @@
-import { Mutex } from "async-mutex";
 import QuickLRU from "quick-lru";
 import type { Clock, KeyValueStore, Unsubscribe } from "@/types";
 import { createEmitter, isPresent } from "@/utils";
-import type { RecordRef, Table } from "./defineTable";
+import { createKeyedLock } from "./createKeyedLock";
+import { createSizeIndex, type ByteCounts } from "./createSizeIndex";
+import { parseValue, type RecordRef, type Table } from "./defineTable";
 import { buildStorageKey, parseStorageKey, type StorageKey } from "./keys";
 import { openKeyValueStore } from "./openKeyValueStore";
 import { StorageError } from "./StorageError";
@@ -27,6 +28,8 @@ export interface Store {
   listKeys(): Promise<StorageKey[]>;
   /** Returns the stored text without validation, for measuring its size. */
   readText(key: string): Promise<string | null>;
+  /** Measures `keys`, which belong to `siteId` or to no site. A site's value is read again only after a write. */
+  measureValues(keys: string[], siteId: string | undefined): Promise<ByteCounts>;
   subscribeToChanges(listener: (change: StorageKey) => void): Unsubscribe;
   /** The first listener also gets a corrupt record that was found before it subscribed, as by the background task. */
   subscribeToErrors(listener: (error: StorageError) => void): Unsubscribe;
@@ -37,16 +40,11 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
   const errors = createEmitter<StorageError>();
   const storage = openKeyValueStore(keyValueStore, errors.emit);
   const memoryCache = new QuickLRU<string, unknown>({ maxSize: MEMORY_CACHE_RECORD_COUNT });
-  const locks = new Map<string, Mutex>();
+  const runLocked = createKeyedLock();
   const removedSiteIds = new Set<string>();
+  const sizeIndex = createSizeIndex(storage, (siteId) => removedSiteIds.has(siteId));
   let hasErrorListener = false;
   let lastCorruptionError: StorageError | null = null;
-
-  function runLocked<T>(key: string, operation: () => Promise<T>): Promise<T> {
-    const lock = locks.get(key) ?? new Mutex();
-    locks.set(key, lock);
-    return lock.runExclusive(operation);
-  }
 
   function publishChange(key: string, value: unknown): void {
     memoryCache.set(key, value);
@@ -78,7 +76,7 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
 
   async function saveValue<T>(ref: RecordRef<T>, value: T): Promise<void> {
     if (ref.siteId && removedSiteIds.has(ref.siteId)) return;
-    await storage.setItem(ref.key, JSON.stringify(ref.table.serialize?.(value) ?? value));
+    await sizeIndex.setItem(ref.key, JSON.stringify(ref.table.serialize?.(value) ?? value));
     publishChange(ref.key, value);
   }
 
@@ -140,6 +138,7 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
     isSiteRemoved: (siteId) => removedSiteIds.has(siteId),
     listKeys: async () => [...(await storage.getAllKeys())].sort().map(parseStorageKey).filter(isPresent),
     readText: storage.getItem,
+    measureValues: sizeIndex.measureValues,
     subscribeToChanges: changes.subscribe,
 
     subscribeToErrors(listener) {
@@ -149,12 +148,4 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
     },
   };
   return store;
-}
-
-function parseValue<T>(table: Table<T>, text: string): T | null {
-  try {
-    return table.schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
 }

@@ -33,3 +33,12 @@ export function defineTable<T>(definition: TableDefinition<T>): Table<T> {
   };
   return table;
 }
+
+/** Returns null when `text` is not a valid value of `table`. */
+export function parseValue<T>(table: Table<T>, text: string): T | null {
+  try {
+    return table.schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}

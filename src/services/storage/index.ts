@@ -1,4 +1,5 @@
 export * from "./columns";
+export { sizeIndexTable, type ByteCounts } from "./createSizeIndex";
 export * from "./createStore";
 export * from "./defineTable";
 export * from "./keys";

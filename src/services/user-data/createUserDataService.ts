@@ -18,7 +18,7 @@ import {
   type UserRecord,
 } from "./exportFile";
 import { importUserData, previewImport, type ImportPreview } from "./importUserData";
-import { createStorageMeter, type StorageMeter } from "./storageUsage";
+import { measureStorage, type StorageUsage } from "./storageUsage";
 import { findUserTable } from "./userTables";
 
 /** A validated file that has changed nothing yet. */
@@ -39,7 +39,7 @@ export interface UserDataService {
   /** Opens the document picker. Returns null when the user cancels, and throws a `BackupError` for a bad file. */
   pickImport(): Promise<PendingImport | null>;
   importFile(request: ImportRequest): Promise<void>;
-  measureStorage: StorageMeter;
+  measureStorage(onProgress?: (usage: StorageUsage) => void): Promise<StorageUsage>;
   /** Removes the cache of one site, or the whole cache when `siteId` is omitted. */
   clearDownloadedData(siteId?: string): Promise<void>;
   /** Removes a site with all its records, unless a place refers to it. */
@@ -82,7 +82,7 @@ export function createUserDataService(
   }
 
   return {
-    measureStorage: createStorageMeter(core),
+    measureStorage: (onProgress) => measureStorage(core, onProgress),
 
     async shareExport() {
       const exportedAt = clock.now();

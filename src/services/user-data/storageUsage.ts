@@ -1,8 +1,8 @@
 import { group, sort, sum } from "d3-array";
 import type { Place, Site } from "@/types";
-import { createSingleFlight, isPresent } from "@/utils";
+import { isPresent } from "@/utils";
 import type { CoreServices } from "../createCoreServices";
-import type { StorageKey } from "../storage";
+import { sizeIndexTable, type ByteCounts, type StorageKey } from "../storage";
 
 export interface Usage {
   /** False while some values are still to be read, and the counts leave them out. */
@@ -28,63 +28,61 @@ export interface StorageUsage extends Usage {
   corruptRecordCount: number;
 }
 
+const UNMEASURED_USAGE: Usage = {
+  isMeasured: false,
+  totalByteCount: 0,
+  downloadedByteCount: 0,
+  ownByteCount: 0,
+};
+
 /** `onProgress` gets the sites before any value is read, and again after each site. */
-export type StorageMeter = (onProgress?: (usage: StorageUsage) => void) => Promise<StorageUsage>;
+export async function measureStorage(
+  { store, places }: CoreServices,
+  onProgress?: (usage: StorageUsage) => void,
+): Promise<StorageUsage> {
+  const [allKeys, allPlaces, allSites] = await Promise.all([
+    store.listKeys(),
+    places.listPlaces(),
+    places.listSites(),
+  ]);
+  const keys = allKeys.filter((key) => key.tableName !== sizeIndexTable.name);
+  const keysBySite = group(keys, (key) => key.siteId);
+  const sites = sort(
+    [...keysBySite.keys()].filter(isPresent).map((siteId) => ({
+      siteId,
+      site: allSites.find((site) => site.id === siteId) ?? null,
+      places: allPlaces.filter((place) => place.siteId === siteId),
+    })),
+    (site) => site.places.at(0)?.sortIndex,
+  );
+  const usageBySite = new Map<string | undefined, Usage>();
+  const buildUsage = (isMeasured: boolean): StorageUsage => ({
+    isMeasured,
+    totalByteCount: sum(usageBySite.values(), (usage) => usage.totalByteCount),
+    downloadedByteCount: sum(usageBySite.values(), (usage) => usage.downloadedByteCount),
+    ownByteCount: sum(usageBySite.values(), (usage) => usage.ownByteCount),
+    sites: sites.map((site) => ({ ...site, ...(usageBySite.get(site.siteId) ?? UNMEASURED_USAGE) })),
+    corruptRecordCount: keys.filter((key) => key.category === "corrupt").length,
+  });
 
-/** The meter reads a value only the first time and after a change. */
-export function createStorageMeter({ store, places }: CoreServices): StorageMeter {
-  const cachedByteCounts = new Map<string, number>();
-  const joinOrStart = createSingleFlight<string | null>();
-  store.subscribeToChanges(({ key }) => cachedByteCounts.delete(key));
-
-  async function measureValue(key: string): Promise<number> {
-    // Apart from place names the stored JSON is ASCII, so its length is its size.
-    const byteCount =
-      cachedByteCounts.get(key) ?? (await joinOrStart(key, () => store.readText(key)))?.length ?? 0;
-    cachedByteCounts.set(key, byteCount);
-    return byteCount;
-  }
-
-  return async (onProgress) => {
-    const [keys, allPlaces, allSites] = await Promise.all([
-      store.listKeys(),
-      places.listPlaces(),
-      places.listSites(),
-    ]);
-    const keysBySite = group(keys, (key) => key.siteId);
-    const sites = sort(
-      [...keysBySite.keys()].filter(isPresent).map((siteId) => ({
-        siteId,
-        site: allSites.find((site) => site.id === siteId) ?? null,
-        places: allPlaces.filter((place) => place.siteId === siteId),
-      })),
-      (site) => site.places.at(0)?.sortIndex,
+  // The records of no site are measured last.
+  for (const siteId of [...sites.map((site) => site.siteId), undefined]) {
+    onProgress?.(buildUsage(false));
+    const siteKeys = keysBySite.get(siteId) ?? [];
+    const byteCounts = await store.measureValues(
+      siteKeys.map(({ key }) => key),
+      siteId,
     );
-    // A copy, so that a value which changes during this measurement stays counted.
-    const byteCounts = new Map(cachedByteCounts);
-    const buildUsage = (): StorageUsage => ({
-      ...sumUsage(keys, byteCounts),
-      sites: sites.map((site) => ({ ...site, ...sumUsage(keysBySite.get(site.siteId) ?? [], byteCounts) })),
-      corruptRecordCount: keys.filter((key) => key.category === "corrupt").length,
-    });
-
-    // The records of no site are measured last.
-    for (const siteId of [...sites.map((site) => site.siteId), undefined]) {
-      const unmeasuredKeys = (keysBySite.get(siteId) ?? []).filter(({ key }) => !byteCounts.has(key));
-      if (unmeasuredKeys.length > 0) onProgress?.(buildUsage());
-      for (const { key } of unmeasuredKeys) byteCounts.set(key, await measureValue(key));
-    }
-    return buildUsage();
-  };
+    usageBySite.set(siteId, sumUsage(siteKeys, byteCounts));
+  }
+  return buildUsage(true);
 }
 
-function sumUsage(keys: StorageKey[], byteCounts: Map<string, number>): Usage {
-  const totalByteCount = sum(keys, ({ key }) => byteCounts.get(key));
-  const downloadedByteCount = sum(keys, ({ key, category }) =>
-    category === "cache" ? byteCounts.get(key) : 0,
-  );
+function sumUsage(keys: StorageKey[], byteCounts: ByteCounts): Usage {
+  const totalByteCount = sum(keys, ({ key }) => byteCounts[key]);
+  const downloadedByteCount = sum(keys, ({ key, category }) => (category === "cache" ? byteCounts[key] : 0));
   return {
-    isMeasured: keys.every(({ key }) => byteCounts.has(key)),
+    isMeasured: true,
     totalByteCount,
     downloadedByteCount,
     ownByteCount: totalByteCount - downloadedByteCount,

@@ -1,9 +1,10 @@
-import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useQueries, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { min } from "d3-array";
 import { useServices } from "@/contexts";
 import { forecastTable } from "@/services/forecast";
 import { placeTable, selectedPlaceIdTable, siteTable } from "@/services/places";
 import type { StorageKey } from "@/services/storage";
-import type { Place } from "@/types";
+import type { Instant, Place } from "@/types";
 import { buildRecordQuery } from "./useStoredQuery";
 
 function isPlaceChange({ tableName }: StorageKey): boolean {
@@ -19,6 +20,16 @@ export function usePlaces(): Place[] | undefined {
     meta: { isAffectedBy: isPlaceChange },
   });
   return isError ? [] : data;
+}
+
+/** Returns when the oldest of the places' forecasts was downloaded, or undefined when none is stored. */
+export function useOldestForecastTime(): Instant | undefined {
+  const { store } = useServices();
+  const places = usePlaces() ?? [];
+  const forecastQueries = useQueries({
+    queries: places.map(({ siteId }) => buildRecordQuery(store, forecastTable.getRef({ siteId }))),
+  });
+  return min(forecastQueries, ({ data }) => data?.fetchedAt);
 }
 
 export function useSelectedPlaceQuery(): UseQueryResult<Place | null> {

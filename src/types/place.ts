@@ -29,6 +29,7 @@ export const placeSchema = z.object({
   /** The site id of the place's own coordinates. It differs from `siteId` after adopting a nearby site. */
   sourceSiteId: z.string(),
   name: z.string().min(1),
+  /** In the language of the search. Shown only when the site's `countryCode` has no name. */
   countryName: z.string().nullable(),
   isCurrentLocation: z.boolean(),
   sortIndex: z.int(),

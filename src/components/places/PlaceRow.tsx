@@ -4,6 +4,7 @@ import { StyleSheet, View, type AccessibilityProps } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { findToday, getPresentWeather } from "@/domain/forecast";
 import { describeSkyState, joinSentences } from "@/i18n";
+import { describeCountry } from "@/i18n/describeCountry";
 import { colors, scenePalettes } from "@/theme";
 import type { Forecast, Instant, Place } from "@/types";
 import { applyOpacity } from "@/utils";
@@ -41,14 +42,15 @@ export function PlaceRow({
   trailing,
   ...accessibilityProps
 }: PlaceRowProps): ReactNode {
-  const { t, display, spoken } = useLocalization();
+  const { t, language, display, spoken } = useLocalization();
   const { isCompact, windowWidth, textScale } = useLayout();
   const hasIcon = isCompact || !leading || windowWidth / textScale >= ICON_MIN_WIDTH;
   const { timezone } = place.site;
   const weather = forecast && getPresentWeather(forecast, now);
   const today = forecast && findToday(forecast, now);
   const [skyTop, skyMiddle] = weather ? scenePalettes[weather.sceneKind].sky : [colors.card, colors.raised];
-  const origin = place.isCurrentLocation ? t("places.myLocation") : place.countryName;
+  const countryName = describeCountry(place.site.countryCode, language) ?? place.countryName;
+  const origin = place.isCurrentLocation ? t("places.myLocation") : countryName;
 
   const spokenLabel = joinSentences([
     place.name,

@@ -28,6 +28,29 @@ test("a row's high includes the current temperature, as on Today", async () => {
   expect(await screen.findByLabelText(/with a high of 19 degrees Celsius/)).toBeOnTheScreen();
 });
 
+test("the country of a place that was added in English follows a change to German", async () => {
+  const environment = createTestEnvironment();
+  await addPlaceWithForecast(environment, buildForecast(), "Tromsø");
+  await environment.services.settings.updateSettings({ language: "de" });
+
+  await renderApp(environment, { name: "Places" });
+
+  expect(await screen.findByText(/Norwegen/)).toBeVisible();
+});
+
+test("the offline banner gives the time of the oldest forecast in the list", async () => {
+  const environment = createTestEnvironment({ time: "2027-01-09T09:00+01:00" });
+  const { refreshSiteForecast } = environment.services.refresh;
+  await refreshSiteForecast((await addPlace(environment, "Paris")).site);
+  environment.clock.setTime("2027-01-09T11:00+01:00");
+  await refreshSiteForecast((await addPlace(environment, "Sevilla")).site);
+  environment.adapters.connectivity.setOnline(false);
+
+  await renderApp(environment, { name: "Places" });
+
+  expect(await screen.findByText(/Last updated 09:00/)).toBeVisible();
+});
+
 test("a list longer than one screen shows every favourite", async () => {
   const environment = createTestEnvironment();
   for (const { name } of CITIES.slice(0, 8)) await addPlace(environment, name);

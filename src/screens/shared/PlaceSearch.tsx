@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import {
-  Banner,
   Card,
   CreditLink,
   IconBadge,
@@ -18,6 +17,7 @@ import { useIsOnline, usePlaceSearch } from "@/hooks";
 import { colors } from "@/theme";
 import type { GeocodingResult } from "@/types";
 import { LoadFailureCard } from "./LoadFailureCard";
+import { PlacesOfflineBanner } from "./OfflineBanner";
 
 interface PlaceSearchProps {
   onSelect(result: GeocodingResult): void;
@@ -52,7 +52,7 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
           )
         }
       />
-      {!isOnline && <Banner icon="cloud-off-outline" message={t("places.search.offline")} />}
+      {!isOnline && <PlacesOfflineBanner />}
       {hasQuery ? <SearchResults text={text} onSelect={onSelect} /> : children}
     </>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button, Sheet } from "@/components/ui";
 import { useLocalization, useServices } from "@/contexts";
 import { useAction, usePlaces, useSelectedPlace } from "@/hooks";
@@ -29,14 +30,25 @@ export function PlaceSwitcherSheet({ onClose }: PlaceSwitcherSheetProps): ReactN
 
   return (
     <Sheet title={t("places.switcher.title")} onClose={onClose}>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t("places.switcher.manage.label")}
+          accessibilityLabel={t("places.switcher.manage.spoken")}
+          onPress={() => openScreen("Places")}
+          className="max-w-full grow"
+        />
+        <Button
+          variant="secondary"
+          icon="compare-horizontal"
+          label={t("places.switcher.compare.label")}
+          accessibilityLabel={t("places.switcher.compare.spoken")}
+          onPress={() => openScreen("Compare")}
+          className="max-w-full grow"
+        />
+      </View>
       <PlaceWeatherList places={places} selectedPlaceId={selectedPlace?.id} onSelect={handleSelect} />
-      <Button icon="plus" label={t("places.switcher.manage")} onPress={() => openScreen("Places")} />
-      <Button
-        variant="secondary"
-        icon="compare-horizontal"
-        label={t("places.switcher.compare")}
-        onPress={() => openScreen("Compare")}
-      />
     </Sheet>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocalization } from "@/contexts";
+import { TEMPERATURE_VARIABLES } from "@/domain/reliability";
+import { joinSentences } from "@/i18n";
 import type { ForecastDay } from "@/types";
 import type { CalibratedDay, Calibration } from "@/types/reliability";
-import { AppText } from "../ui";
-import { CalibratedValues, CalibratedValuesHeader } from "./CalibratedValues";
+import { AppText, SpokenGroup } from "../ui";
+import { CalibratedPair, describeCalibratedPair } from "./CalibratedPair";
 import { ErrorReductionTag } from "./ErrorReductionTag";
+import { VARIABLE_STYLES } from "./presentation";
 
 interface CalibratedTomorrowProps {
   calibration: Calibration;
@@ -20,7 +23,13 @@ export function CalibratedTomorrow({
   providerDay,
   stationName,
 }: CalibratedTomorrowProps): ReactNode {
-  const { t } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
+  const pairs = TEMPERATURE_VARIABLES.map((variable) => ({
+    variable,
+    providerC: providerDay?.[variable] ?? null,
+    calibrated: day[variable],
+  }));
   return (
     <View className="gap-2 rounded-control bg-raised p-3">
       <View>
@@ -32,10 +41,17 @@ export function CalibratedTomorrow({
         </View>
         <AppText variant="label">{stationName}</AppText>
       </View>
-      <View>
-        <CalibratedValuesHeader />
-        <CalibratedValues day={day} providerDay={providerDay} />
-      </View>
+      <SpokenGroup
+        label={joinSentences(pairs.map((pair) => describeCalibratedPair(pair, localization)))}
+        className="flex-row gap-2"
+      >
+        {pairs.map((pair) => (
+          <View key={pair.variable} className="flex-1">
+            <AppText variant="caption">{t(VARIABLE_STYLES[pair.variable].labelKey)}</AppText>
+            <CalibratedPair {...pair} />
+          </View>
+        ))}
+      </SpokenGroup>
     </View>
   );
 }

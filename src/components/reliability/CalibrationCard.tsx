@@ -1,17 +1,17 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import { useLayout, useLocalization } from "@/contexts";
-import { findDay } from "@/domain/forecast";
-import { RECENT_DAY_COUNT } from "@/domain/reliability";
-import { capitalizeText } from "@/i18n";
+import { useState, type ReactNode } from "react";
+import { useLocalization } from "@/contexts";
+import { listCalibratedVariables } from "@/domain/reliability";
 import type { Forecast, IsoDate } from "@/types";
-import type { Calibration, ReferenceStation } from "@/types/reliability";
+import type { Calibration, ReferenceStation, TemperatureVariable } from "@/types/reliability";
 import { addDays } from "@/utils";
 import { AppText, Card, RichText } from "../ui";
-import { CalibratedValues, CalibratedValuesHeader, formatCalibratedValue } from "./CalibratedValues";
+import { CalibratedWeek } from "./CalibratedWeek";
+import { CalibrationErrors } from "./CalibrationErrors";
 import { ErrorReductionTag } from "./ErrorReductionTag";
-import { formatErrorSize } from "./presentation";
+import { formatCalibratedValue } from "./presentation";
+import { TaggedCard } from "./TaggedCard";
 import { useRuleValues } from "./useRuleValues";
+import { VariableChips } from "./VariableChips";
 
 interface CalibrationCardProps {
   calibration: Calibration | null;
@@ -22,77 +22,54 @@ interface CalibrationCardProps {
 
 /** The app's own forecast for the station beside the provider's, or the reason that there is none. */
 export function CalibrationCard({ calibration, station, forecast, today }: CalibrationCardProps): ReactNode {
-  const { t, display, buildPhrase } = useLocalization();
-  const formatRuleValues = useRuleValues();
-  const title = t("reliability.calibration.title");
+  const { t } = useLocalization();
+  const [selectedVariable, setSelectedVariable] = useState<TemperatureVariable>("tMax");
+  if (!station) return <NoCalibrationCard reason="noStation" />;
+  if (!calibration) return <NoCalibrationCard reason="notCloser" />;
 
-  if (!station || !calibration) {
-    const reasonKey = station ? "reliability.calibration.notCloser" : "reliability.calibration.noStation";
-    return (
-      <Card title={title}>
-        <AppText
-          variant="secondary"
-          phrase={buildPhrase((formatter) => t(reasonKey, formatRuleValues(formatter)))}
-        />
-      </Card>
-    );
-  }
-
-  const tomorrowHigh = calibration.days.find((day) => day.date === addDays(today, 1))?.tMax;
+  const { days } = calibration;
+  const variables = listCalibratedVariables(days);
+  const variable = variables.includes(selectedVariable) ? selectedVariable : variables[0];
+  const tomorrow = days.find((day) => day.date === addDays(today, 1))?.[variable];
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <AppText variant="cardTitle" accessibilityRole="header" phrase={title} className="shrink" />
-        <ErrorReductionTag calibration={calibration} />
-      </View>
-      {tomorrowHigh && (
+    <TaggedCard
+      title={t("reliability.calibration.title")}
+      tag={<ErrorReductionTag calibration={calibration} />}
+    >
+      {variables.length > 1 && <VariableChips selectedVariable={variable} onSelect={setSelectedVariable} />}
+      {tomorrow ? (
         <RichText
           variant="secondary"
-          textKey="reliability.calibration.expectation"
+          textKey={`reliability.calibration.expectation.${variable}`}
           getValues={(formatter) => ({
-            ...formatCalibratedValue(formatter, tomorrowHigh),
+            ...formatCalibratedValue(formatter, tomorrow),
             station: station.name,
           })}
         />
+      ) : (
+        <AppText variant="secondary" phrase={station.name} />
       )}
-      <View>
-        <DayRow>
-          <CalibratedValuesHeader />
-        </DayRow>
-        {calibration.days.map((day) => (
-          <DayRow key={day.date} label={capitalizeText(display.formatDate(day.date, "weekdayAndDay"))}>
-            <CalibratedValues day={day} providerDay={forecast && findDay(forecast, day.date)} />
-          </DayRow>
-        ))}
-      </View>
-      <AppText
-        variant="caption"
-        phrase={buildPhrase((formatter) =>
-          t("reliability.calibration.record", {
-            station: station.name,
-            dayCount: RECENT_DAY_COUNT,
-            corrected: formatErrorSize(formatter, calibration.calibratedErrorC),
-            standard: formatErrorSize(formatter, calibration.providerErrorC),
-          }),
-        )}
-      />
-    </Card>
+      <CalibratedWeek days={days} variable={variable} forecast={forecast} />
+      <CalibrationErrors calibration={calibration} />
+    </TaggedCard>
   );
 }
 
-interface DayRowProps {
-  label?: string;
-  children: ReactNode;
+interface NoCalibrationCardProps {
+  reason: "noStation" | "notCloser";
 }
 
-function DayRow({ label, children }: DayRowProps): ReactNode {
-  const { isCompact } = useLayout();
+function NoCalibrationCard({ reason }: NoCalibrationCardProps): ReactNode {
+  const { t, buildPhrase } = useLocalization();
+  const formatRuleValues = useRuleValues();
   return (
-    <View className={`border-b border-line py-1.5 ${isCompact ? "" : "flex-row items-center"}`}>
-      <View aria-hidden className={isCompact ? undefined : "w-[28%]"}>
-        {label !== undefined && <AppText weight="medium">{label}</AppText>}
-      </View>
-      <View className={isCompact ? undefined : "flex-1"}>{children}</View>
-    </View>
+    <Card title={t("reliability.calibration.title")}>
+      <AppText
+        variant="secondary"
+        phrase={buildPhrase((formatter) =>
+          t(`reliability.calibration.${reason}`, formatRuleValues(formatter)),
+        )}
+      />
+    </Card>
   );
 }

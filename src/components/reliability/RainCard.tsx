@@ -1,15 +1,13 @@
-import { range } from "d3-array";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLocalization } from "@/contexts";
-import { MIN_SAMPLE_COUNT, type RainScore } from "@/domain/reliability";
+import { countRainOutcomes, MIN_SAMPLE_COUNT, type RainScore } from "@/domain/reliability";
 import { joinSentences, type Translate } from "@/i18n";
 import { colors } from "@/theme";
-import { AppText, Card, Icon, ProgressBar } from "../ui";
+import { AppText, Card, ProgressBar } from "../ui";
+import { RainOutcomes } from "./RainOutcomes";
+import { Tag } from "./Tag";
+import { TaggedCard } from "./TaggedCard";
 import { useRuleValues } from "./useRuleValues";
-
-/** More forecasts of rain than this are drawn as a bar instead of one drop each. */
-const MAX_DROP_COUNT = 20;
 
 function describeHits({ forecastCount, hitCount }: RainScore, t: Translate): string {
   if (forecastCount === 0) return t("reliability.rain.noneForecast");
@@ -27,7 +25,7 @@ interface RainCardProps {
 export function RainCard({ rain, leadDays }: RainCardProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
   const formatRuleValues = useRuleValues();
-  const { basis, sampleCount, forecastCount, unforecastCount } = rain;
+  const { basis, sampleCount, forecastCount, hitCount } = rain;
 
   if (sampleCount < MIN_SAMPLE_COUNT) {
     const progress = t("reliability.collecting.progress", { sampleCount, minDayCount: MIN_SAMPLE_COUNT });
@@ -38,58 +36,24 @@ export function RainCard({ rain, leadDays }: RainCardProps): ReactNode {
       </Card>
     );
   }
-  return (
-    <Card title={describeHits(rain, t)}>
-      {forecastCount > 0 && <RainOutcomes rain={rain} />}
-      <View className="gap-1">
-        <AppText variant="secondary">
-          {unforecastCount === 0
-            ? t("reliability.rain.noneMissed")
-            : t("reliability.rain.missed", { count: unforecastCount })}
-        </AppText>
-        <AppText
-          variant="caption"
-          phrase={buildPhrase((formatter) =>
-            joinSentences([
-              t("reliability.scope", { count: leadDays }),
-              t(`reliability.rain.${basis}`, formatRuleValues(formatter)),
-            ]),
-          )}
-        />
-      </View>
-    </Card>
+  const hitRateTag = forecastCount >= MIN_SAMPLE_COUNT && (
+    <Tag
+      label={buildPhrase((formatter) => formatter.formatPercent((100 * hitCount) / forecastCount))}
+      color={colors.cyan}
+    />
   );
-}
-
-interface RainOutcomesProps {
-  rain: RainScore;
-}
-
-function RainOutcomes({ rain: { forecastCount, hitCount } }: RainOutcomesProps): ReactNode {
-  const { display } = useLocalization();
-  const hitShare = hitCount / forecastCount;
   return (
-    <View aria-hidden className="flex-row items-center gap-3">
-      {forecastCount > MAX_DROP_COUNT ? (
-        <View className="flex-1">
-          <ProgressBar fraction={hitShare} color={colors.cyan} />
-        </View>
-      ) : (
-        <View className="flex-1 flex-row flex-wrap gap-0.5">
-          {range(forecastCount).map((index) =>
-            index < hitCount ? (
-              <Icon key={index} name="water" size={26} color={colors.cyan} />
-            ) : (
-              <Icon key={index} name="water-off-outline" size={26} color={colors.caption} />
-            ),
-          )}
-        </View>
-      )}
-      {forecastCount >= MIN_SAMPLE_COUNT && (
-        <AppText variant="headline" color={colors.cyan}>
-          {display.formatPercent(100 * hitShare)}
-        </AppText>
-      )}
-    </View>
+    <TaggedCard title={describeHits(rain, t)} tag={hitRateTag}>
+      <RainOutcomes dayCounts={countRainOutcomes(rain)} />
+      <AppText
+        variant="caption"
+        phrase={buildPhrase((formatter) =>
+          joinSentences([
+            t("reliability.scope", { count: leadDays }),
+            t(`reliability.rain.${basis}`, formatRuleValues(formatter)),
+          ]),
+        )}
+      />
+    </TaggedCard>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import type { SampleCounts } from "@/domain/reliability";
+import { colors } from "@/theme";
 import type { ReferenceStation } from "@/types/reliability";
-import { AppText } from "../ui";
+import { Card, ListRow, RowList } from "../ui";
 import { getSourceKey } from "./presentation";
 
 interface SampleNoteProps {
@@ -17,24 +17,30 @@ export function SampleNote({
   station,
 }: SampleNoteProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
-  const lines = [
-    buildPhrase((formatter) =>
-      station
-        ? t("reliability.note.measured", {
-            dayCount,
-            station: station.name,
-            distance: formatter.formatDistance(station.distanceKm),
-          })
-        : t("reliability.note.estimated", { dayCount }),
-    ),
-    t("reliability.note.forecasts", { savedCount, backfilledCount }),
-    t(`reliability.note.credit.${getSourceKey(station)}`),
-  ];
   return (
-    <View className="gap-1.5 px-2 pt-1">
-      {lines.map((line, index) => (
-        <AppText key={index} variant="caption" phrase={line} className="text-center" />
-      ))}
-    </View>
+    <Card>
+      <RowList>
+        <ListRow
+          icon={station ? "airport" : "earth"}
+          iconColor={station ? colors.blue : colors.violet}
+          title={buildPhrase((formatter) =>
+            station
+              ? t("reliability.note.measured", {
+                  dayCount,
+                  station: station.name,
+                  distance: formatter.formatDistance(station.distanceKm),
+                })
+              : t("reliability.note.estimated", { dayCount }),
+          )}
+          subtitle={t(`reliability.note.credit.${getSourceKey(station)}`)}
+        />
+        <ListRow
+          icon="calendar-check-outline"
+          iconColor={colors.green}
+          title={t("reliability.note.forecasts", { forecastCount: savedCount + backfilledCount })}
+          subtitle={t("reliability.note.origins", { savedCount, backfilledCount })}
+        />
+      </RowList>
+    </Card>
   );
 }

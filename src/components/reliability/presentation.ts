@@ -1,6 +1,6 @@
-import type { Formatter } from "@/i18n";
+import type { Formatter, TranslationValues } from "@/i18n";
 import { colors } from "@/theme";
-import type { ReferenceStation } from "@/types/reliability";
+import type { CalibratedValue, ReferenceStation } from "@/types/reliability";
 
 export const VARIABLE_STYLES = {
   tMax: { color: colors.coral, labelKey: "common.high" },
@@ -16,4 +16,15 @@ export function formatErrorSize(formatter: Formatter, errorC: number | undefined
   return formatter.formatTemperatureDifference(errorC === undefined ? null : Math.abs(errorC), {
     decimalCount: 1,
   });
+}
+
+export function formatCalibratedValue(
+  formatter: Formatter,
+  { value, lower, upper }: CalibratedValue,
+): TranslationValues {
+  return {
+    value: formatter.formatTemperature(value),
+    lower: formatter.formatTemperature(lower),
+    upper: formatter.formatTemperature(upper),
+  };
 }

@@ -3,6 +3,7 @@ import { mean } from "simple-statistics";
 import type { IsoDate } from "@/types";
 import {
   FORECAST_MODELS,
+  type CalibratedDay,
   type CalibratedValue,
   type Calibration,
   type TemperatureVariable,
@@ -90,6 +91,10 @@ export function summarizeCalibration(
   return days.length === 0
     ? null
     : { days, ...averageErrors(closerVariables.flatMap(({ errors }) => errors)) };
+}
+
+export function listCalibratedVariables(days: CalibratedDay[]): TemperatureVariable[] {
+  return TEMPERATURE_VARIABLES.filter((variable) => days.some((day) => day[variable] !== null));
 }
 
 /** Returns the row with the shortest lead for each date after `today`, in date order. */

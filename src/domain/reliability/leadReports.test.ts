@@ -6,7 +6,8 @@ import {
   buildStationDay,
   SEVILLA_AIRPORT,
 } from "../../../tests/support/trackRecord";
-import { buildLeadReport, countSamples, summarizeScores } from "./leadReports";
+import { buildLeadReport, countSamples, rateLead, summarizeScores } from "./leadReports";
+import { countRainOutcomes } from "./rainScore";
 import { getBiasDirection } from "./temperatureScores";
 
 const DATES = listDates("2027-01-01", "2027-01-31");
@@ -104,6 +105,22 @@ describe("verdict", () => {
     });
   });
 
+  test("every scored lead after the first poor one is rated poor", () => {
+    const record = buildRecord(repeatRow(7), repeatRow(7, { tMax: 21 }), repeatRow(7), repeatRow(6));
+
+    const { leads, verdict } = summarizeScores(record);
+
+    expect(leads.map((lead) => verdict && rateLead(lead, verdict))).toEqual([
+      "good",
+      "poor",
+      "poor",
+      "unscored",
+      "unscored",
+      "unscored",
+      "unscored",
+    ]);
+  });
+
   test("an error of exactly 2 degrees is a hit, and one of 2.1 is not", () => {
     const observations = DATES.map((date) => buildStationDay(date, { tMax: 15.1 }));
     const record = { ...buildRecord([...repeatRow(6, { tMax: 17.1 }), { tMax: 17.2 }]), observations };
@@ -127,6 +144,17 @@ describe("rain score", () => {
       forecastCount: 7,
       hitCount: 3,
       unforecastCount: 1,
+    });
+  });
+
+  test("each day counts towards one of the four outcomes", () => {
+    const forecasts = [...repeatRow(3, { precipMm: 4 }), ...repeatRow(7, { precipMm: 0 })];
+
+    expect(countRainOutcomes(scoreDays(forecasts, [4, 0, 0, 2, 2, 2, 0, 0, 0, 0]))).toEqual({
+      hit: 1,
+      falseAlarm: 2,
+      miss: 3,
+      correctNegative: 4,
     });
   });
 

@@ -76,6 +76,14 @@ export function computeVerdict(reports: LeadReport[]): ReliabilityVerdict | null
   };
 }
 
+export type LeadRating = "good" | "poor" | "unscored";
+
+/** A lead beyond the verdict's is poor even if its own errors are small, because that is chance. */
+export function rateLead({ leadDays, tMax }: LeadScore, { goodLeadDays }: ReliabilityVerdict): LeadRating {
+  if (tMax === null) return "unscored";
+  return leadDays <= goodLeadDays ? "good" : "poor";
+}
+
 export function getTrustLevel({ hitCount, sampleCount }: ReliabilityVerdict): "high" | "medium" | "low" {
   const hitShare = hitCount / sampleCount;
   if (hitShare >= MIN_HIT_SHARES.high) return "high";

@@ -28,7 +28,7 @@ export function scoreRain(
   snapshots: ForecastSnapshot[],
   reanalysis: ReadonlyMap<IsoDate, Observation>,
 ): RainScore {
-  function countOutcomes(basis: RainScore["basis"]): RainScore {
+  function scoreByBasis(basis: RainScore["basis"]): RainScore {
     const outcomes = snapshots.flatMap((snapshot) => {
       const isForecast = isRainForecast(snapshot, basis);
       const observedMm = reanalysis.get(snapshot.targetDate)?.precipMm ?? null;
@@ -45,6 +45,23 @@ export function scoreRain(
     };
   }
 
-  const probabilityScore = countOutcomes("probability");
-  return probabilityScore.forecastCount >= MIN_SAMPLE_COUNT ? probabilityScore : countOutcomes("amount");
+  const probabilityScore = scoreByBasis("probability");
+  return probabilityScore.forecastCount >= MIN_SAMPLE_COUNT ? probabilityScore : scoreByBasis("amount");
+}
+
+/** The cells of the contingency table of forecast and observed rain. */
+export type RainOutcome = "hit" | "falseAlarm" | "miss" | "correctNegative";
+
+export function countRainOutcomes({
+  sampleCount,
+  forecastCount,
+  hitCount,
+  unforecastCount,
+}: RainScore): Record<RainOutcome, number> {
+  return {
+    hit: hitCount,
+    falseAlarm: forecastCount - hitCount,
+    miss: unforecastCount,
+    correctNegative: sampleCount - forecastCount - unforecastCount,
+  };
 }

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from "react";
-import { CollectingProgress } from "@/components/reliability";
-import { Banner, ChipGroup, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { StatusRow } from "@/components/alerts";
+import { CollectingProgress, MethodCard } from "@/components/reliability";
+import { ChipGroup, SkeletonCard, TwoPaneLayout } from "@/components/ui";
 import { useLocalization, useNow } from "@/contexts";
 import { getRecentPeriod, RECENT_DAY_COUNT } from "@/domain/reliability";
 import { useIsOnline } from "@/hooks";
 import { useBackfillStatus, useReliabilityReport } from "@/hooks/reliability";
+import { colors } from "@/theme";
 import type { Site } from "@/types";
 import { getLocalDate } from "@/utils";
 import { LoadFailureCard } from "../shared";
@@ -33,22 +35,41 @@ export function ReliabilityContent({ site }: ReliabilityContentProps): ReactNode
       );
     if (!report)
       return (
-        <TwoPaneLayout primary={<SkeletonCard height={110} />} secondary={<SkeletonCard height={290} />} />
+        <TwoPaneLayout
+          primary={
+            <>
+              <SkeletonCard height={182} />
+              <SkeletonCard height={290} />
+            </>
+          }
+          secondary={<SkeletonCard height={420} />}
+        />
       );
     if (!report.verdict) {
       return (
-        <CollectingProgress
-          variant="card"
-          leads={report.leads.map((lead) => lead.score)}
-          statusMessage={message}
-          onRetry={hasFailed ? retryBackfill : undefined}
+        <TwoPaneLayout
+          primary={
+            <CollectingProgress
+              variant="card"
+              leads={report.leads.map((lead) => lead.score)}
+              statusMessage={message}
+              onRetry={hasFailed ? retryBackfill : undefined}
+            />
+          }
+          secondary={<MethodCard />}
         />
       );
     }
     return (
       <>
         {hasFailed && isOnline && message !== null && (
-          <Banner icon="alert-circle-outline" message={message} />
+          <StatusRow
+            icon="cloud-alert-outline"
+            iconColor={colors.amber}
+            title={message}
+            actionLabel={t("common.retry")}
+            onPress={retryBackfill}
+          />
         )}
         <ReportCards siteId={site.id} report={report} verdict={report.verdict} today={today} />
       </>

@@ -35,6 +35,14 @@ test("choosing a lead shows its bias", async () => {
   expect(screen.getByRole("header", { name: "Highs run 1.5 degrees Celsius too high" })).toBeVisible();
 });
 
+test("choosing the lows puts their bias in the heading", async () => {
+  await renderApp(await arrangeSamples(LAST_30_DATES), { name: "Reliability" });
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Low" }));
+
+  expect(screen.getByRole("header", { name: "Lows are right on average" })).toBeVisible();
+});
+
 test("in Fahrenheit an error of 1.5 °C is 2.7 degrees and the tolerance is 3.6", async () => {
   const environment = await arrangeSamples(LAST_30_DATES);
   await environment.services.settings.updateSettings({ tempUnit: "F" });

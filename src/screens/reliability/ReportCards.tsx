@@ -8,14 +8,16 @@ import {
   RainCard,
   SampleNote,
   VerdictSummary,
+  WeekRatings,
 } from "@/components/reliability";
 import { Card, CreditLink, TwoPaneLayout } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
+import { rateLead } from "@/domain/reliability";
 import { useForecast } from "@/hooks";
 import { useReliabilitySummary } from "@/hooks/reliability";
 import type { ReliabilityReport } from "@/services/reliability";
 import type { IsoDate } from "@/types";
-import type { ReliabilityVerdict } from "@/types/reliability";
+import type { ReliabilityVerdict, TemperatureVariable } from "@/types/reliability";
 
 interface ReportCardsProps {
   siteId: string;
@@ -24,7 +26,7 @@ interface ReportCardsProps {
   today: IsoDate;
 }
 
-/** The chart's lead chips also select the lead of the bias and rain cards. */
+/** The chart's lead and variable also apply to the bias and rain cards. */
 export function ReportCards({
   siteId,
   report: { station, leads, counts },
@@ -36,6 +38,8 @@ export function ReportCards({
   const summary = useReliabilitySummary(siteId);
   const forecast = useForecast(siteId) ?? null;
   const [leadDays, setLeadDays] = useState(verdict.leadDays);
+  const [variable, setVariable] = useState<TemperatureVariable>("tMax");
+  const scores = leads.map((lead) => lead.score);
   const selectedLead = leads[leadDays - 1];
   const calibrationCard = summary && (
     <CalibrationCard
@@ -45,6 +49,9 @@ export function ReportCards({
       today={today}
     />
   );
+  const sampleNote = <SampleNote counts={counts} station={station} />;
+  // On a tablet the note ends the shorter pane.
+  const isNoteInPrimaryPane = isTablet && !summary?.calibration;
   return (
     <>
       <TwoPaneLayout
@@ -52,21 +59,29 @@ export function ReportCards({
           <>
             <Card>
               <VerdictSummary title={describeVerdict(verdict, t)} verdict={verdict} isEstimated={!station} />
+              <WeekRatings ratings={scores.map((score) => rateLead(score, verdict))} today={today} />
             </Card>
-            <LeadTableCard leads={leads.map((lead) => lead.score)} />
+            <LeadTableCard leads={scores} />
             {isTablet && calibrationCard}
+            {isNoteInPrimaryPane && sampleNote}
           </>
         }
         secondary={
           <>
-            <ComparisonCard lead={selectedLead} station={station} onSelectLead={setLeadDays} />
-            <BiasCard score={selectedLead.score} />
+            <ComparisonCard
+              lead={selectedLead}
+              variable={variable}
+              station={station}
+              onSelectLead={setLeadDays}
+              onSelectVariable={setVariable}
+            />
+            <BiasCard score={selectedLead.score} titleVariable={variable} />
             <RainCard rain={selectedLead.rain} leadDays={leadDays} />
             {!isTablet && calibrationCard}
+            {!isNoteInPrimaryPane && sampleNote}
           </>
         }
       />
-      <SampleNote counts={counts} station={station} />
       <CreditLink />
     </>
   );

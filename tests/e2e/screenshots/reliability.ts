@@ -37,8 +37,8 @@ export const scenarios: Scenario[] = [
     name: "reliability-all-lows",
     arrangeData: (environment) => openRepeatedly(environment, "Tromsø", 6, 25),
     async performSteps(page, t) {
-      for (const name of [t("reliability.all"), t("common.low"), t("reliability.lead", { count: 3 })]) {
-        await page.getByRole("radio", { name, exact: true }).click();
+      for (const name of [t("common.low"), t("reliability.lead", { count: 3 }), t("reliability.all")]) {
+        for (const chip of await page.getByRole("radio", { name, exact: true }).all()) await chip.click();
       }
     },
   },

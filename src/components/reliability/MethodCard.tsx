@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useLocalization } from "@/contexts";
+import { colors } from "@/theme";
+import { Card, ListRow, RowList } from "../ui";
+
+const STEPS = [
+  { name: "save", icon: "calendar-check-outline", iconColor: colors.green },
+  { name: "compare", icon: "thermometer-check", iconColor: colors.blue },
+  { name: "correct", icon: "target", iconColor: colors.coral },
+] as const;
+
+/** Says what the app is doing while it has no score to show. */
+export function MethodCard(): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <Card>
+      <RowList>
+        {STEPS.map(({ name, ...iconProps }) => (
+          <ListRow
+            key={name}
+            {...iconProps}
+            title={t(`reliability.method.${name}.title`)}
+            subtitle={t(`reliability.method.${name}.message`)}
+          />
+        ))}
+      </RowList>
+    </Card>
+  );
+}

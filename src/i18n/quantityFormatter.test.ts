@@ -70,6 +70,18 @@ test.each([
   expect(buildLocalization(units).spoken.formatQuantity(kind, value)).toBe(expected);
 });
 
+test.each([
+  ["rain", 0.1, "<0.01\u00a0in"],
+  ["snow", 0.07, "<0.1\u00a0in"],
+  ["rain", 0, "0\u00a0in"],
+])("in inches, %s of %d is shown as %s", (kind, value, expected) => {
+  expect(buildLocalization({ rainUnit: "in" }).display.formatQuantity(kind, value)).toBe(expected);
+});
+
+test("a trace of rain is spoken in words", () => {
+  expect(buildLocalization({ rainUnit: "in" }).spoken.formatRain(0.1)).toBe("less than 0.01 inches");
+});
+
 test("French uses a decimal comma", () => {
   expect(buildLocalization({ language: "fr" }).display.formatRain(6.4)).toBe("6,4\u00a0mm");
 });

@@ -67,17 +67,27 @@ export function createQuantityFormatter(
     return value;
   }
 
-  function roundQuantity(kind: QuantityKind, metricValue: number, options: NumberOptions): number {
-    const { value, decimalCount } = convertQuantity(kind, metricValue, units);
-    return roundTo(value, options.decimalCount ?? decimalCount);
+  /** Returns the number as text, and the `count` that selects the unit's plural form. */
+  function formatAmount(
+    kind: QuantityKind,
+    metricValue: number,
+    options: NumberOptions,
+  ): { value: string; count: number } {
+    const { value, unit, decimalCount } = convertQuantity(kind, metricValue, units);
+    const shownDecimalCount = options.decimalCount ?? decimalCount;
+    const rounded = roundTo(value, shownDecimalCount);
+    // 0.1 mm of rain would otherwise read as a dry "0 in".
+    const isTrace = unit === "in" && rounded === 0 && roundTo(metricValue, 1) > 0 && !options.isSigned;
+    if (!isTrace) return { value: formatRounded(rounded, options), count: Math.abs(rounded) };
+    const step = 10 ** -shownDecimalCount;
+    return { value: t(`format.${mode}.lessThan`, { value: formatRounded(step, options) }), count: step };
   }
 
   const formatQuantity: QuantityFormatter["formatQuantity"] = (kind, metricValue, options = {}) => {
     if (!isNumber(metricValue)) return missingText;
     const { unit } = convertQuantity(kind, metricValue, units);
-    const rounded = roundQuantity(kind, metricValue, options);
-    const value = formatRounded(rounded, options);
-    if (mode === "spoken") return t(`format.units.${unit}.spoken`, { value, count: Math.abs(rounded) });
+    const { value, count } = formatAmount(kind, metricValue, options);
+    if (mode === "spoken") return t(`format.units.${unit}.spoken`, { value, count });
     if (unit === "C" || unit === "F" || unit === "angle") return `${value}°`;
     if (unit === "percent") return t("format.display.percent", { value });
     return value + NO_BREAK_SPACE + t(`format.units.${unit}.symbol`);
@@ -99,7 +109,7 @@ export function createQuantityFormatter(
     formatNumber: (value, options = {}) =>
       isNumber(value) ? formatRounded(roundTo(value, options.decimalCount ?? 0), options) : missingText,
     formatMagnitude: (kind, value, options = {}) =>
-      isNumber(value) ? formatRounded(roundQuantity(kind, value, options), options) : missingText,
+      isNumber(value) ? formatAmount(kind, value, options).value : missingText,
     formatUnit: (kind) =>
       t(`format.units.${convertQuantity(kind, 0, units).unit}.${mode === "spoken" ? "name" : "symbol"}`),
     formatDirection: (degrees) =>

@@ -9,7 +9,8 @@ import type { TestEnvironment } from "../support/environment";
 import { resolveRoute, type Route } from "../support/routes";
 
 const PREVIEW_DIRECTORY = path.resolve("build/preview");
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell has no browser interface to load, so it opens a page faster.
+const CHROMIUM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export function exportPreview(): void {
   runExpo(["export", "--no-minify", "--output-dir", PREVIEW_DIRECTORY, "--platform", "web", "dev"]);

@@ -1,4 +1,4 @@
-import { createContext, useSyncExternalStore, type ReactNode } from "react";
+import { createContext, useDeferredValue, useSyncExternalStore, type ReactNode } from "react";
 import type { Instant, Unsubscribe } from "@/types";
 import { MINUTE_MS } from "@/utils";
 import { useServices } from "./ServicesContext";
@@ -21,7 +21,9 @@ interface NowProviderProps {
 export function NowProvider({ children }: NowProviderProps): ReactNode {
   const { clock } = useServices();
   const now = useSyncExternalStore(subscribeToPolling, () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS);
-  return <NowContext value={now}>{children}</NowContext>;
+  // A deferred render yields between components, so a new minute blocks no frame.
+  const deferredNow = useDeferredValue(now);
+  return <NowContext value={deferredNow}>{children}</NowContext>;
 }
 
 /** Returns the start of the current minute, so a record's `fetchedAt` can be up to a minute later. */

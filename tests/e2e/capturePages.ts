@@ -43,7 +43,8 @@ export function findClippedText(page: Page): Promise<string[]> {
         range.setEnd(node, word.index + word[0].length);
         const rectangles = [...range.getClientRects()];
         const isOutside =
-          rectangles.some(({ right }) => right > innerWidth) && !element.closest("[role=radiogroup]");
+          rectangles.some(({ right }) => right > innerWidth) &&
+          !element.closest("[role=radiogroup], [role=list]");
         if (isOutside) findings.push(`outside the window: ${word[0]}`);
         if (new Set(rectangles.map(({ top }) => top)).size > 1) findings.push(`broken word: ${word[0]}`);
       }

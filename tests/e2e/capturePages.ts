@@ -1,8 +1,11 @@
+import { writeFileSync } from "node:fs";
 import type { Page } from "playwright-core";
+import { PNG } from "pngjs";
 
-const MAX_PAGE_COUNT = 12;
+const MAX_PAGE_COUNT = 14;
 const MAX_SHEET_WIDTH = 2400;
 const SHEET_GAP = 12;
+const SHEET_BACKGROUND_RGBA = Buffer.from("2a2a33ff", "hex");
 
 /** Consecutive pages overlap by the height of the tab bar, so that nothing stays hidden behind it. */
 const PAGE_OVERLAP = 90;
@@ -53,23 +56,31 @@ export function findClippedText(page: Page): Promise<string[]> {
   });
 }
 
-/** Writes one image with the screen's scrolled pages side by side. It replaces the page's content. */
+function composeSheet(images: PNG[]): PNG {
+  const { width, height } = images[0];
+  const [cellWidth, cellHeight] = [width + SHEET_GAP, height + SHEET_GAP];
+  const columnCount = Math.min(images.length, Math.floor(MAX_SHEET_WIDTH / cellWidth));
+  const rowCount = Math.ceil(images.length / columnCount);
+  const sheet = new PNG({
+    width: columnCount * cellWidth + SHEET_GAP,
+    height: rowCount * cellHeight + SHEET_GAP,
+  });
+  sheet.data.fill(SHEET_BACKGROUND_RGBA);
+  images.forEach((image, index) => {
+    const x = SHEET_GAP + (index % columnCount) * cellWidth;
+    const y = SHEET_GAP + Math.floor(index / columnCount) * cellHeight;
+    PNG.bitblt(image, sheet, 0, 0, width, height, x, y);
+  });
+  return sheet;
+}
+
+/** Writes one image with the screen's scrolled pages side by side. */
 export async function capturePages(page: Page, outputPath: string): Promise<void> {
-  const images = [await page.screenshot()];
-  while (images.length < MAX_PAGE_COUNT && (await scrollOnePage(page))) {
+  const screenshots = [await page.screenshot()];
+  while (screenshots.length < MAX_PAGE_COUNT && (await scrollOnePage(page))) {
     await page.waitForTimeout(150);
-    images.push(await page.screenshot());
+    screenshots.push(await page.screenshot());
   }
-  const columnCount = Math.min(
-    images.length,
-    Math.floor(MAX_SHEET_WIDTH / ((page.viewportSize()?.width ?? 0) + SHEET_GAP)),
-    6,
-  );
-  const tags = images.map(
-    (image) => `<img style="border-radius:28px" src="data:image/png;base64,${image.toString("base64")}">`,
-  );
-  const style = `display:inline-grid;grid-template-columns:repeat(${columnCount},auto);gap:${SHEET_GAP}px;padding:${SHEET_GAP}px;background:#2a2a33`;
-  await page.goto("about:blank");
-  await page.setContent(`<main style="${style}">${tags.join("")}</main>`);
-  await page.locator("main").screenshot({ path: outputPath });
+  const sheet = composeSheet(screenshots.map((screenshot) => PNG.sync.read(screenshot)));
+  writeFileSync(outputPath, PNG.sync.write(sheet, { filterType: 1 }));
 }

@@ -22,10 +22,8 @@ async function runFlow(
   route: Route | undefined,
   performSteps: (page: Page) => Promise<void>,
 ): Promise<void> {
-  const { page, pageErrors, closePreview } = await openPreview(browser, environment, {
-    viewport: VARIANTS.phone.viewport,
-    route,
-  });
+  const { page, pageErrors, loadApp, closePreview } = await openPreview(browser);
+  await loadApp(environment, { viewport: VARIANTS.phone.viewport, route });
   await performSteps(page).finally(closePreview);
   assert.deepEqual(pageErrors, []);
 }

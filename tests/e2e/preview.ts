@@ -29,42 +29,26 @@ export function launchChromium(): Promise<Browser> {
   });
 }
 
-interface PreviewOptions {
+interface LoadOptions {
   viewport: ViewportSize;
   devState?: Partial<DevState>;
   route?: Route;
 }
 
-interface Preview {
+export interface Preview {
   page: Page;
-  /** Uncaught exceptions so far. */
+  /** Uncaught exceptions since the last `loadApp`. */
   pageErrors: string[];
+  /** Starts the app with the stored data, clock and mock handlers of `environment`. */
+  loadApp(environment: TestEnvironment, options: LoadOptions): Promise<void>;
   closePreview(): Promise<void>;
 }
 
-/** Opens the exported dev entry with the stored data, clock and mock handlers of `environment`. */
-export async function openPreview(
-  browser: Browser,
-  environment: TestEnvironment,
-  { viewport, devState, route }: PreviewOptions,
-): Promise<Preview> {
-  const { adapters, clock } = environment;
-  const state = { ...environment.mockServer.controls, timeOffsetMs: clock.now() - Date.now(), ...devState };
-  const mockServer = Object.assign(createMockServer(Date.now), {
-    controls: state,
-    handlers: environment.mockServer.handlers,
-  });
+/** Serves the exported dev entry to one page. Later loads reuse its compiled bundle, so they are faster. */
+export async function openPreview(browser: Browser): Promise<Preview> {
+  const mockServer = createMockServer(Date.now);
   const server = await serveMockServer(mockServer, { staticDirectory: PREVIEW_DIRECTORY });
-  const launchOptions: LaunchOptions = {
-    mockServerUrl: server.url,
-    devState: state,
-    storedEntries: [...adapters.keyValueStore.entries],
-    secureEntries: [...adapters.secureStore.entries],
-    route: route && resolveRoute(route),
-  };
-
   const page = await browser.newPage({
-    viewport,
     locale: "en-IE",
     timezoneId: "Europe/Madrid",
     reducedMotion: "reduce",
@@ -73,7 +57,31 @@ export async function openPreview(
   page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
   // React reports an error that a boundary caught on the console.
   page.on("console", (message) => /^\w*Error/.test(message.text()) && pageErrors.push(message.text()));
-  await page.addInitScript(`globalThis.verimeteoLaunchOptions = ${JSON.stringify(launchOptions)};`);
-  await page.goto(server.url);
-  return { page, pageErrors, closePreview: () => page.close().finally(server.closeServer) };
+
+  const loadApp: Preview["loadApp"] = async (environment, { viewport, devState, route }) => {
+    const { adapters, clock } = environment;
+    await page.goto("about:blank");
+    pageErrors.length = 0;
+    mockServer.controls = {
+      ...environment.mockServer.controls,
+      timeOffsetMs: clock.now() - Date.now(),
+      ...devState,
+    };
+    mockServer.handlers = environment.mockServer.handlers;
+    const launchOptions: LaunchOptions = {
+      mockServerUrl: server.url,
+      devState: mockServer.controls,
+      storedEntries: [...adapters.keyValueStore.entries],
+      secureEntries: [...adapters.secureStore.entries],
+      route: route && resolveRoute(route),
+    };
+    await page.setViewportSize(viewport);
+    const initScript = await page.addInitScript(
+      `globalThis.verimeteoLaunchOptions = ${JSON.stringify(launchOptions)};`,
+    );
+    await page.goto(server.url);
+    await initScript.dispose();
+  };
+
+  return { page, pageErrors, loadApp, closePreview: () => page.close().finally(server.closeServer) };
 }

@@ -1,12 +1,12 @@
-import { readdirSync } from "node:fs";
+import { mkdirSync, readdirSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import type { Browser, Page } from "playwright-core";
+import type { Page } from "playwright-core";
 import { createTranslate } from "@/i18n";
 import { createTestEnvironment, type TestEnvironment } from "../support/environment";
 import { capturePages, findClippedText } from "./capturePages";
-import { exportPreview, launchChromium, openPreview } from "./preview";
+import { exportPreview, launchChromium, openPreview, type Preview } from "./preview";
 import { arrangeSevilla, VARIANTS, type Scenario, type VariantName } from "./scenario";
 
 // Usage: npm run screenshots -- [NAME_PATTERN] [--variants phone,german,tablet,small,large,portrait] [--skip-export]
@@ -42,17 +42,14 @@ async function waitUntilSettled(page: Page, { isLoadingState }: Scenario): Promi
 
 /** Returns the problems found on the screen. */
 async function captureVariant(
-  browser: Browser,
+  { page, pageErrors, loadApp }: Preview,
   scenario: Scenario,
   environment: TestEnvironment,
   variantName: VariantName,
 ): Promise<string[]> {
   const { viewport, language, textScale } = VARIANTS[variantName];
   await environment.services.settings.updateSettings({ language, textScale });
-  const { page, pageErrors, closePreview } = await openPreview(browser, environment, {
-    ...scenario,
-    viewport,
-  });
+  await loadApp(environment, { ...scenario, viewport });
   try {
     await waitUntilSettled(page, scenario);
     if (scenario.performSteps) {
@@ -64,24 +61,27 @@ async function captureVariant(
   }
   const problems = [...pageErrors, ...(await findClippedText(page))];
   const outputPath = path.join(OUTPUT_DIRECTORY, `${scenario.name}.${variantName}.png`);
-  await capturePages(page, outputPath).finally(closePreview);
+  await capturePages(page, outputPath);
   console.log([outputPath, ...problems].join("\n  "));
   return problems;
 }
 
 async function main(): Promise<void> {
   if (!options["skip-export"]) exportPreview();
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const browser = await launchChromium();
+  const preview = await openPreview(browser);
   try {
     for (const scenario of loadScenarios(new RegExp(positionals[0] ?? ""))) {
       const environment = createTestEnvironment({ time: scenario.time });
       await (scenario.arrangeData ?? arrangeSevilla)(environment);
       for (const variantName of options.variants.split(",") as VariantName[]) {
-        const problems = await captureVariant(browser, scenario, environment, variantName);
+        const problems = await captureVariant(preview, scenario, environment, variantName);
         if (problems.length > 0) process.exitCode = 1;
       }
     }
   } finally {
+    await preview.closePreview();
     await browser.close();
   }
 }

@@ -10,6 +10,9 @@ import { AppText, Icon, Touchable, type IconName } from "../ui";
 /** The window width, in units of scaled text, at which three buttons fit with the icon beside the label. */
 const INLINE_ICON_MIN_WIDTH = 384;
 
+const ICON_SIZE = 17;
+const ICON_GAP = 4;
+
 const VERDICT_ICONS: Record<Verdict, { name: IconName; color: string }> = {
   tooCold: { name: "snowflake", color: colors.blue },
   right: { name: "thumb-up-outline", color: colors.green },
@@ -90,13 +93,14 @@ function VerdictButton({ verdict, isSelected, onPress }: VerdictButtonProps): Re
       className="grow"
     >
       <View
-        className={`grow items-center justify-center gap-1 rounded-control border px-1.5 py-2 ${isIconAbove ? "" : "flex-row"}`}
+        className={`grow items-center justify-center rounded-control border px-1.5 py-2 ${isIconAbove ? "" : "flex-row"}`}
         style={{
+          gap: ICON_GAP * textScale,
           borderColor: isSelected ? icon.color : colors.outline,
           backgroundColor: isSelected ? applyOpacity(icon.color, 0.18) : colors.raised,
         }}
       >
-        <Icon {...icon} size={17} />
+        <Icon {...icon} size={ICON_SIZE * textScale} />
         <AppText variant="label" color={colors.primary}>
           {label}
         </AppText>

@@ -16,12 +16,27 @@ interface GarmentRowProps {
   garments: Garment[];
 }
 
-/** Drawings of garments with their names, in evenly filled rows. */
+/** Drawings of garments with their names, in evenly filled rows, or in a list when the text is large. */
 export function GarmentRow({ garments }: GarmentRowProps): ReactNode {
   const { t, spoken } = useLocalization();
-  const { textScale } = useLayout();
+  const { textScale, isCompact } = useLayout();
   const [width, handleLayout] = useMeasuredWidth(TYPICAL_ROW_WIDTH);
   const names = garments.map((garment) => t(`clothing.garments.${garment}`));
+  if (isCompact) {
+    return (
+      <SpokenGroup label={spoken.formatList(names)} className="gap-2">
+        {garments.map((garment, index) => (
+          <View key={garment} className="flex-row items-center gap-3 rounded-control bg-raised px-3 py-2">
+            <GarmentIcon garment={garment} />
+            <AppText variant="label" className="flex-1">
+              {names[index]}
+            </AppText>
+          </View>
+        ))}
+      </SpokenGroup>
+    );
+  }
+
   const maxColumnCount = Math.max(1, Math.floor(width / (MIN_CELL_WIDTH * textScale)));
   const rowCount = Math.ceil(garments.length / maxColumnCount);
   return (

@@ -13,24 +13,21 @@ import { RowList, Touchable } from "../ui";
 import { findTypicalErrorC } from "./buildDaysChart";
 import { DayDetails } from "./DayDetails";
 import { DayRow } from "./DayRow";
-import { createTemperatureScale } from "./temperatureScale";
-import { useIsRowStacked } from "./useIsRowStacked";
+import type { TemperatureScale } from "./temperatureScale";
 
 interface DayListProps {
   days: DayOutlook[];
+  scale: TemperatureScale;
   leadScores: LeadScore[];
   currentC: Measurement;
   timezone: string;
 }
 
 /** Days with range bars on a shared scale. A row expands to its details. */
-export function DayList({ days, leadScores, currentC, timezone }: DayListProps): ReactNode {
+export function DayList({ days, scale, leadScores, currentC, timezone }: DayListProps): ReactNode {
   const localization = useLocalization();
   const { isCompact } = useLayout();
-  const isStacked = useIsRowStacked();
   const { t, spoken } = localization;
-  const scale = createTemperatureScale(days.flatMap((day) => [day.tMin, day.tMax]));
-  const hasErrors = leadScores.some((score) => score.tMax);
   return (
     <RowList>
       {days.map((day) => {
@@ -44,13 +41,7 @@ export function DayList({ days, leadScores, currentC, timezone }: DayListProps):
             label={joinSentences([describeDay(day, localization), errorSentence])}
             details={<DayDetails day={day} timezone={timezone} columnCount={isCompact ? 1 : 2} />}
           >
-            <DayRow
-              day={day}
-              scale={scale}
-              currentC={currentC}
-              typicalErrorC={hasErrors ? typicalErrorC : undefined}
-              isStacked={isStacked}
-            />
+            <DayRow day={day} scale={scale} currentC={currentC} typicalErrorC={typicalErrorC} />
           </ExpandableRow>
         );
       })}

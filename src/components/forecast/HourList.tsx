@@ -3,19 +3,19 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { SectionList, View, type RefreshControlProps } from "react-native";
 import { useLocalization } from "@/contexts";
 import { colors } from "@/theme";
-import type { ForecastHour, Instant, IsoDate } from "@/types";
+import type { IsoDate } from "@/types";
 import { getLocalDate, HOUR_MS } from "@/utils";
 import { AppText, CreditLink, Icon, Touchable, useBottomClearance } from "../ui";
 import { DateHeading } from "./DateHeading";
+import type { HourlySeries } from "./hourlyAxis";
 import { HourRow } from "./HourRow";
 import { createTemperatureScale } from "./temperatureScale";
 
 const INITIAL_ROW_COUNT = 16;
 
-interface HourListProps {
-  hours: ForecastHour[];
-  now: Instant;
-  timezone: string;
+interface HourListProps extends HourlySeries {
+  /** See `HourRow`. */
+  isWide: boolean;
   header: ReactNode;
   refreshControl: ReactElement<RefreshControlProps>;
 }
@@ -24,7 +24,7 @@ interface HourListProps {
  * A virtualised list with one card per day. It opens at the current hour by folding the earlier ones
  * away, which keeps `header` in view, where scrolling past them would not.
  */
-export function HourList({ hours, now, timezone, header, refreshControl }: HourListProps): ReactNode {
+export function HourList({ hours, now, timezone, isWide, header, refreshControl }: HourListProps): ReactNode {
   const { t } = useLocalization();
   const paddingBottom = useBottomClearance(true);
   const [isPastShown, setIsPastShown] = useState(false);
@@ -38,7 +38,9 @@ export function HourList({ hours, now, timezone, header, refreshControl }: HourL
     <SectionList
       sections={sections}
       keyExtractor={({ time }) => String(time)}
-      renderItem={({ item }) => <HourRow hour={item} now={now} timezone={timezone} scale={scale} />}
+      renderItem={({ item }) => (
+        <HourRow hour={item} now={now} timezone={timezone} scale={scale} isWide={isWide} />
+      )}
       renderSectionHeader={({ section }) => (
         <DayHeader date={section.key} today={getLocalDate(now, timezone)} />
       )}
@@ -49,19 +51,19 @@ export function HourList({ hours, now, timezone, header, refreshControl }: HourL
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
-        <>
+        <View className="gap-3 pb-3">
           {header}
           <Touchable
             aria-expanded={isPastShown}
             onPress={() => setIsPastShown(!isPastShown)}
-            className="flex-row items-center justify-center gap-1.5 py-2"
+            className="flex-row items-center justify-center gap-1.5 rounded-control border border-line bg-card px-3 py-2"
           >
             <Icon name={isPastShown ? "chevron-up" : "history"} size={18} color={colors.secondary} />
             <AppText variant="secondary" className="shrink">
               {t(isPastShown ? "forecast.hourly.hidePast" : "forecast.hourly.showPast")}
             </AppText>
           </Touchable>
-        </>
+        </View>
       }
       ListFooterComponent={<CreditLink />}
     />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { getSkyState } from "@/domain/forecast";
-import { joinSentences } from "@/i18n";
+import { describeSkyState, joinSentences } from "@/i18n";
 import { describeHour } from "@/i18n/describeForecast";
 import { colors } from "@/theme";
 import type { ForecastHour, Instant } from "@/types";
@@ -10,12 +10,14 @@ import { getTemperatureColor, HOUR_MS } from "@/utils";
 import { AppText, SpokenGroup } from "../ui";
 import { SkyAndRainChance } from "./SkyAndRainChance";
 import type { TemperatureScale } from "./temperatureScale";
-import { useIsRowStacked } from "./useIsRowStacked";
 import { WindArrow } from "./WindArrow";
 
 /** Widths at text size 1. */
 const TIME_CHARACTER_WIDTH = 9;
+const SKY_WIDTH = 160;
+const FEELS_LIKE_WIDTH = 110;
 const WIND_WIDTH = 70;
+const ARROW_SIZE = 14;
 
 /** 22:00 UTC has the most characters in both the 12-hour and the 24-hour format. */
 const WIDEST_TIME = 22 * HOUR_MS;
@@ -25,16 +27,18 @@ interface HourRowProps {
   now: Instant;
   timezone: string;
   scale: TemperatureScale;
+  /** Adds columns for the sky in words, the rain amount and the feels-like temperature. */
+  isWide: boolean;
 }
 
 /** One hour. Its temperature sits further right the warmer it is, so that the rows form a curve. */
-export function HourRow({ hour, now, timezone, scale }: HourRowProps): ReactNode {
+export function HourRow({ hour, now, timezone, scale, isWide }: HourRowProps): ReactNode {
   const localization = useLocalization();
-  const { textScale } = useLayout();
-  const isStacked = useIsRowStacked();
+  const { textScale, isCompact } = useLayout();
   const { t, display, spoken } = localization;
   const isPast = hour.time + HOUR_MS <= now;
   const isCurrent = !isPast && hour.time <= now;
+  const skyState = getSkyState(hour);
   const position = hour.tempC === null ? 0 : scale(hour.tempC);
   const fillColor = isPast || hour.tempC === null ? null : getTemperatureColor(hour.tempC);
   const timeWidth = display.formatTime(WIDEST_TIME, "UTC").length * TIME_CHARACTER_WIDTH * textScale;
@@ -45,7 +49,7 @@ export function HourRow({ hour, now, timezone, scale }: HourRowProps): ReactNode
         spoken.formatDayAndTime(hour.time, now, timezone),
         describeHour(hour, localization),
       ])}
-      className={`border-x border-line px-4 py-1.5 ${isCurrent ? "bg-raised" : "bg-card"} ${isStacked ? "gap-1 border-t" : "flex-row items-center"}`}
+      className={`border-x border-line px-4 ${isCurrent ? "bg-raised" : "bg-card"} ${isCompact ? "border-t pb-3" : "flex-row items-center"}`}
     >
       <View className="flex-row items-center justify-between gap-1">
         <AppText
@@ -55,9 +59,19 @@ export function HourRow({ hour, now, timezone, scale }: HourRowProps): ReactNode
         >
           {display.formatTime(hour.time, timezone)}
         </AppText>
-        <SkyAndRainChance skyState={getSkyState(hour)} isDay={hour.isDay} precipProb={hour.precipProb} />
+        <SkyAndRainChance skyState={skyState} isDay={hour.isDay} precipProb={hour.precipProb} />
       </View>
-      <View className={`flex-row items-center ${isStacked ? "" : "flex-1"}`}>
+      {isWide && (
+        <View className="ml-2" style={{ width: SKY_WIDTH * textScale }}>
+          <AppText variant="secondary">{describeSkyState(skyState, hour.isDay, t)}</AppText>
+          {Boolean(hour.precipMm) && (
+            <AppText variant="caption" color={colors.cyan}>
+              {display.formatRain(hour.precipMm)}
+            </AppText>
+          )}
+        </View>
+      )}
+      <View className={`flex-row items-center ${isCompact ? "" : "ml-2 flex-1"}`}>
         <View className="h-px bg-line" style={{ flexGrow: position }} />
         <View
           className="min-w-10 items-center rounded-full px-2 py-0.5"
@@ -68,12 +82,26 @@ export function HourRow({ hour, now, timezone, scale }: HourRowProps): ReactNode
           </AppText>
         </View>
         <View style={{ flexGrow: 100 - position }} />
+        {isWide && (
+          <AppText
+            variant="caption"
+            color={colors.secondary}
+            className="ml-6"
+            style={{ minWidth: FEELS_LIKE_WIDTH * textScale }}
+          >
+            {t("today.conditions.feelsLike", { temperature: display.formatTemperature(hour.feelsLikeC) })}
+          </AppText>
+        )}
         <View
           className="ml-2 flex-row items-center justify-between"
           style={{ minWidth: WIND_WIDTH * textScale }}
         >
           {hour.windDirectionDeg !== null && (
-            <WindArrow windDirectionDeg={hour.windDirectionDeg} size={14} color={colors.caption} />
+            <WindArrow
+              windDirectionDeg={hour.windDirectionDeg}
+              size={ARROW_SIZE * textScale}
+              color={colors.caption}
+            />
           )}
           <AppText variant="caption" color={colors.secondary}>
             {display.formatWind(hour.windKmh)}

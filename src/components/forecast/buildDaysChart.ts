@@ -11,7 +11,6 @@ import type { BandSeries, ChartLabel, ChartModel, LineSeries } from "../charts";
 import { VARIABLE_STYLES } from "../reliability";
 
 const CHART_HEIGHT = 216;
-const TICK_DAY_STEP = 3;
 
 /** Later days are drawn dashed: the app does not score them, and they are only a tendency. */
 const LAST_SOLID_LEAD = MAX_LEAD_DAYS;
@@ -81,7 +80,6 @@ export function buildDaysChart(
         {
           kind: "bars",
           color: colors.cyan,
-          getColor: (value) => (value > 0 ? colors.cyan : colors.outline),
           label: t("common.rain"),
           values: days.map((day) => convertValue("rain", day.precipMm)),
         },
@@ -89,9 +87,7 @@ export function buildDaysChart(
     },
     labels: listRainLabels(days, localization),
     formatYTick: (value) => `${display.formatNumber(value)}°`,
-    xTicks: days.flatMap(({ date }, index) =>
-      index % TICK_DAY_STEP === 0 ? [{ index, label: display.formatDate(date, "dayMonthShort") }] : [],
-    ),
+    xTicks: days.map(({ date }, index) => ({ index, label: display.formatDate(date, "dayMonthShort") })),
     describePoint: (index) => ({
       text: [
         capitalizeText(display.formatDate(days[index].date, "weekdayAndDay")),

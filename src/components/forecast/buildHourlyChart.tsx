@@ -1,14 +1,15 @@
-import { extent, max } from "d3-array";
+import { extent, max, range } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { View } from "react-native";
 import { findPeakHour, getPeriodSkyState, isRainExpected, listTurningPoints } from "@/domain/forecast";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
 import { describeHour } from "@/i18n/describeForecast";
 import { colors } from "@/theme";
-import type { ForecastHour, Instant } from "@/types";
-import { applyOpacity, getLocalDate, getLocalHour, getTemperatureColor, HOUR_MS } from "@/utils";
+import type { ForecastHour } from "@/types";
+import { applyOpacity, getLocalHour, getTemperatureColor } from "@/utils";
 import type { ChartLabel, ChartModel } from "../charts";
 import { WeatherIcon } from "../weather";
+import { findNowIndex, listHourTicks, listWeekdayTicks, type HourlySeries } from "./hourlyAxis";
 
 const CHART_HEIGHT = 212;
 const UNLIKELY_RAIN_COLOR = applyOpacity(colors.cyan, 0.4);
@@ -16,37 +17,29 @@ const UNLIKELY_RAIN_COLOR = applyOpacity(colors.cyan, 0.4);
 /** An icon closer than this share of a step to an end of the chart would overlap its neighbour. */
 const ICON_EDGE_SHARE = 0.3;
 
-interface HourlyChartInput {
-  hours: ForecastHour[];
-  now: Instant;
-  timezone: string;
-  /** The hours between two ticks, and between two icons. */
-  hourStep: number;
-}
+const SPAN_STYLES = {
+  twoDays: { listTicks: listHourTicks, iconHourStep: 6 },
+  fourDays: { listTicks: listWeekdayTicks, iconHourStep: 12 },
+};
 
 /** The temperature curve, grey in the past, above the chance of rain in the coming hours. */
-export function buildHourlyChart(input: HourlyChartInput, localization: Localization): ChartModel {
-  const { hours, now, timezone, hourStep } = input;
+export function buildHourlyChart(
+  series: HourlySeries,
+  span: keyof typeof SPAN_STYLES,
+  localization: Localization,
+): ChartModel {
+  const { hours, now, timezone } = series;
+  const { listTicks, iconHourStep } = SPAN_STYLES[span];
   const { t, display, spoken, convertValue } = localization;
-  const nowIndex = hours.findIndex(({ time }) => now < time + HOUR_MS);
+  const nowIndex = findNowIndex(series);
   const values = hours.map((hour) => convertValue("temperature", hour.tempC));
   const convertToCelsius = scaleLinear(
     [convertValue("temperature", 0), convertValue("temperature", 1)],
     [0, 1],
   );
-  const stepIndexes = hours.flatMap(({ time }, index) =>
-    getLocalHour(time, timezone) % hourStep === 0 ? [index] : [],
-  );
-
-  function formatTick(time: Instant): string {
-    return getLocalHour(time, timezone) === 0
-      ? capitalizeText(display.formatDate(getLocalDate(time, timezone), "weekdayShort"))
-      : display.formatHour(time, timezone);
-  }
-
   return {
     height: CHART_HEIGHT,
-    summary: summarizeHours(input, nowIndex, localization),
+    summary: summarizeHours(series, nowIndex, localization),
     audioValues: values,
     series: [
       {
@@ -75,13 +68,10 @@ export function buildHourlyChart(input: HourlyChartInput, localization: Localiza
         },
       ],
     },
-    marker: { index: nowIndex, value: values[nowIndex] },
+    marker: { index: nowIndex, value: values[nowIndex], label: t("common.now") },
     labels: listLabels(hours, nowIndex, localization),
-    icons: listIcons(input, stepIndexes, nowIndex),
-    xTicks: [
-      { index: nowIndex, label: t("common.now"), isEmphasized: true },
-      ...stepIndexes.map((index) => ({ index, label: formatTick(hours[index].time) })),
-    ],
+    icons: listIcons(series, iconHourStep, nowIndex),
+    xTicks: listTicks(series, display),
     describePoint: (index) => ({
       text: t("forecast.hourly.readout", {
         time: capitalizeText(display.formatDayAndTime(hours[index].time, now, timezone)),
@@ -97,7 +87,7 @@ export function buildHourlyChart(input: HourlyChartInput, localization: Localiza
 }
 
 function summarizeHours(
-  { hours, now, timezone }: HourlyChartInput,
+  { hours, now, timezone }: HourlySeries,
   nowIndex: number,
   { t, spoken }: Localization,
 ): string {
@@ -147,11 +137,12 @@ function listLabels(
 
 /** Each icon summarises the hours around it, so that rain between two steps still shows. */
 function listIcons(
-  { hours, hourStep }: HourlyChartInput,
-  stepIndexes: number[],
+  { hours, timezone }: HourlySeries,
+  hourStep: number,
   nowIndex: number,
 ): ChartModel["icons"] {
-  return stepIndexes
+  return range(hours.length)
+    .filter((index) => getLocalHour(hours[index].time, timezone) % hourStep === 0)
     .filter((index) => Math.min(index, hours.length - 1 - index) >= hourStep * ICON_EDGE_SHARE)
     .map((index) => {
       const nearbyHours = hours.slice(Math.max(0, index - hourStep / 2), index + hourStep / 2);

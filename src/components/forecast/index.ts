@@ -1,6 +1,10 @@
 export * from "./buildDaysChart";
 export * from "./buildHourlyChart";
+export * from "./buildWindChart";
 export * from "./DateHeading";
 export * from "./DayList";
+export * from "./describeWeek";
 export * from "./HourList";
+export * from "./HourStrip";
+export { createDayScale } from "./temperatureScale";
 export * from "./WindArrow";

@@ -1,6 +1,6 @@
 import { extent } from "d3-array";
 import { scaleLinear } from "d3-scale";
-import type { Measurement } from "@/types";
+import type { ForecastDay, Measurement } from "@/types";
 import { isPresent } from "@/utils";
 
 /** Maps °C to a position from 0 to 100 percent. */
@@ -10,4 +10,8 @@ export type TemperatureScale = (valueC: number) => number;
 export function createTemperatureScale(valuesC: Measurement[]): TemperatureScale {
   const [minC = 0, maxC = 0] = extent(valuesC.filter(isPresent));
   return scaleLinear([minC, maxC], [0, 100]).clamp(true);
+}
+
+export function createDayScale(days: ForecastDay[]): TemperatureScale {
+  return createTemperatureScale(days.flatMap((day) => [day.tMin, day.tMax]));
 }

@@ -2,7 +2,7 @@ import { useId, type ReactNode } from "react";
 import { Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
 import type { SkyState } from "@/types";
 import { AnimatedLayer } from "./AnimatedLayer";
-import { HORIZON_HEIGHT, type SceneSize } from "./geometry";
+import type { SceneGeometry } from "./geometry";
 
 const CLOUD_PATH =
   "M8 52a12 12 0 0 1 10-19a19 19 0 0 1 27-15a26 26 0 0 1 48 3a17 17 0 0 1 23 13a10 10 0 0 1 6 18z";
@@ -33,12 +33,12 @@ const DRIFT_KEYFRAMES = {
   to: { transform: [{ translateX: -56 }] },
 };
 
-interface CloudsProps extends SceneSize {
+interface CloudsProps extends SceneGeometry {
   skyState: SkyState;
   color: string;
 }
 
-export function Clouds({ skyState, color, width, height }: CloudsProps): ReactNode {
+export function Clouds({ skyState, color, width, height, horizonHeight }: CloudsProps): ReactNode {
   const gradientId = useId();
   return CLOUDS.slice(0, CLOUD_COUNTS[skyState]).map(({ x, y, scale }, index) => (
     <AnimatedLayer
@@ -48,7 +48,7 @@ export function Clouds({ skyState, color, width, height }: CloudsProps): ReactNo
       isAlternating
       style={{
         left: x * width - (CLOUD_WIDTH * scale) / 2,
-        top: y * (height - HORIZON_HEIGHT) - CLOUD_HEIGHT * scale,
+        top: y * (height - horizonHeight) - CLOUD_HEIGHT * scale,
       }}
     >
       <Svg

@@ -5,7 +5,7 @@ import { colors, skyColors } from "@/theme";
 import type { SkyState } from "@/types";
 import { applyOpacity } from "@/utils";
 import { AnimatedLayer } from "./AnimatedLayer";
-import { buildScatterPath, HORIZON_HEIGHT, type SceneSize } from "./geometry";
+import { buildScatterPath, type SceneGeometry, type SceneSize } from "./geometry";
 
 const RAIN = { segment: "l-2 14", strokeWidth: 1, areaPerParticle: 4_500, fallMs: 1_100, opacity: 0.4 };
 const DOWNPOUR = { ...RAIN, segment: "l-3 20", areaPerParticle: 2_400, fallMs: 750 };
@@ -31,11 +31,11 @@ const FLASH_KEYFRAMES = {
   "100%": { opacity: 0 },
 };
 
-interface WeatherEffectsProps extends SceneSize {
+interface PrecipitationProps extends SceneSize {
   skyState: SkyState;
 }
 
-export function Precipitation({ skyState, width, height }: WeatherEffectsProps): ReactNode {
+export function Precipitation({ skyState, width, height }: PrecipitationProps): ReactNode {
   const particles = PARTICLE_STYLES[skyState];
   if (!particles) return null;
   const keyframes = {
@@ -67,7 +67,7 @@ export function Precipitation({ skyState, width, height }: WeatherEffectsProps):
   });
 }
 
-export function Fog({ width, height }: SceneSize): ReactNode {
+export function Fog({ width, height, horizonHeight }: SceneGeometry): ReactNode {
   const clear = applyOpacity(colors.secondary, 0);
   return [150, 70, 0].map((offset, index) => (
     <AnimatedLayer
@@ -75,7 +75,7 @@ export function Fog({ width, height }: SceneSize): ReactNode {
       keyframes={FOG_KEYFRAMES}
       durationMs={4_000 + index * 1_700}
       isAlternating
-      style={{ top: height - HORIZON_HEIGHT - offset }}
+      style={{ top: height - horizonHeight - offset }}
     >
       <LinearGradient
         colors={[clear, applyOpacity(colors.secondary, 0.42), clear]}
@@ -85,7 +85,7 @@ export function Fog({ width, height }: SceneSize): ReactNode {
   ));
 }
 
-export function Lightning({ width, height }: SceneSize): ReactNode {
+export function Lightning({ width, height, horizonHeight }: SceneGeometry): ReactNode {
   const bolt = {
     d: "M52 4L30 62l20-4-26 66 16-6-18 72",
     fill: "none",
@@ -96,7 +96,7 @@ export function Lightning({ width, height }: SceneSize): ReactNode {
     <AnimatedLayer
       keyframes={FLASH_KEYFRAMES}
       durationMs={6_500}
-      style={{ left: width - 96, top: height - HORIZON_HEIGHT - 176 }}
+      style={{ left: width - 96, top: height - horizonHeight - 176 }}
     >
       <Svg width={80} height={200}>
         <Path {...bolt} stroke={colors.violet} strokeOpacity={0.25} strokeWidth={9} />

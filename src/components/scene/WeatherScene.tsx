@@ -12,14 +12,17 @@ import { applyOpacity } from "@/utils";
 import { MoonDisc } from "../sky";
 import { SceneMotionContext } from "./AnimatedLayer";
 import { Clouds } from "./Clouds";
-import { HORIZON_HEIGHT, type SceneSize } from "./geometry";
+import { BASE_HORIZON_HEIGHT, type SceneSize } from "./geometry";
 import { Landscape } from "./Landscape";
 import { Stars } from "./Stars";
 import { Fog, Lightning, Precipitation } from "./WeatherEffects";
 
 const GLOW_RADIUS = 130;
 const BODY_RADIUS = 25;
-const BODY_RIGHT_INSET = 60;
+
+/** As a share of the width, which centres a body in the space beside the glass card. */
+const BODY_RIGHT_INSET_SHARE = 0.14;
+
 const BOTTOM_FADE_HEIGHT = 70;
 const OPEN_SKY_STATES: SkyState[] = ["clear", "mostlyClear", "partlyCloudy"];
 
@@ -37,6 +40,8 @@ export interface SceneState {
 interface WeatherSceneProps extends SceneState, SceneSize {
   /** Leaves out the Sun and the Moon, for a layout in which text would cover them. */
   areBodiesHidden?: boolean;
+  /** Enlarges the landscape, for a tall scene. */
+  landscapeScale?: number;
 }
 
 /** The illustrated sky and landscape. It moves only while its screen is focused and Reduce Motion is off. */
@@ -46,7 +51,9 @@ export function WeatherScene({
   sunAltitudeDeg,
   moon,
   areBodiesHidden = false,
-  ...size
+  landscapeScale = 1,
+  width,
+  height,
 }: WeatherSceneProps): ReactNode {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
@@ -54,58 +61,65 @@ export function WeatherScene({
   const isSkyOpen = OPEN_SKY_STATES.includes(skyState);
   const areBodiesShown = isSkyOpen && !areBodiesHidden;
   const sunColor = sceneKind === "twilight" ? skyColors.lowSun : skyColors.sun;
+  const geometry = { width, height, horizonHeight: BASE_HORIZON_HEIGHT * landscapeScale };
+  const getBodyCenter = (altitudeDeg: number): BodyCenter => ({
+    right: width * BODY_RIGHT_INSET_SHARE,
+    bottom: geometry.horizonHeight + getHeightAboveHorizon(altitudeDeg) * landscapeScale,
+  });
   return (
     <SceneMotionContext value={isFocused && !isMotionReduced}>
       <View
         aria-hidden
         className="absolute left-0 top-0 overflow-hidden"
-        style={{ ...size, pointerEvents: "none" }}
+        style={{ width, height, pointerEvents: "none" }}
       >
         <LinearGradient colors={palette.sky} locations={[0, 0.45, 0.78]} style={StyleSheet.absoluteFill} />
         {isSkyOpen && (sceneKind === "night" || sunAltitudeDeg < 0) && (
-          <Stars {...size} isSparse={sceneKind === "twilight"} />
+          <Stars {...geometry} isSparse={sceneKind === "twilight"} />
         )}
         {areBodiesShown && sceneKind !== "night" && (
-          <GlowingBody altitudeDeg={sunAltitudeDeg} color={sunColor} glowOpacity={0.75}>
+          <GlowingBody center={getBodyCenter(sunAltitudeDeg)} color={sunColor} glowOpacity={0.75}>
             <View className="rounded-full" style={{ padding: BODY_RADIUS, backgroundColor: sunColor }} />
           </GlowingBody>
         )}
         {areBodiesShown && sceneKind === "night" && moon && (
           <GlowingBody
-            altitudeDeg={moon.altitudeDeg}
+            center={getBodyCenter(moon.altitudeDeg)}
             color={skyColors.moonLit}
             glowOpacity={0.1 + 0.3 * moon.phase.illuminatedFraction}
           >
             <MoonDisc phase={moon.phase} size={2 * BODY_RADIUS} isDarkSideTransparent />
           </GlowingBody>
         )}
-        {skyState === "thunderstorm" && <Lightning {...size} />}
-        <Clouds {...size} skyState={skyState} color={palette.cloud} />
-        <Landscape width={size.width} ridgeColors={palette.ridges} />
-        {skyState === "fog" && <Fog {...size} />}
-        <Precipitation {...size} skyState={skyState} />
+        {skyState === "thunderstorm" && <Lightning {...geometry} />}
+        <Clouds {...geometry} skyState={skyState} color={palette.cloud} />
+        <Landscape width={width} scale={landscapeScale} ridgeColors={palette.ridges} />
+        {skyState === "fog" && <Fog {...geometry} />}
+        <Precipitation width={width} height={height} skyState={skyState} />
         <LinearGradient
           colors={[applyOpacity(colors.canvas, 0), colors.canvas]}
-          style={{ position: "absolute", bottom: 0, width: size.width, height: BOTTOM_FADE_HEIGHT }}
+          style={{ position: "absolute", bottom: 0, width, height: BOTTOM_FADE_HEIGHT }}
         />
       </View>
     </SceneMotionContext>
   );
 }
 
+interface BodyCenter {
+  right: number;
+  bottom: number;
+}
+
 interface GlowingBodyProps {
-  altitudeDeg: number;
+  center: BodyCenter;
   color: string;
   glowOpacity: number;
   children: ReactNode;
 }
 
-function GlowingBody({ altitudeDeg, color, glowOpacity, children }: GlowingBodyProps): ReactNode {
+function GlowingBody({ center, color, glowOpacity, children }: GlowingBodyProps): ReactNode {
   const gradientId = useId();
-  const position = {
-    right: BODY_RIGHT_INSET - GLOW_RADIUS,
-    bottom: HORIZON_HEIGHT + getHeightAboveHorizon(altitudeDeg) - GLOW_RADIUS,
-  };
+  const position = { right: center.right - GLOW_RADIUS, bottom: center.bottom - GLOW_RADIUS };
   return (
     <View className="absolute" style={position}>
       <Svg width={2 * GLOW_RADIUS} height={2 * GLOW_RADIUS}>

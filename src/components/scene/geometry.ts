@@ -1,11 +1,16 @@
 import { range } from "d3-array";
 
-/** The landscape is anchored to the bottom of the scene, and this is the height of its far ridge. */
-export const HORIZON_HEIGHT = 180;
+/** The `horizonHeight` for which the landscape's coordinates are written. */
+export const BASE_HORIZON_HEIGHT = 180;
 
 export interface SceneSize {
   width: number;
   height: number;
+}
+
+export interface SceneGeometry extends SceneSize {
+  /** The landscape is anchored to the bottom of the scene, and this is the height of its far ridge. */
+  horizonHeight: number;
 }
 
 /** Returns a repeatable value from 0 up to 1, so that the scene is the same at every render. */

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View, type RefreshControlProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "@/contexts";
@@ -16,6 +16,9 @@ const MIN_HERO_HEIGHT = 316;
 /** The scene continues this far below the hero, behind the first card. */
 const SCENE_OVERHANG = 160;
 
+/** The height that the hero, the clothing card and the tab bar fill. A taller tablet gives the rest to the scene. */
+const FILLED_WINDOW_HEIGHT = 920;
+
 interface TodayLayoutProps {
   scene: SceneState;
   refreshControl?: ReactElement<RefreshControlProps>;
@@ -23,7 +26,7 @@ interface TodayLayoutProps {
   hero: ReactNode;
   /** The cards that overlap the landscape. */
   children?: ReactNode;
-  /** The cards below the fold, or in the second pane of a tablet. They mount after the first frame. */
+  /** The cards below the fold, or in the second pane of a tablet. */
   renderDetails?(hasTwoColumns: boolean): ReactNode;
 }
 
@@ -35,19 +38,18 @@ export function TodayLayout({
   renderDetails,
 }: TodayLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { windowWidth, textScale, isTablet, isCompact } = useLayout();
+  const { windowWidth, windowHeight, textScale, isTablet, isCompact } = useLayout();
   const paddingTop = insets.top + TOP_MARGIN;
-  const minHeight = paddingTop + MIN_HERO_HEIGHT;
-  const [heroHeight, setHeroHeight] = useState(minHeight);
-  const isFirstFrame = useDeferredValue(false, true);
+  const spareHeight = isTablet ? Math.max(0, windowHeight - FILLED_WINDOW_HEIGHT) : 0;
+  const minHeight = paddingTop + MIN_HERO_HEIGHT + spareHeight;
+  const [measuredHeight, setMeasuredHeight] = useState(0);
 
   const contentWidth = windowWidth - insets.left - insets.right;
   const hasTwoPanes = isTablet && renderDetails !== undefined;
   const sceneWidth = hasTwoPanes
     ? Math.min(SCENE_PANE_WIDTH * Math.max(1, textScale), contentWidth / 2)
     : contentWidth;
-  const details =
-    !isFirstFrame && renderDetails?.((contentWidth - sceneWidth) / textScale >= TWO_COLUMN_MIN_WIDTH);
+  const details = renderDetails?.((contentWidth - sceneWidth) / textScale >= TWO_COLUMN_MIN_WIDTH);
 
   return (
     <View
@@ -60,10 +62,11 @@ export function TodayLayout({
             {...scene}
             areBodiesHidden={isCompact}
             width={sceneWidth}
-            height={heroHeight + SCENE_OVERHANG}
+            height={Math.max(minHeight, measuredHeight) + SCENE_OVERHANG}
+            landscapeScale={1 + spareHeight / (MIN_HERO_HEIGHT + SCENE_OVERHANG)}
           />
           <View
-            onLayout={({ nativeEvent }) => setHeroHeight(Math.max(minHeight, nativeEvent.layout.height))}
+            onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
             className="gap-3 px-4"
             style={{ paddingTop, minHeight }}
           >

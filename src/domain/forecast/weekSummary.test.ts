@@ -34,5 +34,5 @@ test.each([
 });
 
 test("no days give no claims", () => {
-  expect(summarizeWeek([])).toEqual({ firstWetDay: null, isDry: false, trend: null });
+  expect(summarizeWeek([])).toEqual({ firstWetDay: null, wettestDay: null, isDry: false, trend: null });
 });

@@ -15,6 +15,7 @@ interface HighTrend {
 
 export interface WeekSummary {
   firstWetDay: DayOutlook | null;
+  wettestDay: DayOutlook | null;
   /** Every day of the week has a rain amount, and none is wet. */
   isDry: boolean;
   trend: HighTrend | null;
@@ -22,11 +23,12 @@ export interface WeekSummary {
 
 export function summarizeWeek(days: DayOutlook[]): WeekSummary {
   const week = days.filter((day) => day.leadDays < WEEK_DAY_COUNT);
-  const firstWetDay = week.find((day) => day.skyState !== null && isPrecipitation(day.skyState)) ?? null;
+  const wetDays = week.filter((day) => day.skyState !== null && isPrecipitation(day.skyState));
   const knownDayCount = week.filter((day) => day.precipMm !== null).length;
   return {
-    firstWetDay,
-    isDry: !firstWetDay && knownDayCount === WEEK_DAY_COUNT,
+    firstWetDay: wetDays.at(0) ?? null,
+    wettestDay: greatest(wetDays, (day) => day.precipMm ?? 0) ?? null,
+    isDry: wetDays.length === 0 && knownDayCount === WEEK_DAY_COUNT,
     trend: computeHighTrend(week),
   };
 }

@@ -74,6 +74,7 @@ interface DayPartCardProps {
 
 function DayPartCard({ forecast, period, comfortOffsetC }: DayPartCardProps): ReactNode {
   const { t, display } = useLocalization();
+  const { isCompact } = useLayout();
   const { timezone } = forecast;
   const hours = listHoursBetween(forecast, period.start, period.end);
   const skyState = getPeriodSkyState(hours);
@@ -84,7 +85,8 @@ function DayPartCard({ forecast, period, comfortOffsetC }: DayPartCardProps): Re
         <View className="flex-1">
           <AppText variant="cardTitle">{t(`clothing.dayParts.${period.name}`)}</AppText>
           <AppText variant="label">
-            {display.formatTime(period.start, timezone)}–{display.formatTime(period.end, timezone)} ·{" "}
+            {display.formatTime(period.start, timezone)}–{display.formatTime(period.end, timezone)}
+            {isCompact ? "\n" : " · "}
             {describeSkyState(skyState, isDay, t)}
           </AppText>
         </View>

@@ -27,6 +27,7 @@ export function ForecastScreen({
       {(place) => (
         <View className="flex-1 gap-2 px-4">
           <ChipGroup
+            isScrollable
             options={SEGMENT_NAMES.map((value) => ({ value, label: t(`forecast.segments.${value}`) }))}
             selectedValue={segmentName}
             onSelect={(segment) => navigation.setParams({ segment })}

@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ChartCard } from "@/components/charts";
-import { buildHourlyChart, HourList } from "@/components/forecast";
+import { buildHourlyChart, buildWindChart, HourList } from "@/components/forecast";
+import { useBottomClearance } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
 import { listFourDayHours } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
 import type { Place } from "@/types";
 import { usePullToRefresh } from "../shared";
 import { useIsWideWindow } from "./useIsWideWindow";
-
-/** As a share of the window's width, so that the chart keeps its shape on every tablet. */
-const TABLET_CHART_HEIGHT_SHARE = 0.36;
 
 interface HourlySegmentProps {
   place: Place;
@@ -19,26 +17,37 @@ interface HourlySegmentProps {
 
 export function HourlySegment({ place, weather: { forecast, now } }: HourlySegmentProps): ReactNode {
   const localization = useLocalization();
-  const { isTablet, windowWidth } = useLayout();
+  const { isTablet } = useLayout();
   const isWideWindow = useIsWideWindow();
   const refreshControl = usePullToRefresh(place);
+  const paddingBottom = useBottomClearance(true);
+  const { t, buildPhrase } = localization;
   const series = { hours: listFourDayHours(forecast, now), now, timezone: forecast.timezone };
-  const chart = buildHourlyChart({ ...series, hourStep: 12 }, localization);
-  const chartCard = (
+  const temperatureCard = (
     <ChartCard
-      title={localization.t("forecast.hourly.title")}
-      chart={isTablet ? { ...chart, height: windowWidth * TABLET_CHART_HEIGHT_SHARE } : chart}
+      title={t("forecast.hourly.title")}
+      chart={buildHourlyChart(series, "fourDays", localization)}
     />
   );
 
   if (!isWideWindow) {
-    return <HourList {...series} header={chartCard} refreshControl={refreshControl} />;
+    return (
+      <HourList {...series} isWide={isTablet} header={temperatureCard} refreshControl={refreshControl} />
+    );
   }
   return (
     <View className="flex-1 flex-row gap-3">
-      <View className="flex-1">{chartCard}</View>
+      <ScrollView className="flex-1" showsVerticalScrollIndicator={false}>
+        <View className="gap-3" style={{ paddingBottom }}>
+          {temperatureCard}
+          <ChartCard
+            title={buildPhrase(({ formatUnit }) => t("forecast.wind.title", { unit: formatUnit("wind") }))}
+            chart={buildWindChart(series, localization)}
+          />
+        </View>
+      </ScrollView>
       <View className="w-2/5 min-w-96">
-        <HourList {...series} header={null} refreshControl={refreshControl} />
+        <HourList {...series} isWide={false} header={null} refreshControl={refreshControl} />
       </View>
     </View>
   );

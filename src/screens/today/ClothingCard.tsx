@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AdviceSummary, FeedbackPanel } from "@/components/clothing";
 import { Card, ChipGroup, Divider } from "@/components/ui";
-import { useLayout, useLocalization, useSettings } from "@/contexts";
+import { useLocalization, useSettings } from "@/contexts";
 import {
   computeClothingAdvice,
   listUpcomingPeriods,
@@ -22,7 +22,6 @@ interface ClothingCardProps {
 export function ClothingCard({ weather: { forecast, now } }: ClothingCardProps): ReactNode {
   const { t, display } = useLocalization();
   const { comfortOffsetC } = useSettings();
-  const { isCompact } = useLayout();
   const [selectedName, setSelectedName] = useState<PeriodName>("now");
   const periods = listUpcomingPeriods(now, forecast.timezone);
   // The selected period leaves the list when it is nearly over.
@@ -39,7 +38,7 @@ export function ClothingCard({ weather: { forecast, now } }: ClothingCardProps):
     <Card title={t("clothing.title")}>
       <View className="-my-1">
         <ChipGroup<PeriodName>
-          isScrollable={!isCompact}
+          isScrollable
           options={periods.map((option) => ({ value: option.name, label: describePeriod(option) }))}
           selectedValue={period.name}
           onSelect={setSelectedName}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { DayList } from "@/components/forecast";
+import { createDayScale, DayList } from "@/components/forecast";
 import { AppText, Card } from "@/components/ui";
 import { useLocalization } from "@/contexts";
 import {
@@ -39,7 +39,13 @@ export function NextDaysCard({ siteId, weather }: NextDaysCardProps): ReactNode 
         variant="secondary"
         phrase={tomorrow ? describeTomorrow(tomorrow, weather, localization) : t("common.noData")}
       />
-      <DayList days={days} leadScores={leadScores} currentC={present.tempC} timezone={forecast.timezone} />
+      <DayList
+        days={days}
+        scale={createDayScale(days)}
+        leadScores={leadScores}
+        currentC={present.tempC}
+        timezone={forecast.timezone}
+      />
     </Card>
   );
 }

@@ -2,16 +2,20 @@ import type { ReactNode } from "react";
 import { ChartCard } from "@/components/charts";
 import { buildHourlyChart } from "@/components/forecast";
 import { TileGrid } from "@/components/today";
-import { CreditLink, Grid } from "@/components/ui";
+import { CreditLink, Grid, SkeletonCard } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
 import { listSurroundingHours } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
 import type { Place } from "@/types";
 import { AirQualityCard } from "../air-quality";
 import { ReliabilityCard } from "../reliability";
+import { IncrementalList } from "../shared";
 import { SkyCard } from "../sky";
 import { StationCard } from "../stations";
 import { NextDaysCard } from "./NextDaysCard";
+import { NextHoursCard } from "./NextHoursCard";
+
+const SKELETON_HEIGHT = 172;
 
 interface TodayDetailsProps {
   place: Place;
@@ -20,29 +24,40 @@ interface TodayDetailsProps {
   hasTwoColumns: boolean;
 }
 
+/**
+ * Mounts one section per frame, after Today's first. A deferred render would instead restart at each storage
+ * change of the start-up refresh, which leaves a slow phone without these cards for seconds.
+ */
 export function TodayDetails({ place, weather, hasTwoColumns }: TodayDetailsProps): ReactNode {
   const narrowTileColumnCount = useLayout().isCompact ? 1 : 2;
+  const tileColumnCount = hasTwoColumns ? 3 : narrowTileColumnCount;
+  const sections = [
+    weather && <NextHoursCard key="hours" weather={weather} />,
+    weather && <SurroundingHoursCard key="chart" weather={weather} />,
+    <CardPair key="days" isSideBySide={hasTwoColumns && weather !== null}>
+      <ReliabilityCard place={place} />
+      {weather && <NextDaysCard siteId={place.siteId} weather={weather} />}
+    </CardPair>,
+    weather && <TileGrid key="tiles" {...weather} coordinates={place.site} columnCount={tileColumnCount} />,
+    <StationCard key="station" place={place} />,
+    <CardPair key="airAndSky" isSideBySide={hasTwoColumns}>
+      <AirQualityCard place={place} />
+      <SkyCard place={place} />
+    </CardPair>,
+  ];
   return (
-    <>
-      {weather && <SurroundingHoursCard weather={weather} />}
-      <CardPair isSideBySide={hasTwoColumns && weather !== null}>
-        <ReliabilityCard place={place} />
-        {weather && <NextDaysCard siteId={place.siteId} weather={weather} />}
-      </CardPair>
-      {weather && (
-        <TileGrid
-          {...weather}
-          coordinates={place.site}
-          columnCount={hasTwoColumns ? 3 : narrowTileColumnCount}
-        />
+    <IncrementalList items={sections} initialItemCount={0}>
+      {(mountedSections) => (
+        <>
+          {mountedSections}
+          {mountedSections.length < sections.length ? (
+            <SkeletonCard height={SKELETON_HEIGHT} />
+          ) : (
+            <CreditLink />
+          )}
+        </>
       )}
-      <StationCard place={place} />
-      <CardPair isSideBySide={hasTwoColumns}>
-        <AirQualityCard place={place} />
-        <SkyCard place={place} />
-      </CardPair>
-      <CreditLink />
-    </>
+    </IncrementalList>
   );
 }
 
@@ -65,7 +80,7 @@ function SurroundingHoursCard({ weather: { forecast, now } }: SurroundingHoursCa
   return (
     <ChartCard
       title={localization.t("today.chartTitle")}
-      chart={buildHourlyChart({ hours, now, timezone: forecast.timezone, hourStep: 6 }, localization)}
+      chart={buildHourlyChart({ hours, now, timezone: forecast.timezone }, "twoDays", localization)}
     />
   );
 }

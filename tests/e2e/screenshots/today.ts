@@ -46,6 +46,9 @@ const MOONLIT_NIGHT = "2027-01-13T18:40:00Z";
 const DAYS_ROUTE = { name: "Forecast", params: { segment: "days" } } as const;
 const CLOTHING_ROUTE = { name: "Forecast", params: { segment: "clothing" } } as const;
 
+const openHelp: Scenario["performSteps"] = (page, t) =>
+  page.getByRole("button", { name: t("common.help") }).click();
+
 const loadingState: Omit<Scenario, "name"> = {
   arrangeData: addPlace,
   devState: { faults: { all: "hang" } },
@@ -76,6 +79,7 @@ export const scenarios: Scenario[] = [
   applyUsUnits(buildForecastScenario("today-us-units", "New York", { skyState: "showers" })),
   buildForecastScenario("today-no-values", "London", { hasOnlyNulls: true }),
   { name: "today-offline", devState: { isOffline: true } },
+  { name: "today-offline-empty", arrangeData: addPlace, devState: { isOffline: true } },
   { ...loadingState, name: "today-loading" },
   { ...errorState, name: "today-error" },
   {
@@ -84,7 +88,7 @@ export const scenarios: Scenario[] = [
   },
   {
     ...buildForecastScenario("today-help", "Sevilla", {}),
-    performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
+    performSteps: openHelp,
   },
   {
     ...buildForecastScenario("forecast-hourly", "London", {}),
@@ -98,6 +102,11 @@ export const scenarios: Scenario[] = [
   {
     ...buildForecastScenario("forecast-clothing", "Sevilla", {}),
     route: CLOTHING_ROUTE,
+  },
+  {
+    ...buildForecastScenario("forecast-help", "London", {}),
+    route: DAYS_ROUTE,
+    performSteps: openHelp,
   },
   { ...buildForecastScenario("forecast-no-values", "London", { hasOnlyNulls: true }), route: DAYS_ROUTE },
   {

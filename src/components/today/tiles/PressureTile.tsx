@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { Circle, Path, Svg } from "react-native-svg";
 import { useLocalization } from "@/contexts";
 import { computePressureTrend, listHoursOverlapping, PRESSURE_TREND_MS } from "@/domain/forecast";
+import { convertQuantity } from "@/domain/units";
 import { colors } from "@/theme";
 import type { Measurement } from "@/types";
 import { HOUR_MS, isPresent } from "@/utils";
@@ -17,7 +18,7 @@ const DOT_RADIUS = 4;
 const MIN_SCALE_SPAN_HPA = 5;
 
 export function PressureTile({ forecast, present, now }: WeatherTileProps): ReactNode {
-  const { t, buildPhrase } = useLocalization();
+  const { t, units, buildPhrase } = useLocalization();
   const trend = computePressureTrend(forecast, now);
   const valuesHPa = listHoursOverlapping(forecast, now - HISTORY_MS, now + 1).map((hour) => hour.pressureHPa);
   return (
@@ -26,6 +27,8 @@ export function PressureTile({ forecast, present, now }: WeatherTileProps): Reac
       title={t("today.tiles.pressure.title")}
       kind="pressure"
       value={present.pressureHPa}
+      // A barometer keeps its trailing zeros: 30.00 inHg.
+      decimalCount={convertQuantity("pressure", 0, units).decimalCount}
       caption={
         trend &&
         buildPhrase((formatter) =>

@@ -64,16 +64,17 @@ interface RainBarsProps {
 function RainBars({ hours, now }: RainBarsProps): ReactNode {
   const scaleTopMm = Math.max(MIN_SCALE_TOP_MM, max(hours, (hour) => hour.precipMm) ?? 0);
   return (
-    <View className="flex-row items-end gap-0.5" style={{ height: DRAWING_HEIGHT }}>
+    <View className="flex-row gap-0.5" style={{ height: DRAWING_HEIGHT }}>
       {hours.map(({ time, precipMm }) => (
-        <View
-          key={time}
-          className={`flex-1 rounded-sm bg-cyan ${precipMm && now < time + HOUR_MS ? "" : "opacity-40"}`}
-          style={{
-            height:
-              precipMm === null ? 0 : Math.max(MIN_BAR_HEIGHT, (precipMm / scaleTopMm) * DRAWING_HEIGHT),
-          }}
-        />
+        <View key={time} className="flex-1 justify-end rounded-sm bg-raised">
+          <View
+            className={`rounded-sm bg-cyan ${precipMm && now < time + HOUR_MS ? "" : "opacity-40"}`}
+            style={{
+              height:
+                precipMm === null ? 0 : Math.max(MIN_BAR_HEIGHT, (precipMm / scaleTopMm) * DRAWING_HEIGHT),
+            }}
+          />
+        </View>
       ))}
     </View>
   );

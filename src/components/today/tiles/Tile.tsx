@@ -71,14 +71,18 @@ export function Tile({
 interface QuantityTileProps extends Omit<TileProps, "value" | "suffix"> {
   kind: QuantityKind;
   value: Measurement;
+  decimalCount?: number;
 }
 
-export function QuantityTile({ kind, value, ...tileProps }: QuantityTileProps): ReactNode {
+export function QuantityTile({ kind, value, decimalCount, ...tileProps }: QuantityTileProps): ReactNode {
   const { display, spoken } = useLocalization();
   return (
     <Tile
       {...tileProps}
-      value={{ text: display.formatMagnitude(kind, value), spoken: spoken.formatQuantity(kind, value) }}
+      value={{
+        text: display.formatMagnitude(kind, value, { decimalCount }),
+        spoken: spoken.formatQuantity(kind, value),
+      }}
       suffix={value === null ? undefined : display.formatUnit(kind)}
     />
   );

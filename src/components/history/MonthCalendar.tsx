@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout } from "@/contexts";
-import { getMonthRange } from "@/domain/climate";
+import { DAYS_PER_WEEK, getMonthRange, getWeekdayIndex } from "@/domain/climate";
 import { colors, spacing } from "@/theme";
 import type { IsoDate } from "@/types";
 import { listDates } from "@/utils";
@@ -11,11 +11,14 @@ import { WEEK_GRID_GAP, WeekGrid } from "./WeekGrid";
 /** The cell width at text size 1 below which only the day's number fits. */
 const MIN_VALUE_CELL_WIDTH = 32;
 const MIN_LARGE_VALUE_CELL_WIDTH = 40;
+const MIN_CELL_HEIGHT = 48;
 
 export interface CalendarDay {
   spokenLabel: string;
   /** Shown below the day's number. */
   valueText?: string;
+  /** Shown below `valueText`. */
+  detailText?: string;
   color?: string;
   isRainy?: boolean;
   isProvisional?: boolean;
@@ -25,26 +28,32 @@ export interface CalendarDay {
 interface MonthCalendarProps {
   /** `YYYY-MM`. */
   yearMonth: string;
+  /** The height that the weeks share, however many they are. */
+  minHeight?: number;
   /** Returns null for a day that cannot be selected. */
   getDay(date: IsoDate): CalendarDay | null;
   onSelect(date: IsoDate): void;
 }
 
 /** The days of a month in weeks from Monday. */
-export function MonthCalendar({ yearMonth, getDay, onSelect }: MonthCalendarProps): ReactNode {
+export function MonthCalendar({ yearMonth, minHeight = 0, getDay, onSelect }: MonthCalendarProps): ReactNode {
   const { windowWidth, textScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth(windowWidth - 4 * spacing.page);
   const scaledCellWidth = (width - 6 * WEEK_GRID_GAP) / 7 / textScale;
   const { startDate, endDate } = getMonthRange(yearMonth);
+  const dates = listDates(startDate, endDate);
+  const weekCount = Math.ceil((getWeekdayIndex(startDate) + dates.length) / DAYS_PER_WEEK);
+  const cellHeight = Math.max(MIN_CELL_HEIGHT, minHeight / weekCount - WEEK_GRID_GAP);
   return (
     <View onLayout={handleLayout}>
       <WeekGrid startDate={startDate}>
-        {listDates(startDate, endDate).map((date, index) => (
+        {dates.map((date, index) => (
           <DayCell
             key={date}
             dayNumber={index + 1}
             day={getDay(date)}
             scaledWidth={scaledCellWidth}
+            minHeight={cellHeight}
             onPress={() => onSelect(date)}
           />
         ))}
@@ -58,13 +67,18 @@ interface DayCellProps {
   day: CalendarDay | null;
   /** The cell's width divided by the text size. */
   scaledWidth: number;
+  minHeight: number;
   onPress(): void;
 }
 
-function DayCell({ dayNumber, day, scaledWidth, onPress }: DayCellProps): ReactNode {
+function DayCell({ dayNumber, day, scaledWidth, minHeight, onPress }: DayCellProps): ReactNode {
   if (!day) {
     return (
-      <View aria-hidden className="min-h-12 items-center justify-center">
+      <View
+        aria-hidden
+        className="items-center justify-center rounded-[10px] border border-raised"
+        style={{ minHeight }}
+      >
         <AppText variant="caption">{dayNumber}</AppText>
       </View>
     );
@@ -77,27 +91,33 @@ function DayCell({ dayNumber, day, scaledWidth, onPress }: DayCellProps): ReactN
       aria-selected={day.isSelected}
       onPress={() => onPress()}
       className={`rounded-[10px] border ${day.isProvisional ? "border-dashed border-secondary" : "border-transparent"}`}
-      style={{ backgroundColor: day.isSelected ? colors.selected : (day.color ?? colors.raised) }}
+      style={{ minHeight, backgroundColor: day.isSelected ? colors.selected : (day.color ?? colors.raised) }}
     >
       {hasValue ? (
-        <View className="min-h-[46px] justify-center">
+        <View className="grow py-0.5">
           <View className="flex-row items-center justify-between pl-1 pr-0.5">
             <AppText variant="caption" color={colors.primary}>
               {dayNumber}
             </AppText>
             {rainIcon}
           </View>
-          <AppText
-            variant={scaledWidth >= MIN_LARGE_VALUE_CELL_WIDTH ? "body" : "label"}
-            weight="semiBold"
-            color={colors.primary}
-            className="text-center"
-          >
-            {day.valueText}
-          </AppText>
+          <View className="grow items-center justify-center">
+            <AppText
+              variant={scaledWidth >= MIN_LARGE_VALUE_CELL_WIDTH ? "body" : "label"}
+              weight="semiBold"
+              color={colors.primary}
+            >
+              {day.valueText}
+            </AppText>
+            {day.detailText !== undefined && (
+              <AppText variant="caption" color={colors.primary} className="-mt-1">
+                {day.detailText}
+              </AppText>
+            )}
+          </View>
         </View>
       ) : (
-        <View className="min-h-[46px] items-center justify-center">
+        <View className="grow items-center justify-center">
           <AppText variant="secondary" color={day.isSelected ? colors.canvas : colors.primary}>
             {dayNumber}
           </AppText>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useLayout } from "@/contexts";
 import { convertToPhrase, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
 import { AppText, Icon, IconButton, Touchable } from "../ui";
@@ -28,6 +29,8 @@ export function PeriodStepper({
   next,
 }: PeriodStepperProps): ReactNode {
   const { text, spoken } = convertToPhrase(title);
+  // A title that wraps would push its arrow against the next button, so its colour marks it as a control.
+  const { isCompact } = useLayout();
   return (
     <View className="-m-2 flex-row items-center">
       <IconButton icon="chevron-left" variant="plain" {...previous} />
@@ -36,10 +39,14 @@ export function PeriodStepper({
         onPress={() => onOpenPicker()}
         className="flex-1 flex-row items-center justify-center"
       >
-        <AppText variant="cardTitle" className="shrink text-center">
+        <AppText
+          variant="cardTitle"
+          color={isCompact ? colors.amber : colors.primary}
+          className="shrink text-center"
+        >
           {text}
         </AppText>
-        <Icon name="menu-down" color={colors.caption} />
+        {!isCompact && <Icon name="menu-down" color={colors.caption} />}
       </Touchable>
       <IconButton icon="chevron-right" variant="plain" {...next} />
     </View>

@@ -15,7 +15,6 @@ import { WeatherIcon } from "../weather";
 import { describeHistoryDay, formatDayValues } from "./describeHistory";
 
 const CHART_HEIGHT = 240;
-const MAX_TICK_COUNT = 8;
 const MAX_ICON_COUNT = 7;
 const MIN_RAIN_SCALE_MM = 5;
 
@@ -37,7 +36,6 @@ export function buildHistoryChart(
   const lows = days.map((day) => convertValue("temperature", day.tMin));
   const rain = days.map((day) => convertValue("rain", day.precipMm));
   const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
-  const tickStep = Math.ceil(days.length / MAX_TICK_COUNT);
   const rainPanel: ChartModel["lowerPanel"] = {
     minTopValue: convertValue("rain", MIN_RAIN_SCALE_MM),
     series: [{ kind: "bars", color: colors.cyan, label: t("common.rain"), values: rain }],
@@ -62,13 +60,11 @@ export function buildHistoryChart(
     labels: listExtremeLabels(days, localization),
     marker: selectedIndex >= 0 ? { index: selectedIndex, value: highs[selectedIndex] } : undefined,
     formatYTick: (value) => `${display.formatNumber(value)}°`,
-    xTicks: days
-      .map(({ date }, index) => ({
-        index,
-        label: String(Number(date.slice(8))),
-        isEmphasized: index === selectedIndex,
-      }))
-      .filter(({ index }) => index % tickStep === 0),
+    xTicks: days.map(({ date }, index) => ({
+      index,
+      label: String(Number(date.slice(8))),
+      isEmphasized: index === selectedIndex,
+    })),
     describePoint(index) {
       const dateText = capitalizeText(display.formatDate(days[index].date, "weekdayAndDay"));
       return {

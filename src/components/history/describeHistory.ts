@@ -56,10 +56,13 @@ export function describeHistoryDay(day: HistoryDay, normals: Normals, localizati
   ]);
 }
 
-/** Returns the first letter of each month, from January. */
-export function listMonthInitials({ display }: Localization): string[] {
-  return range(12).map((monthIndex) => {
-    const monthName = display.formatDate(`${buildYearMonth(FIRST_HISTORY_YEAR, monthIndex)}-01`, "month");
-    return monthName[0].toUpperCase();
-  });
+/** Returns the short name of each month, from January. */
+export function listMonthNames({ display }: Localization): string[] {
+  return range(12).map((monthIndex) =>
+    capitalizeText(display.formatDate(`${buildYearMonth(FIRST_HISTORY_YEAR, monthIndex)}-01`, "monthShort")),
+  );
+}
+
+export function listMonthInitials(localization: Localization): string[] {
+  return listMonthNames(localization).map((name) => name[0]);
 }

@@ -10,6 +10,7 @@ export * from "./DownloadProgressCard";
 export * from "./HistoryCredit";
 export * from "./month/HistoryDayList";
 export * from "./month/MonthCalendarCard";
+export * from "./month/MonthChartCard";
 export * from "./month/MonthSummaryCard";
 export * from "./MonthCalendar";
 export * from "./PeriodStepper";

@@ -19,6 +19,7 @@ import { addDays, getYear } from "@/utils";
 import { PlaceScreenLayout } from "../shared";
 import { HistoryBoundary } from "./HistoryBoundary";
 import { HistoryDownloadCard } from "./HistoryDownloadCard";
+import { MissingDaysCard } from "./MissingDaysCard";
 import { useHistoryHelp } from "./useHistoryHelp";
 
 const SURROUNDING_DAY_COUNT = 3;
@@ -63,6 +64,7 @@ function DayContent({ site, date: requestedDate, onChangeDate, onOpenDate }: Day
   const trackRecord = useTrackRecord(site.id, { startDate: date, endDate: date }).data;
   const day = download.status === "ready" ? days?.find((other) => other.date === date) : undefined;
   const history = summary && days && day ? { ...summary, days, day } : null;
+  const isMissing = day?.tMax === null;
 
   const primary = (
     <>
@@ -70,7 +72,11 @@ function DayContent({ site, date: requestedDate, onChangeDate, onOpenDate }: Day
       <HistoryDownloadCard site={site} download={download} />
       {history && (
         <>
-          <DayNormalCard day={history.day} normals={history.normals} />
+          {isMissing ? (
+            <MissingDaysCard download={download} />
+          ) : (
+            <DayNormalCard day={history.day} normals={history.normals} />
+          )}
           <ChartCard
             title={localization.t("history.day.surroundingDays")}
             chart={buildHistoryChart({ ...history, selectedDate: date }, localization)}
@@ -81,13 +87,15 @@ function DayContent({ site, date: requestedDate, onChangeDate, onOpenDate }: Day
   );
   const secondary = history ? (
     <>
-      <HistoryBoundary
-        site={site}
-        requirement={{ ...years, dataset: "extended" }}
-        skeleton={<SkeletonCard height={212} />}
-      >
-        {() => <DayDetailsCard day={history.day} />}
-      </HistoryBoundary>
+      {!isMissing && (
+        <HistoryBoundary
+          site={site}
+          requirement={{ ...years, dataset: "extended" }}
+          skeleton={<SkeletonCard height={212} />}
+        >
+          {() => <DayDetailsCard day={history.day} />}
+        </HistoryBoundary>
+      )}
       {history.records && <DateRecordsCard date={date} records={history.records} onSelectDate={onOpenDate} />}
       {trackRecord && <SavedForecastCard day={history.day} trackRecord={trackRecord} />}
     </>

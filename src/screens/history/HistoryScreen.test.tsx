@@ -124,3 +124,15 @@ test("a past month whose last days are not downloaded is not summarised as compl
 
   expect(await screen.findByRole("header", { name: /^The month / })).toHaveTextContent("The month so far");
 });
+
+test("offline on 2 January 2031, the month that is not downloaded leads back to the stored ones", async () => {
+  const environment = await createEnvironment("refreshClimate");
+  environment.adapters.connectivity.setOnline(false);
+  environment.clock.setTime("2031-01-02T12:00:00Z");
+  await renderApp(environment, { name: "History" });
+  await screen.findByRole("header", { name: "Not downloaded yet" });
+
+  await pressButtons("January 2031, Choose a month", "2026", "December 2026");
+
+  expect(await screen.findByRole("header", { name: "The month in short" })).toBeVisible();
+});

@@ -1,20 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactNode } from "react";
-import { ChartCard } from "@/components/charts";
+import { View } from "react-native";
 import {
-  buildHistoryChart,
   HistoryCredit,
   HistoryDayList,
   MonthCalendarCard,
+  MonthChartCard,
   MonthSummaryCard,
 } from "@/components/history";
-import { SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { useLocalization } from "@/contexts";
+import { Grid, SkeletonCard } from "@/components/ui";
+import { useLayout } from "@/contexts";
 import { getMonthRange, limitRange, summarizePeriod } from "@/domain/climate";
 import { useClimateSummary, useHistoryDays, useHistoryDownload, useLastHistoryDate } from "@/hooks/climate";
 import type { IsoDate, Site } from "@/types";
 import { getYear, getYearMonth } from "@/utils";
 import { HistoryDownloadCard } from "./HistoryDownloadCard";
+import { MissingDaysCard } from "./MissingDaysCard";
 
 interface MonthSegmentProps {
   site: Site;
@@ -24,8 +25,7 @@ interface MonthSegmentProps {
 }
 
 export function MonthSegment({ site, selectedMonth, onSelectMonth }: MonthSegmentProps): ReactNode {
-  const localization = useLocalization();
-  const { t, buildPhrase } = localization;
+  const { isTablet } = useLayout();
   const navigation = useNavigation();
   const lastDate = useLastHistoryDate(site);
   const lastMonth = getYearMonth(lastDate);
@@ -36,50 +36,47 @@ export function MonthSegment({ site, selectedMonth, onSelectMonth }: MonthSegmen
   const download = useHistoryDownload(site, { startYear: year, endYear: year });
   const normals = useClimateSummary(site.id)?.normals;
   const days = useHistoryDays(site, limitRange(monthRange, lastDate));
+  const isEmpty = download.status === "ready" && days?.every((day) => day.tMax === null) === true;
   const history =
-    download.status === "ready" && days && normals
+    download.status === "ready" && days && normals && !isEmpty
       ? { days, normals, summary: summarizePeriod(days, normals) }
       : null;
-  const isLoading = !history && !download.error;
+  const hasStateCard = isEmpty || download.status === "downloading";
   const openDay = useCallback((date: IsoDate) => navigation.navigate("HistoryDay", { date }), [navigation]);
 
-  const primary = (
-    <>
-      <HistoryDownloadCard site={site} download={download} />
-      <MonthCalendarCard
-        yearMonth={yearMonth}
-        lastDate={lastDate}
-        history={history}
-        onSelectMonth={onSelectMonth}
-        onSelectDate={openDay}
-      />
-      {history && (
-        <MonthSummaryCard
-          summary={history.summary}
-          isComplete={monthRange.endDate <= lastDate && history.days.every((day) => day.tMax !== null)}
-          onShare={() => navigation.navigate("ShareSummary", { month: yearMonth })}
-        />
-      )}
-      {history?.summary.hottestDay && (
-        <ChartCard
-          title={buildPhrase((formatter) =>
-            t("history.month.range", {
-              low: formatter.formatTemperature(history.summary.coldestDay?.tMin),
-              high: formatter.formatTemperature(history.summary.hottestDay?.tMax),
-            }),
-          )}
-          chart={buildHistoryChart(history, localization)}
-        />
-      )}
-    </>
-  );
-  const secondary = history?.summary.hottestDay && (
-    <HistoryDayList days={history.days} normals={history.normals} onSelect={openDay} />
-  );
   return (
     <>
-      <TwoPaneLayout primary={primary} secondary={isLoading ? <SkeletonCard height={280} /> : secondary} />
-      {history && <HistoryCredit />}
+      <Grid columnCount={isTablet ? 2 : 1}>
+        <MonthCalendarCard
+          yearMonth={yearMonth}
+          lastDate={lastDate}
+          history={history}
+          isCollapsed={hasStateCard && !isTablet}
+          onSelectMonth={onSelectMonth}
+          onSelectDate={openDay}
+        />
+        <View className="grow gap-3">
+          <HistoryDownloadCard site={site} download={download} />
+          {isEmpty && <MissingDaysCard download={download} />}
+          {!history && !isEmpty && !download.error && <SkeletonCard height={378} />}
+          {history && (
+            <>
+              <MonthSummaryCard
+                summary={history.summary}
+                isComplete={monthRange.endDate <= lastDate && history.days.every((day) => day.tMax !== null)}
+                onShare={() => navigation.navigate("ShareSummary", { month: yearMonth })}
+              />
+              <MonthChartCard {...history} />
+            </>
+          )}
+        </View>
+      </Grid>
+      {history && (
+        <>
+          <HistoryDayList days={history.days} normals={history.normals} onSelect={openDay} />
+          <HistoryCredit />
+        </>
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { Translate } from "@/i18n";
 import { providerStatusTable } from "@/services/http";
 import { HOUR_MS } from "@/utils";
 import { addPlace, addRefreshedPlace, type TestEnvironment } from "../../support/environment";
-import type { Scenario } from "../scenario";
+import { arrangeSevilla, type Scenario } from "../scenario";
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name }).last().click();
@@ -33,8 +33,16 @@ async function arrangePausedArchive(environment: TestEnvironment): Promise<void>
   });
 }
 
+async function arrangeNewDecade(environment: TestEnvironment): Promise<void> {
+  environment.clock.setTime("2030-12-31T12:00:00Z");
+  await arrangeSevilla(environment);
+  environment.clock.setTime("2031-01-02T12:00:00Z");
+}
+
 const route = { name: "History" } as const;
 const recentDayRoute = { name: "HistoryDay", params: { date: "2026-12-28" } } as const;
+
+const offlineInNewDecade = { arrangeData: arrangeNewDecade, devState: { isOffline: true } };
 
 export const scenarios: Scenario[] = [
   { name: "history-month", route, performSteps: (page, t) => pressButton(page, t("history.month.previous")) },
@@ -43,6 +51,14 @@ export const scenarios: Scenario[] = [
     name: "history-picker-year",
     route,
     performSteps: (page, t) => pressButton(page, t("history.picker.month")),
+  },
+  {
+    name: "history-picker-month",
+    route,
+    async performSteps(page, t) {
+      await pressButton(page, t("history.picker.month"));
+      await pressButton(page, /^2027$/);
+    },
   },
   {
     name: "history-picker-day",
@@ -83,6 +99,11 @@ export const scenarios: Scenario[] = [
   },
   { name: "history-day", route: recentDayRoute },
   { name: "history-day-1953", route: { name: "HistoryDay", params: { date: "1953-02-01" } } },
+  {
+    name: "history-day-help",
+    route: recentDayRoute,
+    performSteps: (page, t) => pressButton(page, t("common.help")),
+  },
   { name: "history-help", route, performSteps: (page, t) => pressButton(page, t("common.help")) },
   {
     name: "history-state-downloading",
@@ -108,6 +129,18 @@ export const scenarios: Scenario[] = [
     route,
     arrangeData: addPlace,
     devState: { isOffline: true },
+  },
+  { ...offlineInNewDecade, name: "history-state-missing-month", route },
+  {
+    ...offlineInNewDecade,
+    name: "history-state-missing-day",
+    route: { name: "HistoryDay", params: { date: "2031-01-01" } },
+  },
+  {
+    ...offlineInNewDecade,
+    name: "history-state-offline-stored",
+    route,
+    performSteps: (page, t) => openSegment(page, t, "anomalies"),
   },
   {
     name: "history-state-error",

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import {
   buildYearMonth,
   FIRST_HISTORY_DATE,
@@ -20,26 +20,33 @@ import { MonthCalendar, type CalendarDay } from "../MonthCalendar";
 import { PeriodStepper } from "../PeriodStepper";
 import { DatePickerSheet } from "../pickers/DatePickerSheet";
 
+/** Makes the card as high as the summary and the chart beside it. */
+const TABLET_CALENDAR_HEIGHT = 378;
+
 interface MonthCalendarCardProps {
   /** `YYYY-MM`. */
   yearMonth: string;
   lastDate: IsoDate;
   /** Null shows an empty calendar. */
   history: { days: HistoryDay[]; normals: Normals } | null;
+  /** Shows only the month's name, so that the card below it is in view. */
+  isCollapsed: boolean;
   onSelectMonth(yearMonth: string): void;
   onSelectDate(date: IsoDate): void;
 }
 
-/** Each day's high, coloured by how its mean compared with normal. */
+/** Each day's high, and its low on a tablet, coloured by how its mean compared with normal. */
 export function MonthCalendarCard({
   yearMonth,
   lastDate,
   history,
+  isCollapsed,
   onSelectMonth,
   onSelectDate,
 }: MonthCalendarCardProps): ReactNode {
   const localization = useLocalization();
   const { t, display } = localization;
+  const { isTablet } = useLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const firstDate = `${yearMonth}-01`;
 
@@ -54,6 +61,7 @@ export function MonthCalendarCard({
     return {
       spokenLabel: describeHistoryDay(day, history.normals, localization),
       valueText: display.formatTemperature(day.tMax),
+      detailText: isTablet && day.tMin !== null ? display.formatTemperature(day.tMin) : undefined,
       color: anomalyC === null ? undefined : getAnomalyColor(anomalyC),
       isRainy: isRainyDay(day),
       isProvisional: day.isProvisional,
@@ -61,7 +69,7 @@ export function MonthCalendarCard({
   }
 
   return (
-    <Card>
+    <Card isStretched>
       <PeriodStepper
         title={capitalizeText(display.formatDate(firstDate, "monthYear"))}
         pickerLabel={t("history.picker.month")}
@@ -77,8 +85,15 @@ export function MonthCalendarCard({
           onPress: () => moveMonth(1),
         }}
       />
-      <MonthCalendar yearMonth={yearMonth} getDay={getCalendarDay} onSelect={onSelectDate} />
-      <AnomalyLegend />
+      {!isCollapsed && (
+        <MonthCalendar
+          yearMonth={yearMonth}
+          minHeight={isTablet ? TABLET_CALENDAR_HEIGHT : 0}
+          getDay={getCalendarDay}
+          onSelect={onSelectDate}
+        />
+      )}
+      {!isCollapsed && <AnomalyLegend />}
       {history?.days.some((day) => day.isProvisional) && (
         <View className="-mt-1 flex-row items-center gap-2">
           <View className="h-3.5 w-3.5 rounded border border-dashed border-secondary" />

@@ -19,6 +19,7 @@ export function MonthSummaryCard({ summary, isComplete, onShare }: MonthSummaryC
   const { anomalyC, precipMm, normalPrecipMm, rainyDayCount } = summary;
   return (
     <Card
+      isStretched
       title={t(isComplete ? "history.month.summary" : "history.month.summarySoFar")}
       accessory={
         <IconButton
@@ -30,7 +31,7 @@ export function MonthSummaryCard({ summary, isComplete, onShare }: MonthSummaryC
         />
       }
     >
-      <View className="flex-row flex-wrap gap-x-7 gap-y-2">
+      <View className="max-w-md flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         <Statistic value={formatAnomaly(anomalyC, localization)} caption={t("history.month.againstNormal")} />
         <Statistic
           value={buildPhrase((formatter) => formatter.formatRain(precipMm))}

@@ -34,12 +34,17 @@ export function DatePicker({
 
   if (year === null) {
     return (
-      <YearPicker
-        startYear={startYear}
-        endYear={getYear(lastDate)}
-        selectedYear={selectedDate ? getYear(selectedDate) : undefined}
-        onSelect={precision === "year" ? (selected) => onSelect(`${selected}-01-01`) : setYear}
-      />
+      <View className="gap-3">
+        {precision !== "year" && (
+          <AppText variant="secondary" className="-mt-2" phrase={t("history.picker.yearFirst")} />
+        )}
+        <YearPicker
+          startYear={startYear}
+          endYear={getYear(lastDate)}
+          selectedYear={selectedDate ? getYear(selectedDate) : undefined}
+          onSelect={precision === "year" ? (selected) => onSelect(`${selected}-01-01`) : setYear}
+        />
+      </View>
     );
   }
   if (yearMonth === null) {

@@ -18,7 +18,7 @@ interface YearPickerProps extends YearRange {
 export function YearPicker({ startYear, endYear, selectedYear, onSelect }: YearPickerProps): ReactNode {
   const { isCompact, windowWidth, textScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth(windowWidth);
-  const narrowColumnCount = isCompact ? 3 : 5;
+  const narrowColumnCount = isCompact ? 2 : 5;
   const columnCount = width / textScale >= SINGLE_ROW_MIN_WIDTH ? 10 : narrowColumnCount;
   const decadeStarts = range(startYear - (startYear % 10), endYear + 1, 10).reverse();
   return (

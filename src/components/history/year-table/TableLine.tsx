@@ -19,7 +19,7 @@ export function TableLine({ layout, year, total, children }: TableLineProps): Re
   );
   if (layout.isStacked) {
     return (
-      <View className="flex-1 pb-1.5" style={{ paddingHorizontal: TABLE_PADDING }}>
+      <View className="flex-1 pb-2.5" style={{ paddingHorizontal: TABLE_PADDING }}>
         <View className="flex-row items-center justify-between">
           {year}
           {total}

@@ -25,13 +25,13 @@ export function YearMonthsSheet({
   onClose,
 }: YearMonthsSheetProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
-  const total = row.value === null ? null : model.describeValue(row.value);
+  const total = row.value === null ? null : model.describeYear(row.value);
 
   function getAppearance(yearMonth: string): TileAppearance {
     const value = row.months[getMonthIndex(yearMonth)];
     return value === null
       ? { value: buildPhrase((formatter) => formatter.formatNumber(null)) }
-      : { value: model.describeValue(value), color: model.getColor(value) };
+      : { value: model.describeMonth(value), color: model.getColor(value) };
   }
 
   return (

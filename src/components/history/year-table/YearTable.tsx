@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactNode } from "react";
 import { FlatList, ScrollView, View } from "react-native";
-import { useLayout } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import type { MetricYear } from "@/domain/climate";
 import { spacing } from "@/theme";
 import type { IsoDate } from "@/types";
@@ -17,6 +17,9 @@ import { YearTableRow } from "./YearTableRow";
 
 const SIDE_PANE_FRACTION = 0.36;
 
+/** The window width at text size 1 from which the table still has room for its values beside a side pane. */
+const SIDE_PANE_MIN_WINDOW_WIDTH = 1020;
+
 /** The column header is the first item, and the list's own header takes index 0. */
 const STICKY_INDEXES = [1];
 
@@ -25,7 +28,7 @@ type TableItem = MetricYear | "columnHeader";
 interface YearTableProps {
   /** Null shows only `header`. */
   model: YearTableModel | null;
-  /** Scrolls with the rows on a phone, and is in a pane of its own on a tablet. */
+  /** Scrolls with the rows, or is in a pane of its own in a wide window. */
   header: ReactNode;
   footer: ReactNode;
   lastDate: IsoDate;
@@ -34,9 +37,11 @@ interface YearTableProps {
 
 /** A virtualised table of years by months, from the newest. It fills its parent and scrolls by itself. */
 export function YearTable({ model, header, footer, lastDate, onSelectMonth }: YearTableProps): ReactNode {
-  const { isTablet, windowWidth, textScale } = useLayout();
+  const { windowWidth, textScale } = useLayout();
+  const hasSidePane = windowWidth / Math.max(1, textScale) >= SIDE_PANE_MIN_WINDOW_WIDTH;
+  const { t } = useLocalization();
   const paddingBottom = useBottomClearance(true);
-  const sidePaneWidth = isTablet ? windowWidth * SIDE_PANE_FRACTION : 0;
+  const sidePaneWidth = hasSidePane ? windowWidth * SIDE_PANE_FRACTION : 0;
   const [listWidth, handleLayout] = useMeasuredWidth(windowWidth - sidePaneWidth);
   const [introHeight, setIntroHeight] = useState(0);
   const [openRow, setOpenRow] = useState<MetricYear | null>(null);
@@ -44,18 +49,16 @@ export function YearTable({ model, header, footer, lastDate, onSelectMonth }: Ye
   const [highlightedYear, setHighlightedYear] = useState<number>();
   const listRef = useRef<FlatList<TableItem>>(null);
 
-  const table = useMemo(
-    () =>
-      model && {
-        model,
-        layout: computeTableLayout(model, listWidth - 2 * spacing.page, textScale),
-        // The running year gets its row with its first complete month.
-        rows: [...model.years].reverse().filter(({ months }, index) => index > 0 || months.some(isPresent)),
-        startYear: model.years[0].year,
-        endYear: model.years[model.years.length - 1].year,
-      },
-    [model, listWidth, textScale],
-  );
+  const table = useMemo(() => {
+    if (!model) return null;
+    const layout = computeTableLayout(model, listWidth - 2 * spacing.page, textScale);
+    // The running year gets its row with its first complete month.
+    const rows = [...model.years]
+      .reverse()
+      .filter(({ months }, index) => index > 0 || months.some(isPresent));
+    const startYear = model.years[0].year;
+    return { model, layout, rows, startYear, endYear: rows.at(0)?.year ?? startYear };
+  }, [model, listWidth, textScale]);
   const { rowHeight = 0, headerHeight = 0 } = table?.layout ?? {};
 
   function scrollToYear(year: number): void {
@@ -78,12 +81,12 @@ export function YearTable({ model, header, footer, lastDate, onSelectMonth }: Ye
   );
   return (
     <View className="flex-1 flex-row">
-      {isTablet && (
+      {hasSidePane && (
         <View style={{ width: sidePaneWidth }}>
           <ScrollView contentContainerStyle={{ paddingLeft: spacing.page, paddingBottom }}>
             {intro}
             {table && (
-              <Card>
+              <Card title={t("history.table.jump")}>
                 <YearPicker
                   startYear={table.startYear}
                   endYear={table.endYear}
@@ -109,7 +112,7 @@ export function YearTable({ model, header, footer, lastDate, onSelectMonth }: Ye
           contentContainerStyle={{ paddingHorizontal: spacing.page, paddingBottom }}
           ListHeaderComponent={
             <View onLayout={({ nativeEvent }) => setIntroHeight(nativeEvent.layout.height)}>
-              {!isTablet && intro}
+              {!hasSidePane && intro}
             </View>
           }
           ListFooterComponent={model && <TableFooter footnote={model.footnote}>{footer}</TableFooter>}

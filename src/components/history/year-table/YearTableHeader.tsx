@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import { colors } from "@/theme";
 import { AppText, Icon, Touchable } from "../../ui";
-import { listMonthInitials } from "../describeHistory";
+import { listMonthInitials, listMonthNames } from "../describeHistory";
 import type { TableLayout } from "./computeTableLayout";
 import { TableLine } from "./TableLine";
 
@@ -12,7 +12,7 @@ interface YearTableHeaderProps {
   onOpenYearPicker(): void;
 }
 
-/** The month initials. The whole header opens the year picker, so a jump is at hand while scrolling. */
+/** The column titles. The whole header opens the year picker, so a jump is at hand while scrolling. */
 export function YearTableHeader({ layout, onOpenYearPicker }: YearTableHeaderProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
@@ -26,6 +26,8 @@ export function YearTableHeader({ layout, onOpenYearPicker }: YearTableHeaderPro
       )}
     </View>
   );
+  const monthLabels = layout.hasMonthNames ? listMonthNames(localization) : listMonthInitials(localization);
+  const totalLabel = !layout.isStacked && <AppText variant="caption" phrase={t("history.table.year")} />;
   return (
     <View className="bg-canvas">
       <Touchable
@@ -34,10 +36,10 @@ export function YearTableHeader({ layout, onOpenYearPicker }: YearTableHeaderPro
         className="rounded-t-card border border-b-0 border-line bg-card pt-2"
         style={{ height: layout.headerHeight }}
       >
-        <TableLine layout={layout} year={jumpLabel}>
-          {listMonthInitials(localization).map((initial, monthIndex) => (
+        <TableLine layout={layout} year={jumpLabel} total={totalLabel}>
+          {monthLabels.map((label, monthIndex) => (
             <View key={monthIndex} className="flex-1 items-center justify-center">
-              <AppText variant="caption">{initial}</AppText>
+              <AppText variant="caption">{label}</AppText>
             </View>
           ))}
         </TableLine>

@@ -29,7 +29,7 @@ export const YearTableRow = memo(function YearTableRow({
   return (
     <View className="border-x border-line bg-card" style={{ height: layout.rowHeight }}>
       <Touchable
-        accessibilityLabel={`${year}, ${value === null ? t("history.table.incompleteYear") : model.describeValue(value).spoken}`}
+        accessibilityLabel={`${year}, ${value === null ? t("history.table.incompleteYear") : model.describeYear(value).spoken}`}
         onPress={() => onPress(row)}
         className="flex-1"
       >

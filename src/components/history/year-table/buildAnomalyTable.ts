@@ -19,7 +19,8 @@ export function buildAnomalyTable(anomalies: MetricYear[], localization: Localiz
     cellLength: 5,
     totalLength: 5,
     formatCell,
-    describeValue: (anomalyC) => ({ ...describeAnomaly(anomalyC, localization), text: formatCell(anomalyC) }),
+    describeYear: (anomalyC) => describeAnomaly(anomalyC, localization),
+    describeMonth: (anomalyC) => ({ ...describeAnomaly(anomalyC, localization), text: formatCell(anomalyC) }),
     getColor: (anomalyC) => getAnomalyColor(anomalyC * MONTHLY_COLOR_GAIN),
     hasAnomalyLegend: true,
   };

@@ -1,6 +1,6 @@
 import { max } from "d3-array";
 import { computeAnnualNormal, FIRST_HISTORY_YEAR, type MetricYear } from "@/domain/climate";
-import type { Formatter, Localization } from "@/i18n";
+import type { Formatter, Localization, Phrase } from "@/i18n";
 import { colors } from "@/theme";
 import { applyOpacity, HOUR_MS } from "@/utils";
 import { getMeasureStyle, type CountMeasure } from "./countMeasures";
@@ -33,6 +33,8 @@ export function buildCountTable(
     return unit === "hours" ? formatter.formatDuration(count * HOUR_MS) : t("history.dayCount", { count });
   }
 
+  const describeValue = (value: number): Phrase => buildPhrase((formatter) => formatValue(formatter, value));
+
   return {
     title:
       normal === null
@@ -48,9 +50,10 @@ export function buildCountTable(
     ),
     years,
     cellLength: formatCell(maxMonthValue).length,
-    totalLength: unit === "hours" ? 4 : 3,
+    totalLength: 4,
     formatCell,
-    describeValue: (value) => buildPhrase((formatter) => formatValue(formatter, value)),
+    describeMonth: describeValue,
+    describeYear: describeValue,
     getColor: (value) =>
       value === 0
         ? colors.raised

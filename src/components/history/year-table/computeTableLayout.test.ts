@@ -14,3 +14,10 @@ test.each([
     );
   },
 );
+
+test.each([
+  { width: 358, hasMonthNames: false },
+  { width: 720, hasMonthNames: true },
+])("a table of $width points has room for month names: $hasMonthNames", ({ width, hasMonthNames }) => {
+  expect(computeTableLayout({ cellLength: 2, totalLength: 4 }, width, 1)).toMatchObject({ hasMonthNames });
+});

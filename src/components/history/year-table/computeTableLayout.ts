@@ -7,12 +7,15 @@ export const CELL_GAP = 2;
 /** Sizes at text size 1. */
 const CHARACTER_WIDTH = 7.5;
 const YEAR_WIDTH = 40;
+const MONTH_NAME_WIDTH = 40;
 const LINE_HEIGHT = 21;
 
 export interface TableLayout {
   /** The year and its total are on a line above the months. */
   isStacked: boolean;
   hasCellText: boolean;
+  /** The header has room for more than the initials. */
+  hasMonthNames: boolean;
   yearWidth: number;
   totalWidth: number;
   rowHeight: number;
@@ -39,9 +42,10 @@ export function computeTableLayout(
   return {
     isStacked,
     hasCellText: (isStacked ? stackedCellWidth : inlineCellWidth) >= textWidth,
+    hasMonthNames: inlineCellWidth >= MONTH_NAME_WIDTH * textScale,
     yearWidth,
     totalWidth,
-    rowHeight: isStacked ? lineHeight + 38 : inlineHeight,
-    headerHeight: inlineHeight + (isStacked ? lineHeight : 0),
+    rowHeight: isStacked ? lineHeight + 42 : inlineHeight,
+    headerHeight: inlineHeight + (isStacked ? lineHeight + 8 : 0),
   };
 }

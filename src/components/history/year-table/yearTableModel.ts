@@ -13,7 +13,9 @@ export interface YearTableModel {
   totalLength: number;
   /** Formats a value for a narrow cell. */
   formatCell(value: number): string;
-  describeValue(value: number): Phrase;
+  describeYear(value: number): Phrase;
+  /** Its text is short enough for a tile. */
+  describeMonth(value: number): Phrase;
   getColor(monthValue: number): string;
   hasAnomalyLegend?: boolean;
   /** Says why the table has no earlier years. */

@@ -17,6 +17,12 @@ test.each([
   expect(buildLocalization({ language }).display.formatDate("2027-01-09", "weekdayDayMonth")).toBe(expected);
 });
 
+test("French writes the first day of a month as an ordinal", () => {
+  expect(buildLocalization({ language: "fr" }).display.formatDate("1953-02-01", "date")).toBe(
+    "1er février 1953",
+  );
+});
+
 test("English in the United States puts the month first", () => {
   expect(buildLocalization({}, { regionCode: "US" }).display.formatDate("1953-01-31", "date")).toBe(
     "January 31, 1953",

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLocalization, useNow } from "@/contexts";
 import { rateHour, type AirOutlook, type RatedDay } from "@/domain/air-quality";
 import { capitalizeText, joinSentences, type Localization } from "@/i18n";
 import type { IsoDate } from "@/types";
 import { addDays, getLocalDate, getLocalInstant, HOUR_MS } from "@/utils";
 import { ChartCard, type ChartModel } from "../charts";
-import { AppText, RowList, SpokenGroup } from "../ui";
-import { getRatingColor } from "./bandColors";
+import { AppText, RowList } from "../ui";
 import { buildAqiBars } from "./buildAqiBars";
 import { formatCategory, formatRating } from "./formatRating";
+import { RatingRow } from "./RatingRow";
 
 const NOON_HOUR = 12;
 
@@ -52,7 +51,14 @@ export function AirForecastCard({ outlook, timezone }: AirForecastCardProps): Re
     <ChartCard title={title} chart={chart} header={<AppText variant="secondary">{caption}</AppText>}>
       <RowList>
         {days.map((day) => (
-          <DayRow key={day.date} day={day} today={today} />
+          <RatingRow
+            key={day.date}
+            rating={day}
+            title={capitalizeText(display.formatRelativeDate(day.date, today))}
+            value={t("airQuality.forecast.peak", { value: display.formatNumber(day.aqi) })}
+            subtitle={formatCategory(day, t)}
+            spokenLabel={describeDay(day, today, localization)}
+          />
         ))}
       </RowList>
     </ChartCard>
@@ -71,28 +77,4 @@ function describeDay(day: RatedDay, today: IsoDate, { t, spoken }: Localization)
     day: capitalizeText(spoken.formatRelativeDate(day.date, today)),
     value: formatRating(day, spoken, t),
   });
-}
-
-interface DayRowProps {
-  day: RatedDay;
-  today: IsoDate;
-}
-
-function DayRow({ day, today }: DayRowProps): ReactNode {
-  const localization = useLocalization();
-  const { t, display } = localization;
-  return (
-    <SpokenGroup label={describeDay(day, today, localization)} className="flex-row gap-3 py-2">
-      <View className="my-1 w-1 rounded-full" style={{ backgroundColor: getRatingColor(day) }} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText weight="medium">{capitalizeText(display.formatRelativeDate(day.date, today))}</AppText>
-          <AppText variant="secondary">
-            {t("airQuality.forecast.peak", { value: display.formatNumber(day.aqi) })}
-          </AppText>
-        </View>
-        <AppText variant="label">{formatCategory(day, t)}</AppText>
-      </View>
-    </SpokenGroup>
-  );
 }

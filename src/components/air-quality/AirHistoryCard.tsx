@@ -5,9 +5,10 @@ import { AIR_HISTORY_DAY_COUNT, rateAqi, summarizeAirHistory } from "@/domain/ai
 import { joinSentences } from "@/i18n";
 import type { AirQualityDay, IndexScale } from "@/types/airQuality";
 import { ChartCard, type ChartModel } from "../charts";
-import { AppText } from "../ui";
+import { AppText, RowList } from "../ui";
 import { buildAqiBars } from "./buildAqiBars";
-import { formatRating } from "./formatRating";
+import { formatCategory, formatRating } from "./formatRating";
+import { RatingRow } from "./RatingRow";
 
 const FIRST_TICK_INDEX = 1;
 const TICK_INTERVAL_DAYS = 9;
@@ -22,7 +23,7 @@ export function AirHistoryCard({ days, scale }: AirHistoryCardProps): ReactNode 
   const summary = summarizeAirHistory(days, scale);
   const dayCount = AIR_HISTORY_DAY_COUNT;
   const title = summary
-    ? t("airQuality.history.mostly", {
+    ? t(summary.hasMajority ? "airQuality.history.mostly" : "airQuality.history.often", {
         dayCount,
         category: t(`airQuality.categories.${summary.usualCategory}`),
       })
@@ -33,7 +34,7 @@ export function AirHistoryCard({ days, scale }: AirHistoryCardProps): ReactNode 
     buildPhrase((formatter) =>
       t("airQuality.history.worstDay", {
         date: formatter.formatDate(summary.worstDay.date, "dayMonth"),
-        value: formatRating(summary.worstDay, formatter, t),
+        value: formatter.formatNumber(summary.worstDay.aqi),
       }),
     );
 
@@ -57,6 +58,23 @@ export function AirHistoryCard({ days, scale }: AirHistoryCardProps): ReactNode 
 
   return (
     <ChartCard title={title} chart={chart} header={<AppText variant="secondary">{caption}</AppText>}>
+      {summary && (
+        <RowList>
+          {summary.bands.map(({ rating, dayCount: count }) => {
+            const name = formatCategory(rating, t);
+            const value = t("airQuality.days", { count });
+            return (
+              <RatingRow
+                key={rating.bandIndex}
+                rating={rating}
+                title={name}
+                value={value}
+                spokenLabel={t("airQuality.namedValue", { name, value })}
+              />
+            );
+          })}
+        </RowList>
+      )}
       {worstDay && <AppText variant="secondary" phrase={worstDay} />}
     </ChartCard>
   );

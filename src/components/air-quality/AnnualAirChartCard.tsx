@@ -8,15 +8,14 @@ import { ChartCard, type ChartModel, type ChartSeries } from "../charts";
 import { AppText } from "../ui";
 import { formatAnnualAirValue } from "./formatAnnualAirValue";
 
-const CHART_HEIGHT = 220;
-
 interface AnnualAirChartCardProps {
   report: AnnualAirReport;
   station?: AirStation | null;
+  chartHeight: number;
 }
 
 /** The model's years as bars with their trend, beside the station's when it has values for the metric. */
-export function AnnualAirChartCard({ report, station }: AnnualAirChartCardProps): ReactNode {
+export function AnnualAirChartCard({ report, station, chartHeight }: AnnualAirChartCardProps): ReactNode {
   const localization = useLocalization();
   const { t, display } = localization;
   const { metric, rows } = report;
@@ -40,7 +39,7 @@ export function AnnualAirChartCard({ report, station }: AnnualAirChartCardProps)
       display.formatNumber(value, {
         decimalCount: Number.isInteger(value) || metric === "badAirDayCount" ? 0 : 1,
       }),
-    height: CHART_HEIGHT,
+    height: chartHeight,
   };
   return <ChartCard title={title} chart={chart} header={<AppText variant="secondary" phrase={caption} />} />;
 }

@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
@@ -45,21 +46,25 @@ export function PollenCard({ pollen, isInEurope }: PollenCardProps): ReactNode {
         <>
           <AppText variant="secondary">{describePollen(pollen, localization)}</AppText>
           <Grid columnCount={isCompact ? 1 : 2} gap={8}>
-            {pollen.readings.map((reading) => (
+            {sort(pollen.readings, ({ level }) => -getLevelIndex(level)).map((reading) => (
               <PollenTile key={reading.pollenType} reading={reading} />
             ))}
           </Grid>
         </>
       ) : (
-        <View className="grow items-center justify-center gap-2 rounded-xl bg-raised p-4">
-          <Icon name="flower-pollen-outline" size={28} color={colors.caption} />
-          <AppText variant="secondary" className="self-stretch text-center">
+        <View className="grow flex-row items-center gap-3">
+          {!isCompact && <Icon name="flower-pollen-outline" size={28} color={colors.caption} />}
+          <AppText variant="secondary" className="flex-1">
             {unavailableText}
           </AppText>
         </View>
       )}
     </Card>
   );
+}
+
+function getLevelIndex(level: PollenLevel | null): number {
+  return POLLEN_LEVELS.indexOf(level ?? "none");
 }
 
 function describePollen({ readings, highestLevel }: PollenSummary, { t, display }: Localization): string {
@@ -83,7 +88,7 @@ function PollenTile({ reading: { pollenType, grainCount, level } }: PollenTilePr
   const levelName = buildPhrase((formatter) =>
     level ? t(`airQuality.pollen.levels.${level}`) : formatter.formatNumber(null),
   );
-  const levelIndex = POLLEN_LEVELS.indexOf(level ?? "none");
+  const levelIndex = getLevelIndex(level);
   const color = LEVEL_COLORS[level ?? "none"];
   const hasGrains = grainCount !== null && grainCount > 0;
   return (

@@ -62,30 +62,24 @@ function PollutantRow({ reading: { pollutant, concentration, rating } }: Polluta
     formatter.formatQuantity("concentration", concentration, { decimalCount }),
   );
   const category = rating && formatCategory(rating, t);
-  const rowClassName = isCompact ? "gap-1" : "flex-row items-center gap-3";
-  const growClassName = isCompact ? "" : "flex-1";
   return (
     <SpokenGroup
-      className="grow justify-center"
+      className="grow justify-center gap-1.5"
       label={joinSentences([t("airQuality.namedValue", { name, value: value.spoken }), category])}
     >
-      <View className={rowClassName}>
-        <AppText weight="medium" className={growClassName}>
-          {name}
-        </AppText>
-        <AppText variant="secondary">{value.text}</AppText>
-      </View>
-      <View className={rowClassName}>
-        <View className={growClassName}>
-          <ProgressBar
-            fraction={rating ? Math.max(MIN_BAR_FRACTION, rating.fraction) : 0}
-            color={rating ? getRatingColor(rating) : colors.track}
-          />
+      <View>
+        <AppText weight="medium">{name}</AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText variant="label" className={isCompact ? "shrink" : "flex-1"}>
+            {category}
+          </AppText>
+          <AppText variant="secondary">{value.text}</AppText>
         </View>
-        <AppText variant="caption" className={isCompact ? "" : "w-1/3 text-right"}>
-          {category}
-        </AppText>
       </View>
+      <ProgressBar
+        fraction={rating ? Math.max(MIN_BAR_FRACTION, rating.fraction) : 0}
+        color={rating ? getRatingColor(rating) : colors.track}
+      />
     </SpokenGroup>
   );
 }

@@ -12,7 +12,7 @@ export function formatAnnualAirValue(
 ): string {
   const options = { decimalCount: getAnnualAirDecimalCount(metric) };
   if (value === null) return formatter.formatNumber(null);
-  if (metric === "badAirDayCount") return t("airQuality.annual.days", { count: value });
+  if (metric === "badAirDayCount") return t("airQuality.days", { count: value });
   if (metric === "europeanIndex")
     return t("airQuality.annual.points", { value: formatter.formatNumber(value, options) });
   return formatter.formatQuantity("concentration", value, options);

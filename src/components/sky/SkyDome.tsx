@@ -11,7 +11,7 @@ const GRADIENT_OFFSETS = [0, 0.72, 1];
 
 /** For the zenith, the middle and the horizon, a scale from the Sun's altitude to the sky's colour. */
 const SKY_COLOR_SCALES = [
-  [skyColors.zenith, skyColors.midSky, scenePalettes.night.sky[2]],
+  [skyColors.zenith, skyColors.midSky, scenePalettes.day.sky[0]],
   [skyColors.midSky, scenePalettes.twilight.sky[0], scenePalettes.day.sky[0]],
   [skyColors.horizon, scenePalettes.twilight.sky[1], scenePalettes.day.sky[1]],
 ].map((range) => scaleLinear<string>(TWILIGHT_SUN_ALTITUDES_DEG, range).clamp(true));

@@ -12,6 +12,11 @@ function buildConstantDays(dailyValues: (number | null)[], startTime = MIDNIGHT)
   );
 }
 
+function summarizePeaks(peaks: (number | null)[]) {
+  const days = peaks.map((peakAqi, index) => ({ date: `2027-01-0${index + 1}`, peakAqi }));
+  return summarizeAirHistory(days, "europeanIndex");
+}
+
 test.each([
   [[30, 45, 65, 62], { direction: "worse", date: "2027-01-11" }],
   [[45, 50, 30, 10], { direction: "better", date: "2027-01-11" }],
@@ -41,9 +46,23 @@ test("four days across the start of DST have 95 hours", () => {
 });
 
 test("the history names its most frequent category and its worst day", () => {
-  const days = [25, 70, null, 35].map((peakAqi, index) => ({ date: `2027-01-0${index + 1}`, peakAqi }));
-  expect(summarizeAirHistory(days, "europeanIndex")).toMatchObject({
+  expect(summarizePeaks([25, 70, null, 35])).toMatchObject({
     usualCategory: "fair",
     worstDay: { date: "2027-01-02", aqi: 70 },
   });
+});
+
+test("a category of only half of the days has no majority", () => {
+  expect(summarizePeaks([25, 35, 50, 70])?.hasMajority).toBe(false);
+});
+
+test("of two equally frequent categories, the worse one is the usual one", () => {
+  expect(summarizePeaks([25, 70])?.usualCategory).toBe("poor");
+});
+
+test("the history counts the days of each category, cleanest first", () => {
+  expect(summarizePeaks([70, 25, 35])?.bands).toMatchObject([
+    { rating: { category: "fair" }, dayCount: 2 },
+    { rating: { category: "poor" }, dayCount: 1 },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { greatest, max, mode } from "d3-array";
+import { greatest, groups, max, reverse, sort } from "d3-array";
 import type { Instant, IsoDate, WeatherLocation } from "@/types";
 import type { AirQualityDay, AirQualityHour, IndexScale } from "@/types/airQuality";
 import { addDays, getLocalDate, getLocalInstant, HOUR_MS, listDates } from "@/utils";
@@ -20,6 +20,22 @@ export interface AirOutlook {
   days: RatedDay[];
   /** The worst day when its band is above today's, else the first day with a lower band. */
   change: { direction: "worse" | "better"; date: IsoDate } | null;
+}
+
+interface BandCount {
+  /** The rating of the band's cleanest day. */
+  rating: AqiRating;
+  dayCount: number;
+}
+
+interface AirHistorySummary {
+  /** The bands that occurred, cleanest first. */
+  bands: BandCount[];
+  /** The most frequent category. Of two that are equally frequent, it is the worse one. */
+  usualCategory: AqiRating["category"];
+  /** More than half of the days have `usualCategory`. */
+  hasMajority: boolean;
+  worstDay: RatedDay;
 }
 
 /** Lists the hours of one local date. A date with a DST change has 23 or 25. */
@@ -77,14 +93,19 @@ function findBandChange([firstDay, ...laterDays]: RatedDay[]): AirOutlook["chang
   return betterDay ? { direction: "better", date: betterDay.date } : null;
 }
 
-/** Returns the most frequent category and the day with the highest peak, or null when no day has a value. */
-export function summarizeAirHistory(
-  days: AirQualityDay[],
-  scale: IndexScale,
-): { usualCategory: AqiRating["category"]; worstDay: RatedDay } | null {
+/** Returns null when no day has a value. */
+export function summarizeAirHistory(days: AirQualityDay[], scale: IndexScale): AirHistorySummary | null {
   const ratedDays = rateDays(days, scale);
-  const usualBandIndex = mode(ratedDays, (day) => day.bandIndex);
-  const usualDay = ratedDays.find((day) => day.bandIndex === usualBandIndex);
   const worstDay = greatest(ratedDays, (day: RatedDay) => day.aqi);
-  return usualDay && worstDay ? { usualCategory: usualDay.category, worstDay } : null;
+  const bands = groups(
+    sort(ratedDays, (day) => day.aqi),
+    (day) => day.bandIndex,
+  ).map(([, bandDays]) => ({
+    rating: bandDays[0],
+    dayCount: bandDays.length,
+  }));
+  const usualBand = greatest(reverse(bands), (band: BandCount) => band.dayCount);
+  if (!usualBand || !worstDay) return null;
+  const hasMajority = usualBand.dayCount > ratedDays.length / 2;
+  return { bands, usualCategory: usualBand.rating.category, hasMajority, worstDay };
 }

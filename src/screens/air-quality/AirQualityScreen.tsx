@@ -17,7 +17,7 @@ import type { Site } from "@/types";
 import { LoadFailureCard, PlaceScreenLayout } from "../shared";
 import { NoAirDataCard } from "./NoAirDataCard";
 
-const CARD_HEIGHTS = { overview: 315, pollutants: 397, forecast: 474, history: 276 };
+const CARD_HEIGHTS = { overview: 315, pollutants: 505, forecast: 474, pollen: 400, history: 366 };
 
 export function AirQualityScreen(): ReactNode {
   const { t } = useLocalization();
@@ -45,6 +45,12 @@ function AirQualityContent({ site }: AirQualityContentProps): ReactNode {
   if (!airQuality) return <NoAirDataCard onRetry={retryTask} />;
 
   const { conditions, pollen, hours, fetchedAt } = airQuality;
+  const historyCard =
+    history === undefined ? (
+      <SkeletonCard height={CARD_HEIGHTS.history} />
+    ) : (
+      <AirHistoryCard days={history ?? []} scale={getIndexScale(site)} />
+    );
   return (
     <>
       <Grid columnCount={isTablet ? 2 : 1}>
@@ -55,13 +61,11 @@ function AirQualityContent({ site }: AirQualityContentProps): ReactNode {
         <View className="grow gap-3">
           <AirForecastCard outlook={buildAirOutlook(hours, site, now)} timezone={site.timezone} />
           <PollenCard pollen={pollen} isInEurope={isInEuropeanDomain(site)} />
+          {/* Without pollen tiles, a tablet has room for the history in this column. */}
+          {!pollen && historyCard}
         </View>
       </Grid>
-      {history === undefined ? (
-        <SkeletonCard height={CARD_HEIGHTS.history} />
-      ) : (
-        <AirHistoryCard days={history ?? []} scale={getIndexScale(site)} />
-      )}
+      {pollen && historyCard}
       <AppText
         variant="caption"
         className="-mb-3 text-center"
@@ -83,7 +87,12 @@ function AirQualitySkeleton(): ReactNode {
           <SkeletonCard height={CARD_HEIGHTS.pollutants} />
         </>
       }
-      secondary={<SkeletonCard height={CARD_HEIGHTS.forecast} />}
+      secondary={
+        <>
+          <SkeletonCard height={CARD_HEIGHTS.forecast} />
+          <SkeletonCard height={CARD_HEIGHTS.pollen} />
+        </>
+      }
     />
   );
 }

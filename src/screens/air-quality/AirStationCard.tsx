@@ -22,7 +22,7 @@ export function AirStationCard(props: AirStationCardProps): ReactNode {
   const { t } = useLocalization();
   const { station } = props.state;
   return (
-    <Card title={t("airQuality.station.title")}>
+    <Card isStretched title={t("airQuality.station.title")}>
       {station && <StationRow station={station} />}
       <StationStatus {...props} />
     </Card>

@@ -6,12 +6,12 @@ import {
   Card,
   ChipGroup,
   CreditLink,
+  Grid,
   ProgressBar,
   SkeletonCard,
   SpokenGroup,
-  TwoPaneLayout,
 } from "@/components/ui";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { buildAnnualAirReport } from "@/domain/air-quality";
 import { useAirStation, useAnnualAirQuality, type AnnualAirQuality } from "@/hooks/air-quality";
 import { joinSentences } from "@/i18n";
@@ -22,7 +22,10 @@ import { LoadFailureCard } from "../shared";
 import { AirStationCard, AirStationCredit } from "./AirStationCard";
 import { NoAirDataCard } from "./NoAirDataCard";
 
-const CHART_CARD_HEIGHT = 352;
+const MIN_CHART_HEIGHT = 220;
+
+/** The title, caption, legend and padding around the chart. */
+const CHART_CARD_INSET = 132;
 
 interface AnnualAirQualityReportProps {
   place: Place;
@@ -31,6 +34,7 @@ interface AnnualAirQualityReportProps {
 /** A stack of cards for a scrolling screen. It downloads the missing years while it is mounted. */
 export function AnnualAirQualityReport({ place }: AnnualAirQualityReportProps): ReactNode {
   const { t } = useLocalization();
+  const { isTablet, windowHeight } = useLayout();
   const [metric, setMetric] = useState<AnnualAirMetric>("europeanIndex");
   const annual = useAnnualAirQuality(place.site);
   const stationState = useAirStation(place.site, metric);
@@ -38,34 +42,31 @@ export function AnnualAirQualityReport({ place }: AnnualAirQualityReportProps): 
   const { station } = stationState;
   const report = buildAnnualAirReport(metric, { years, expectedYears, station });
   const hasValues = years.some((year) => ANNUAL_AIR_METRICS.some((candidate) => year[candidate] !== null));
+  const chartHeight = Math.max(MIN_CHART_HEIGHT, isTablet ? Math.round(windowHeight / 3) : 0);
+  const chartSkeleton = <SkeletonCard height={chartHeight + CHART_CARD_INSET} />;
 
-  if (isLoading) return <SkeletonCard height={CHART_CARD_HEIGHT} />;
+  if (isLoading) return chartSkeleton;
   if (!hasValues && error) return <DownloadStatus annual={annual} />;
   if (!hasValues && report.isComplete) return <NoAirDataCard onRetry={retryDownload} />;
 
   return (
     <View className="gap-3">
       <ChipGroup<AnnualAirMetric>
-        isScrollable
+        isScrollable={!isTablet}
         options={ANNUAL_AIR_METRICS.map((value) => ({ value, label: t(`airQuality.metrics.${value}`) }))}
         selectedValue={metric}
         onSelect={setMetric}
       />
-      <TwoPaneLayout
-        primary={
-          hasValues ? (
-            <AnnualAirChartCard report={report} station={station} />
-          ) : (
-            <SkeletonCard height={CHART_CARD_HEIGHT} />
-          )
-        }
-        secondary={
-          <>
-            {report.isComplete ? <AnnualAirExtremes report={report} /> : <DownloadStatus annual={annual} />}
-            <AirStationCard state={stationState} report={report} onSelectMetric={setMetric} />
-          </>
-        }
-      />
+      {hasValues ? (
+        <AnnualAirChartCard report={report} station={station} chartHeight={chartHeight} />
+      ) : (
+        chartSkeleton
+      )}
+      <Grid columnCount={isTablet ? 2 : 1}>
+        {!report.isComplete && <DownloadStatus annual={annual} />}
+        {report.extremes && <AnnualAirExtremes metric={metric} extremes={report.extremes} />}
+        <AirStationCard state={stationState} report={report} onSelectMetric={setMetric} />
+      </Grid>
       <View>
         <CreditLink label={t("airQuality.credit")} />
         {station && <AirStationCredit station={station} />}
@@ -90,7 +91,7 @@ function DownloadStatus({
     totalCount: expectedYears.length,
   });
   return (
-    <Card>
+    <Card isStretched>
       <SpokenGroup label={joinSentences([title, progress])} aria-busy className="gap-2.5">
         <AppText variant="headline">{title}</AppText>
         <ProgressBar fraction={years.length / expectedYears.length} color={colors.violet} />

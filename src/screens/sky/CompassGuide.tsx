@@ -1,15 +1,15 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
-import { BodyIcon, describeCrossings, describePosition, formatAzimuth } from "@/components/sky";
+import { BodyIcon, describeCrossings, describePosition, formatAzimuth, SkyChart } from "@/components/sky";
 import { AppText, Banner, Card, SkeletonCard, StateCard, TwoPaneLayout } from "@/components/ui";
 import { useLayout, useLocalization, useNow } from "@/contexts";
 import {
   canBeLookedAt,
   computeBodies,
-  computeBodyPosition,
-  computeMoonPhase,
-  isAboveHorizon,
+  computeSky,
+  isVisible,
   listNextCrossings,
+  selectHighlights,
   type BodyId,
 } from "@/domain/sky";
 import { useHasHeadingSensor } from "@/hooks/sky";
@@ -17,6 +17,8 @@ import { joinSentences } from "@/i18n";
 import { colors } from "@/theme";
 import type { Coordinates } from "@/types";
 import { LiveCompass } from "./LiveCompass";
+
+const MAX_CHART_HEIGHT_RATIO = 0.6;
 
 interface CompassGuideProps {
   bodyId: BodyId;
@@ -35,16 +37,17 @@ export function CompassGuide({
   const localization = useLocalization();
   const { t, buildPhrase } = localization;
   const { windowWidth, windowHeight } = useLayout();
-  // On an upright tablet, two panes would halve the dial and leave most of the screen empty.
-  const isLandscape = windowWidth > windowHeight;
   const now = useNow();
   const hasHeadingSensor = useHasHeadingSensor();
+  const sky = useMemo(() => computeSky(coordinates, now), [coordinates, now]);
   const [body] = useMemo(() => computeBodies(coordinates, now, [bodyId]), [coordinates, now, bodyId]);
   const crossings = useMemo(() => listNextCrossings(body, coordinates, now), [body, coordinates, now]);
   if (hasHeadingSensor === undefined) return <SkeletonCard height={440} />;
 
-  const isSunUp = isAboveHorizon("sun", computeBodyPosition("sun", coordinates, now));
-  const moonPhase = computeMoonPhase(coordinates, now);
+  const { moonPhase } = sky;
+  const visibleBodies = sky.bodies.filter(isVisible);
+  const isSunUp = visibleBodies.some(({ id }) => id === "sun");
+  const otherHighlights = selectHighlights(visibleBodies).filter(({ id }) => id !== bodyId);
   const compass = hasHeadingSensor ? (
     <LiveCompass body={body} moonPhase={moonPhase} />
   ) : (
@@ -57,6 +60,15 @@ export function CompassGuide({
       )}
       message={t("sky.compass.noSensor")}
     />
+  );
+  const chart = (
+    <View className="w-full self-center" style={{ maxWidth: windowHeight * MAX_CHART_HEIGHT_RATIO }}>
+      <SkyChart
+        sky={sky}
+        bodies={isVisible(body) ? [body, ...otherHighlights] : otherHighlights}
+        selectedId={bodyId}
+      />
+    </View>
   );
   const details = (
     <>
@@ -86,17 +98,45 @@ export function CompassGuide({
       )}
     </>
   );
+
+  function renderPanes(): ReactNode {
+    if (!hasHeadingSensor)
+      return (
+        <TwoPaneLayout
+          primary={
+            <>
+              {compass}
+              {details}
+            </>
+          }
+          secondary={chart}
+        />
+      );
+    if (windowWidth > windowHeight)
+      return (
+        <TwoPaneLayout
+          primary={compass}
+          secondary={
+            <>
+              {details}
+              {chart}
+            </>
+          }
+        />
+      );
+    // On an upright tablet, a pane would halve the dial and leave most of the screen empty.
+    return (
+      <>
+        {compass}
+        <TwoPaneLayout primary={details} secondary={chart} />
+      </>
+    );
+  }
+
   return (
     <>
       {(isSunUp || bodyId === "sun") && <Banner icon="alert" message={t("sky.compass.sunWarning")} />}
-      {isLandscape ? (
-        <TwoPaneLayout primary={compass} secondary={details} />
-      ) : (
-        <>
-          {compass}
-          {details}
-        </>
-      )}
+      {renderPanes()}
     </>
   );
 }

@@ -28,7 +28,7 @@ export function SkyCard({ place: { site } }: SkyCardProps): ReactNode {
     : undefined;
   return (
     <Card isStretched title={t("sky.title")} onOpen={() => navigation.navigate("SkyNow")}>
-      <MoonSummary phase={computeMoonPhase(site, now)} discSize={44} detail={detail} />
+      <MoonSummary phase={computeMoonPhase(site, now)} discSize={56} detail={detail} />
     </Card>
   );
 }

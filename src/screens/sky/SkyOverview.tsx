@@ -23,6 +23,9 @@ import { SiteBodyRow } from "./SiteBodyRow";
 const STAR_DATA_URL = "https://github.com/ofrohn/d3-celestial";
 const FILTERS = ["all", "planet", "star", "constellation"] as const;
 
+/** With more rows than this, a tablet's list pane is the taller one. */
+const MAX_SHORT_LIST_LENGTH = 9;
+
 interface SkyOverviewProps {
   site: Site;
 }
@@ -54,12 +57,9 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
   const chartBodies = [
     ...new Set([selectedBody, ...solarSystem.filter(isVisible), ...featuredBodies]),
   ].filter(isPresent);
-  const nightAndMoonCards = (
-    <>
-      <NightCard site={site} night={night} />
-      <MoonCard site={site} />
-    </>
-  );
+  const nightCard = <NightCard site={site} night={night} />;
+  const moonCard = <MoonCard site={site} />;
+  const isMoonBelowChart = isTablet && listedBodies.length + hiddenSolarSystem.length > MAX_SHORT_LIST_LENGTH;
 
   return (
     <>
@@ -80,7 +80,8 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
               />
             )}
             <SkyChart sky={sky} bodies={chartBodies} selectedId={selectedBody?.id} />
-            {isTablet && nightAndMoonCards}
+            {isTablet && nightCard}
+            {isMoonBelowChart && moonCard}
           </>
         }
         secondary={
@@ -122,7 +123,8 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
                 />
               )}
             </Card>
-            {!isTablet && nightAndMoonCards}
+            {!isTablet && nightCard}
+            {!isMoonBelowChart && moonCard}
             {hiddenSolarSystem.length > 0 && (
               <Card title={t("sky.list.hidden")}>
                 {hiddenSolarSystem.map((body) => (

@@ -36,6 +36,10 @@ async function arrangePartialDownload(environment: TestEnvironment): Promise<voi
   );
 }
 
+function waitForCard(page: Page, t: Translate): Promise<void> {
+  return page.getByText(t("airQuality.title"), { exact: true }).waitFor();
+}
+
 function openAnnualReport(page: Page, t: Translate): Promise<void> {
   return page.getByRole("radio", { name: t("airQuality.title") }).click();
 }
@@ -80,10 +84,10 @@ function listStateScenarios(namePrefix: string, base: Omit<Scenario, "name">): S
 
 export const scenarios: Scenario[] = [
   { ...current, name: "air-quality" },
-  { ...current, name: "air-quality-card", route: undefined },
+  { ...current, name: "air-quality-card", route: undefined, performSteps: waitForCard },
   {
     name: "air-quality-card-error",
-    performSteps: (page, t) => page.getByRole("heading", { name: t("airQuality.title") }).waitFor(),
+    performSteps: waitForCard,
     arrangeData: arrangeCity("Sevilla"),
     devState: { faults: { ...BULK_FAULTS, airQuality: "500" } },
   },

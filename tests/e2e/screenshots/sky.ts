@@ -37,6 +37,10 @@ function buildCompassScenario(name: string, bodyId: string, overrides: Partial<S
   });
 }
 
+function openHelp(page: Page, t: Translate): Promise<void> {
+  return page.getByRole("button", { name: t("common.help") }).click();
+}
+
 async function aimAtJupiter(page: Page): Promise<void> {
   for (let pressCount = 0; pressCount < 4; pressCount++) await page.keyboard.press("ArrowLeft+ArrowUp");
 }
@@ -46,6 +50,9 @@ export const scenarios: Scenario[] = [
   buildScenario("day", "Sevilla"),
   buildScenario("day-no-stars", "Sevilla", {
     performSteps: (page, t) => page.getByRole("radio", { name: t("sky.filters.star") }).click(),
+  }),
+  buildScenario("tonight", "Sevilla", {
+    performSteps: (page) => page.getByRole("radio", { name: /20[:.]00/ }).click(),
   }),
   buildScenario("southern-constellations", "Sydney", {
     time: "2027-03-20T11:00:00Z",
@@ -57,9 +64,7 @@ export const scenarios: Scenario[] = [
     arrangeData: addPlace,
     devState: { isOffline: true },
   }),
-  buildScenario("help", "Sevilla", {
-    performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
-  }),
+  buildScenario("help", "Sevilla", { performSteps: openHelp }),
   buildCompassScenario("compass", "jupiter"),
   buildCompassScenario("compass-found", "jupiter", {
     async performSteps(page, t) {
@@ -74,4 +79,7 @@ export const scenarios: Scenario[] = [
   buildCompassScenario("compass-no-sensor", "saturn", {
     devState: { hasHeadingSensor: false },
   }),
+  buildCompassScenario("compass-below-horizon", "venus"),
+  buildCompassScenario("compass-unknown-body", "pluto", { performSteps: undefined }),
+  buildCompassScenario("compass-help", "jupiter", { performSteps: openHelp }),
 ];

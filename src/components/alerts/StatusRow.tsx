@@ -5,8 +5,6 @@ import { convertToPhrase, joinSentences, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
 import { AppText, Icon, SpokenGroup, Touchable, type IconName } from "../ui";
 
-const ROW_CLASS_NAME = "flex-row items-center gap-3 rounded-card border border-line bg-card px-4 py-3";
-
 interface StatusRowProps {
   icon: IconName;
   iconColor?: string;
@@ -16,6 +14,8 @@ interface StatusRowProps {
   actionLabel?: string;
   onPress?(): void;
   isBusy?: boolean;
+  /** Draws the row as a panel inside another card. */
+  isNested?: boolean;
 }
 
 /** A slim card that reports a state, and offers at most one action. */
@@ -27,9 +27,14 @@ export function StatusRow({
   actionLabel,
   onPress,
   isBusy,
+  isNested,
 }: StatusRowProps): ReactNode {
   const { isCompact } = useLayout();
   const label = joinSentences([title, detail && convertToPhrase(detail).spoken, actionLabel]);
+  const surfaceClassName = isNested
+    ? "rounded-control bg-raised px-3.5"
+    : "rounded-card border border-line bg-card px-4";
+  const className = `flex-row items-center gap-3 py-3 ${surfaceClassName}`;
   const content = (
     <>
       {!isCompact && <Icon name={icon} size={26} color={iconColor} />}
@@ -51,13 +56,13 @@ export function StatusRow({
 
   if (!onPress) {
     return (
-      <SpokenGroup label={label} aria-busy={isBusy} className={ROW_CLASS_NAME}>
+      <SpokenGroup label={label} aria-busy={isBusy} className={className}>
         {content}
       </SpokenGroup>
     );
   }
   return (
-    <Touchable accessibilityLabel={label} onPress={() => onPress()} className={ROW_CLASS_NAME}>
+    <Touchable accessibilityLabel={label} onPress={() => onPress()} className={className}>
       {content}
       {!(isCompact && actionLabel) && <Icon name="chevron-right" color={colors.caption} />}
     </Touchable>

@@ -9,6 +9,7 @@ import type { Warning, WarningPeriod } from "@/types/warnings";
 import { applyOpacity, getLocalDate } from "@/utils";
 import { AppText, Divider, Icon, SpokenGroup } from "../ui";
 import { LEVEL_COLORS, PHENOMENON_APPEARANCES } from "./appearance";
+import { LevelRow } from "./LevelRow";
 import { WarningDescriptions } from "./WarningDescriptions";
 import { WarningTimeline } from "./WarningTimeline";
 
@@ -97,15 +98,12 @@ interface PeriodRowProps {
 
 function PeriodRow({ period, timezone }: PeriodRowProps): ReactNode {
   const localization = useLocalization();
-  const levelName = localization.t(`alerts.levels.${period.level}.name`);
-  const hours = describeTimeWindow(localization, period, timezone, getLocalDate(useNow(), timezone));
+  const today = getLocalDate(useNow(), timezone);
   return (
-    <SpokenGroup label={joinSentences([levelName, hours.spoken])} className="flex-row gap-3">
-      <View className="w-1 rounded-full" style={{ backgroundColor: LEVEL_COLORS[period.level] }} />
-      <View className="flex-1">
-        <AppText weight="medium" phrase={hours} />
-        <AppText variant="label" phrase={levelName} />
-      </View>
-    </SpokenGroup>
+    <LevelRow
+      level={period.level}
+      title={describeTimeWindow(localization, period, timezone, today)}
+      detail={localization.t(`alerts.levels.${period.level}.name`)}
+    />
   );
 }

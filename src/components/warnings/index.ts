@@ -1,2 +1,3 @@
 export * from "./WarningCard";
+export * from "./WarningLevelsCard";
 export * from "./WarningRow";

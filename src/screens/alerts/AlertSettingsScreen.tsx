@@ -54,6 +54,7 @@ export function AlertSettingsScreen({ navigation }: RootScreenProps<"AlertSettin
             <AlertSwitchCard channelId="warnings" onEnable={requestPermission}>
               {lacksWarningKey && (
                 <StatusRow
+                  isNested
                   icon="shield-key-outline"
                   title={t("alerts.settings.needsKey")}
                   actionLabel={t("alerts.settings.addKey")}

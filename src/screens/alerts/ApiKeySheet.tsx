@@ -37,6 +37,9 @@ export function ApiKeySheet({ onClose, ...formProps }: ApiKeySheetProps): ReactN
   }
   return (
     <Sheet title={source} onClose={onClose}>
+      <AppText variant="secondary" className="-mt-2">
+        {t(`alerts.keys.${provider}.purpose`)}
+      </AppText>
       {state.status !== "missing" && (
         <>
           <ApiKeyStatus sourceName={source} state={state} />

@@ -1,7 +1,7 @@
 import { sort } from "d3-array";
 import type { ReactNode } from "react";
 import { CreditLink, SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { WarningCard } from "@/components/warnings";
+import { WarningCard, WarningLevelsCard } from "@/components/warnings";
 import { KEY_PROVIDERS, WARNING_PAGE_URLS } from "@/config/keyProviders";
 import { useLocalization } from "@/contexts";
 import { findNationalProvider } from "@/domain/warnings";
@@ -37,7 +37,7 @@ function WarningDetail({ site, provider, firstWarningId }: WarningDetailProps): 
   const { t } = useLocalization();
   const state = useWarnings(site, provider);
   if (!state || (state.status === "checking" && state.warnings.length === 0))
-    return <SkeletonCard height={360} />;
+    return <TwoPaneLayout primary={<SkeletonCard height={360} />} secondary={<WarningLevelsCard />} />;
   const source = KEY_PROVIDERS[provider].name;
   return (
     <TwoPaneLayout
@@ -52,6 +52,7 @@ function WarningDetail({ site, provider, firstWarningId }: WarningDetailProps): 
       secondary={
         <>
           {state.report?.zone && <WarningZoneCard site={site} provider={provider} zone={state.report.zone} />}
+          <WarningLevelsCard />
           <CreditLink label={t("alerts.detail.credit", { source })} url={WARNING_PAGE_URLS[provider]} />
         </>
       }

@@ -32,7 +32,8 @@ interface ProviderWarningListProps {
 function ProviderWarningList({ site, provider }: ProviderWarningListProps): ReactNode {
   const navigation = useNavigation();
   const state = useWarnings(site, provider);
-  if (!state) return null;
+  // A missing key is left to `WarningKeyPrompt`.
+  if (!state || state.status === "missing") return null;
   return (
     <View className="gap-3">
       {state.warnings.map((warning) => (

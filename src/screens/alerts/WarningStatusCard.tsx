@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { IconBadge, StateCard } from "@/components/ui";
 import { KEY_PROVIDERS } from "@/config/keyProviders";
-import { useLocalization } from "@/contexts";
+import { useLocalization, useNow } from "@/contexts";
 import { useRefreshTask } from "@/hooks";
 import type { WarningsState } from "@/hooks/warnings";
 import { colors } from "@/theme";
@@ -18,18 +18,25 @@ interface WarningStatusCardProps {
 
 /** `WarningStatusRow`, with a full card for the states that would leave the detail screen empty. */
 export function WarningStatusCard({ site, provider, state }: WarningStatusCardProps): ReactNode {
-  const { t } = useLocalization();
+  const now = useNow();
+  const { t, buildPhrase } = useLocalization();
   const { error, retryTask } = useRefreshTask("warnings", site);
   const isEmpty = state.warnings.length === 0;
 
   if (isEmpty && state.status === "failed")
     return <LoadFailureCard title={t("alerts.status.failed")} error={error} onRetry={retryTask} />;
-  if (isEmpty && state.status === "checked") {
+  if (isEmpty && state.status === "checked" && state.report) {
+    const { checkedAt } = state.report;
     return (
       <StateCard
         illustration={<IconBadge name="shield-check-outline" color={colors.green} />}
         title={t("alerts.status.none")}
-        message={t("alerts.detail.none", { source: KEY_PROVIDERS[provider].name })}
+        message={buildPhrase((formatter) =>
+          t("alerts.detail.none", {
+            source: KEY_PROVIDERS[provider].name,
+            age: formatter.formatAge(now - checkedAt),
+          }),
+        )}
       />
     );
   }

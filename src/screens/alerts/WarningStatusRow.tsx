@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StatusRow } from "@/components/alerts";
 import { KEY_PROVIDERS } from "@/config/keyProviders";
@@ -9,6 +8,7 @@ import { colors } from "@/theme";
 import type { Site } from "@/types";
 import type { NationalProvider } from "@/types/apiKeys";
 import { DepartmentSheet } from "./DepartmentSheet";
+import { KeyProblemRow } from "./KeyProblemRow";
 
 interface WarningStatusRowProps {
   site: Site;
@@ -25,7 +25,6 @@ export function WarningStatusRow({
   onOpenDetail,
 }: WarningStatusRowProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
-  const navigation = useNavigation();
   const now = useNow();
   const isOnline = useIsOnline();
   const { retryTask } = useRefreshTask("warnings", site);
@@ -43,15 +42,7 @@ export function WarningStatusRow({
     case "missing":
     case "rejected":
     case "unsubscribed":
-      return (
-        <StatusRow
-          icon={status === "missing" ? "shield-key-outline" : "key-alert-outline"}
-          iconColor={status === "missing" ? colors.secondary : colors.amber}
-          title={t(`alerts.status.${status}`, { source })}
-          actionLabel={t("alerts.status.addKey")}
-          onPress={() => navigation.navigate("ApiKeys")}
-        />
-      );
+      return <KeyProblemRow provider={provider} problem={status} />;
     case "failed":
       return (
         <StatusRow

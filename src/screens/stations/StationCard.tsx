@@ -44,6 +44,7 @@ export function StationCard({ place: { site } }: StationCardProps): ReactNode {
       </View>
       {keyProblem === "unsubscribed" && (
         <StatusRow
+          isNested
           icon="key-outline"
           title={t("stations.unsubscribed")}
           actionLabel={t("alerts.status.addKey")}

@@ -8,6 +8,7 @@ import { listSurroundingHours } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
 import type { Place } from "@/types";
 import { AirQualityCard } from "../air-quality";
+import { WarningKeyPrompt } from "../alerts";
 import { ReliabilityCard } from "../reliability";
 import { IncrementalList } from "../shared";
 import { SkyCard } from "../sky";
@@ -39,6 +40,7 @@ export function TodayDetails({ place, weather, hasTwoColumns }: TodayDetailsProp
       {weather && <NextDaysCard siteId={place.siteId} weather={weather} />}
     </CardPair>,
     weather && <TileGrid key="tiles" {...weather} coordinates={place.site} columnCount={tileColumnCount} />,
+    <WarningKeyPrompt key="keyPrompt" place={place} />,
     <StationCard key="station" place={place} />,
     <CardPair key="airAndSky" isSideBySide={hasTwoColumns}>
       <AirQualityCard place={place} />

@@ -1,4 +1,5 @@
 import type { Page } from "playwright-core";
+import type { Translate } from "@/i18n";
 import { siteTable } from "@/services/places";
 import { HOUR_MS } from "@/utils";
 import { TEST_KEYS, WARNINGS_ONLY_FRANCE_KEY } from "../../../dev/testKeys";
@@ -12,6 +13,19 @@ const faults = { archive: "429", previousRuns: "429", historicalForecast: "429",
 const arrangeCity = (cityName: string) => (environment: TestEnvironment) =>
   addPlaceWithKey(environment, cityName);
 const openKeySheet = (name: RegExp) => (page: Page) => page.getByRole("button", { name }).click();
+const openHelp = (page: Page, t: Translate) => page.getByRole("button", { name: t("common.help") }).click();
+
+const searchDepartment = (query: string) => async (page: Page, t: Translate) => {
+  await page.getByRole("button", { name: t("alerts.department.choose") }).click();
+  await page.getByRole("textbox").fill(query);
+};
+
+async function arrangeStoredWarnings(environment: TestEnvironment): Promise<void> {
+  const { site } = await addPlaceWithKey(environment, "Sevilla");
+  for (const taskName of ["forecast", "warnings", "station"] as const)
+    await environment.services.refresh.runTask(taskName, site);
+  environment.clock.advanceTime(3 * HOUR_MS);
+}
 
 async function arrangeKeyResults(environment: TestEnvironment): Promise<void> {
   await addPlace(environment);
@@ -48,7 +62,27 @@ export const scenarios: Scenario[] = [
     arrangeData: arrangeKeyResults,
     performSteps: openKeySheet(/^Météo-France,/),
   },
+  {
+    ...keys,
+    name: "keys-invalid-text",
+    async performSteps(page, t) {
+      await openKeySheet(/^OpenAQ,/)(page);
+      await page.getByLabel(t("alerts.keys.field"), { exact: true }).fill("¿mi clave?");
+      await page.getByRole("button", { name: t("alerts.keys.save") }).click();
+    },
+  },
+  {
+    ...keys,
+    name: "keys-delete",
+    arrangeData: arrangeKeyResults,
+    async performSteps(page, t) {
+      await openKeySheet(/^AEMET,/)(page);
+      await page.getByRole("button", { name: t("common.delete") }).click();
+    },
+  },
+  { ...keys, name: "keys-help", performSteps: openHelp },
   { ...base, name: "alert-settings", route: { name: "AlertSettings" } },
+  { ...base, name: "alert-settings-help", route: { name: "AlertSettings" }, performSteps: openHelp },
   {
     name: "alert-settings-denied",
     route: { name: "AlertSettings" },
@@ -70,12 +104,28 @@ export const scenarios: Scenario[] = [
   },
   {
     ...detail,
+    name: "warning-detail-loading",
+    devState: { faults: { ...faults, aemet: "hang" } },
+    isLoadingState: true,
+  },
+  {
+    ...detail,
+    name: "warning-detail-offline",
+    arrangeData: arrangeStoredWarnings,
+    devState: { isOffline: true },
+  },
+  { ...detail, name: "warning-detail-help", performSteps: openHelp },
+  {
+    ...detail,
     name: "warning-department",
     arrangeData: arrangeUnknownDepartment,
-    async performSteps(page, t) {
-      await page.getByRole("button", { name: t("alerts.department.choose") }).click();
-      await page.getByRole("textbox").fill("alpes");
-    },
+    performSteps: searchDepartment("alpes"),
+  },
+  {
+    ...detail,
+    name: "warning-department-empty",
+    arrangeData: arrangeUnknownDepartment,
+    performSteps: searchDepartment("xyz"),
   },
   {
     ...today,
@@ -98,12 +148,8 @@ export const scenarios: Scenario[] = [
   {
     ...today,
     name: "warnings-today-offline",
-    devState: { isOffline: true, timeOffsetMs: 3 * HOUR_MS },
-    async arrangeData(environment) {
-      const { site } = await addPlaceWithKey(environment, "Sevilla");
-      for (const taskName of ["forecast", "warnings", "station"] as const)
-        await environment.services.refresh.runTask(taskName, site);
-    },
+    devState: { isOffline: true },
+    arrangeData: arrangeStoredWarnings,
   },
   {
     ...today,

@@ -66,6 +66,14 @@ export const scenarios: Scenario[] = [
     arrangeData: (environment) => arrangeWithoutBackfill(environment, 6),
     devState: { isOffline: true },
   },
+  { ...base, name: "reliability-downloading", arrangeData: addPlace, devState: { faults: { all: "hang" } } },
+  {
+    ...base,
+    name: "reliability-error",
+    arrangeData: addPlace,
+    devState: { faults: { previousRuns: "500", archive: "500", airQuality: "hang" } },
+    performSteps: (page, t) => page.getByRole("button", { name: t("common.retry") }).waitFor(),
+  },
   { ...base, name: "reliability-offline", devState: { isOffline: true } },
   {
     ...base,

@@ -5,8 +5,8 @@ import type { ChartModel, ChartSeries } from "./chartModel";
 import { estimateTextWidth, LABEL_GAP, layOutXTicks, type PositionedTick } from "./labelLayout";
 
 export const CHART_ICON_SIZE = 32;
+export const DEFAULT_CHART_HEIGHT = 190;
 
-const DEFAULT_HEIGHT = 190;
 const BASE_FONT_SIZE = 11;
 const MAX_TEXT_SCALE = 1.3;
 const LOWER_PANEL_HEIGHT = 32;
@@ -56,7 +56,7 @@ function listValueTicks(scale: LinearScale, formatTick: (value: number) => strin
 }
 
 export function computeChartLayout(chart: ChartModel, width: number, textScale: number): ChartLayout {
-  const { formatYTick, lowerPanel, labels = [], height = DEFAULT_HEIGHT } = chart;
+  const { formatYTick, lowerPanel, labels = [], height = DEFAULT_CHART_HEIGHT } = chart;
   const fontSize = BASE_FONT_SIZE * clampValue(textScale, 1, MAX_TEXT_SCALE);
   const labelHeight = fontSize + LABEL_GAP + 4;
   const pointCount = max(chart.series, (series) => series.values.length) ?? 0;

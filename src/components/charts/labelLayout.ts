@@ -27,10 +27,10 @@ export function fitLabelX(
   return clampValue(x, left + halfWidth, right - halfWidth);
 }
 
+/** Longer labels need a wider gap, or a row of years reads as one number. */
 function areOverlapping(first: PositionedTick, second: PositionedTick, fontSize: number): boolean {
-  return (
-    Math.abs(first.x - second.x) < estimateTextWidth(first.label + second.label, fontSize) / 2 + LABEL_GAP
-  );
+  const meanWidth = estimateTextWidth(first.label + second.label, fontSize) / 2;
+  return Math.abs(first.x - second.x) < meanWidth + Math.max(LABEL_GAP, meanWidth / 3);
 }
 
 /** Keeps the emphasised ticks and every nth tick from the first of them, with the smallest n that fits. */

@@ -3,7 +3,6 @@ import { useLocalization } from "@/contexts";
 import type { Pair } from "@/domain/compare";
 import type { IsoDate } from "@/types";
 import { ChartCard } from "../charts";
-import { AppText } from "../ui";
 import { buildRainChart, buildTemperatureChart } from "./buildDailyCharts";
 import type { ComparedPlace } from "./comparedPlace";
 
@@ -21,11 +20,6 @@ export function DailyComparisonCards({ places, today }: DailyComparisonCardsProp
     { title: t("common.rain"), ...buildRainChart(places, today, localization) },
   ];
   return cards.map(({ title, outlook, chart }) => (
-    <ChartCard
-      key={title}
-      title={title}
-      chart={chart}
-      header={outlook && <AppText variant="secondary" phrase={outlook} />}
-    />
+    <ChartCard key={title} title={title} chart={chart} subtitle={outlook} />
   ));
 }

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { HistoryCredit } from "@/components/history";
-import { Sheet, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { Sheet, SkeletonCard } from "@/components/ui";
 import {
   ANNUAL_METRIC_STYLES,
   AnnualChartCard,
   AnnualExtremes,
+  LandscapePanes,
+  PortraitRow,
   StripesCard,
   StripesPoster,
   ThenAndNowCard,
@@ -46,15 +48,17 @@ function ReportCards({ place, metrics }: AnnualClimateReportProps): ReactNode {
   const details = report.years.length > 0 && !hasNeverOccurred(report) && (
     <>
       <AnnualExtremes metric={metric} report={report} />
-      {ANNUAL_METRIC_STYLES[metric].unit === "temperature" && (
-        <StripesCard years={report.years} onShare={() => setIsSharing(true)} />
-      )}
-      <ThenAndNowCard metric={metric} report={report} />
+      <PortraitRow>
+        {ANNUAL_METRIC_STYLES[metric].unit === "temperature" && (
+          <StripesCard years={report.years} onShare={() => setIsSharing(true)} />
+        )}
+        <ThenAndNowCard metric={metric} report={report} />
+      </PortraitRow>
     </>
   );
   return (
     <>
-      <TwoPaneLayout
+      <LandscapePanes
         primary={
           <AnnualChartCard metric={metric} metrics={metrics} report={report} onSelectMetric={setMetric} />
         }

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { DateRecordsCard, HistoryCredit } from "@/components/history";
-import { SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { Grid, SkeletonCard } from "@/components/ui";
 import { AllTimeRecordsCard, CalendarDayCard, DateAcrossYearsCard } from "@/components/useful";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import {
   getAllTimeRecords,
   getCalendarDate,
@@ -41,22 +42,23 @@ interface RecordCardsProps {
 }
 
 function RecordCards({ site, records, normals }: RecordCardsProps): ReactNode {
+  const { isTablet } = useLayout();
   const openDay = useOpenDay();
   const [calendarIndex, setCalendarIndex] = useState(getCalendarIndex(useLocalDate(site)));
   const date = getCalendarDate(calendarIndex);
   const days = useDateAcrossYears(site, date);
+  const chart = days ? <DateAcrossYearsCard date={date} days={days} normals={normals} /> : SKELETON;
   return (
     <>
-      <TwoPaneLayout
-        primary={
-          <>
-            <CalendarDayCard calendarIndex={calendarIndex} normals={normals} onSelect={setCalendarIndex} />
-            <DateRecordsCard date={date} records={records} onSelectDate={openDay} />
-            {days ? <DateAcrossYearsCard days={days} normals={normals} /> : SKELETON}
-          </>
-        }
-        secondary={<AllTimeRecordsCard records={getAllTimeRecords(records)} onSelectDate={openDay} />}
-      />
+      <Grid columnCount={isTablet ? 2 : 1}>
+        <View className="gap-3">
+          <CalendarDayCard calendarIndex={calendarIndex} normals={normals} onSelect={setCalendarIndex} />
+          <DateRecordsCard date={date} records={records} onSelectDate={openDay} />
+          {!isTablet && chart}
+        </View>
+        <AllTimeRecordsCard records={getAllTimeRecords(records)} onSelectDate={openDay} />
+      </Grid>
+      {isTablet && chart}
       <HistoryCredit />
     </>
   );

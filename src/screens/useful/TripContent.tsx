@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { HistoryCredit } from "@/components/history";
 import { AppText, SkeletonCard, TwoPaneLayout } from "@/components/ui";
 import {
   DestinationButton,
+  LandscapePanes,
   PackingCard,
+  PortraitRow,
   TripWeekStepper,
   UsualRainCard,
   UsualTemperatures,
@@ -66,13 +69,15 @@ function UsualWeather({ destination, weeks, selectedWeek }: UsualWeatherProps): 
   const packingList = buildPackingList(normal, comfortOffsetC);
   return (
     <>
-      <TwoPaneLayout
+      <LandscapePanes
         primary={
-          <>
-            <UsualTemperatures normal={normal} />
-            <UsualRainCard normal={normal} />
+          <PortraitRow>
+            <View className="grow gap-3">
+              <UsualTemperatures normal={normal} />
+              <UsualRainCard normal={normal} />
+            </View>
             {packingList && <PackingCard packingList={packingList} />}
-          </>
+          </PortraitRow>
         }
         secondary={<WeeksChartCard weeks={weeks} selectedWeek={selectedWeek} normals={normals} />}
       />

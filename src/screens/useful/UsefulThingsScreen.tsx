@@ -2,7 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { HistoryCredit } from "@/components/history";
 import { AppText, Card, Grid, type IconName } from "@/components/ui";
-import { describeTemperatureChange, EntryTile, WarmingStripes } from "@/components/useful";
+import {
+  describeTemperatureChange,
+  EntryTile,
+  useTabletOrientation,
+  WarmingStripes,
+} from "@/components/useful";
 import { useLayout, useLocalization } from "@/contexts";
 import { buildAnnualReport, FIRST_HISTORY_YEAR, NORMAL_PERIOD } from "@/domain/climate";
 import { useHistoryDownload, useMetricYears } from "@/hooks/climate";
@@ -47,7 +52,7 @@ interface EntryProps {
 function AnnualReportsEntry({ place: { site } }: EntryProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const { isTablet } = useLayout();
+  const { isTablet, windowHeight } = useLayout();
   const navigation = useNavigation();
   const download = useHistoryDownload(site, NORMAL_PERIOD);
   const years = useMetricYears(site, "meanTemperature");
@@ -60,7 +65,13 @@ function AnnualReportsEntry({ place: { site } }: EntryProps): ReactNode {
         title={t("useful.entries.AnnualReports.title")}
         onOpen={() => navigation.navigate("AnnualReports")}
       >
-        <WarmingStripes years={report.years} height={isTablet ? 132 : 56} />
+        {download.status !== "downloading" && (
+          <WarmingStripes
+            years={report.years}
+            minHeight={isTablet ? windowHeight / 5 : 56}
+            hasYearLabels={isTablet}
+          />
+        )}
         <AppText
           variant="secondary"
           phrase={
@@ -79,12 +90,13 @@ function AnnualReportsEntry({ place: { site } }: EntryProps): ReactNode {
 
 function EntryGrid({ place }: EntryProps): ReactNode {
   const { t } = useLocalization();
-  const { isCompact, isTablet } = useLayout();
+  const { isCompact } = useLayout();
+  const isLandscape = useTabletOrientation() === "landscape";
   const navigation = useNavigation();
   const previews = useEntryPreviews(place);
-  const phoneColumnCount = isCompact ? 1 : 2;
+  const portraitColumnCount = isCompact ? 1 : 2;
   return (
-    <Grid columnCount={isTablet ? 4 : phoneColumnCount}>
+    <Grid columnCount={isLandscape ? 4 : portraitColumnCount}>
       {ENTRIES.map(({ route, ...appearance }) => (
         <EntryTile
           key={route}

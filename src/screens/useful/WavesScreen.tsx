@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { HistoryCredit } from "@/components/history";
-import { ChipGroup, SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { SpellChartCard, SpellHighlights, SpellYearsCard } from "@/components/useful";
+import { ChipGroup, SkeletonCard } from "@/components/ui";
+import { LandscapePanes, SpellChartCard, SpellHighlights, SpellYearsCard } from "@/components/useful";
 import { useLocalization } from "@/contexts";
 import {
   buildAnnualReport,
@@ -61,7 +61,7 @@ function SpellCards({ site, kind, normals }: SpellCardsProps): ReactNode {
   const report = buildAnnualReport(listAnnualSpellDays(years, metricYears));
   return (
     <>
-      <TwoPaneLayout
+      <LandscapePanes
         primary={
           <>
             <SpellChartCard kind={kind} spellCount={spells.length} report={report} />

@@ -65,6 +65,17 @@ test("any year can be compared with normal", async () => {
   expect(await screen.findByRole("adjustable", { name: /\d{3} millimetres of rain fell/ })).toBeVisible();
 });
 
+test("a new year without downloaded days offers the previous year", async () => {
+  const environment = await createEnvironmentAfter("refreshClimate");
+  environment.adapters.connectivity.setOnline(false);
+  environment.clock.setTime("2028-01-02T12:00:00Z");
+  await renderApp(environment, { name: "YearVsNormal" });
+
+  await pressControls("button", "Show 2027");
+
+  expect(await screen.findByRole("adjustable", { name: /millimetres of rain so far/ })).toBeVisible();
+});
+
 test("a year of dry spells expands to events that open their first day", async () => {
   await openScreen({ name: "Waves" });
   await pressControls("radio", "Dry spells", "1950s");

@@ -43,6 +43,15 @@ export const scenarios: Scenario[] = [
     arrangeData: arrangeFavourites,
     performSteps: (page, t) => page.getByRole("button", { name: t("compare.choose") }).click(),
   },
+  {
+    ...base,
+    name: "compare-help",
+    performSteps: (page, t) =>
+      page
+        .getByRole("button", { name: t("common.help") })
+        .last()
+        .click(),
+  },
   { ...base, name: "compare-loading", devState: { faults: { all: "hang" } }, isLoadingState: true },
   { ...base, name: "compare-failed", devState: { faults: { all: "500" } } },
   {

@@ -31,6 +31,10 @@ async function expandYear(page: Page): Promise<void> {
   await page.locator("[aria-expanded]:visible").first().click();
 }
 
+async function tapChart(page: Page): Promise<void> {
+  await page.locator("[data-testid=chart]:visible").first().click();
+}
+
 async function openRainReport(page: Page, t: Translate): Promise<void> {
   await page.getByRole("radio", { name: t("useful.annual.topics.rain"), exact: true }).click();
 }
@@ -44,6 +48,11 @@ async function arrangeTripAndComparison(environment: TestEnvironment): Promise<v
   await tripPlanner.chooseWeek(21);
   await compare.chooseLocation(paris);
   await compare.refreshForecasts(site, paris);
+}
+
+async function arrangeNewYear(environment: TestEnvironment): Promise<void> {
+  await addRefreshedPlace(environment);
+  environment.clock.setTime("2027-01-02T12:00:00Z");
 }
 
 function buildScenario(screenName: ScreenName, options: Omit<Scenario, "name"> = {}): Scenario {
@@ -90,10 +99,14 @@ export const scenarios: Scenario[] = [
   }),
   buildState("Records", "error", failing),
   buildScenario("YearVsNormal", { performSteps: pressControl("button", "useful.year.previous") }),
-  buildState("YearVsNormal", "current", {}),
+  buildState("YearVsNormal", "current", { performSteps: tapChart }),
+  buildState("YearVsNormal", "empty", {
+    time: "2026-12-20T12:00:00Z",
+    arrangeData: arrangeNewYear,
+    devState: { isOffline: true },
+  }),
   buildScenario("Waves", { performSteps: expandYear }),
   buildState("Waves", "dry", { performSteps: pressControl("radio", "useful.waves.drySpell.title") }),
-  buildState("Waves", "help", { performSteps: pressControl("button", "common.help") }),
   buildScenario("AnyDay"),
   buildState("AnyDay", "downloading", downloading),
   buildScenario("TripPlanner", { arrangeData: arrangeTripAndComparison }),
@@ -110,4 +123,7 @@ export const scenarios: Scenario[] = [
     route: { name: "ShareSummary", params: { month: "2026-11" } },
   }),
   buildState("ShareSummary", "error", failing),
+  ...(Object.keys(SCREEN_NAMES) as ScreenName[]).map((screenName) =>
+    buildState(screenName, "help", { ...offline, performSteps: pressControl("button", "common.help") }),
+  ),
 ];

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useLayout, useLocalization } from "@/contexts";
 import { hasNeverOccurred, type AnnualMetric, type AnnualReport } from "@/domain/climate";
 import { ChartCard } from "../../charts";
-import { AppText, ChipGroup, IconBadge, StateCard } from "../../ui";
+import { ChipGroup, IconBadge, StateCard } from "../../ui";
 import { useChartHeight } from "../useChartHeight";
 import { ANNUAL_METRIC_STYLES } from "./annualMetrics";
 import { isQuantity } from "./annualUnits";
@@ -28,7 +28,7 @@ export function AnnualChartCard({
   const { isCompact } = useLayout();
   const height = useChartHeight();
   const style = ANNUAL_METRIC_STYLES[metric];
-  const { unit, definitionKey, threshold } = style;
+  const { unit, nameKey, definitionKey, threshold } = style;
   const definition = buildPhrase((formatter) =>
     t(definitionKey, {
       ...(threshold && { threshold: formatter.formatQuantity(...threshold) }),
@@ -60,8 +60,9 @@ export function AnnualChartCard({
   return (
     <ChartCard
       title={title}
-      header={<AppText variant="secondary" phrase={definition} className="-mt-2" />}
-      chart={{ ...buildAnnualChart(report, style, localization), height }}
+      subtitle={definition}
+      isStretched
+      chart={{ ...buildAnnualChart(report, { ...style, label: t(nameKey) }, localization), height }}
     >
       {chips}
     </ChartCard>

@@ -15,6 +15,7 @@ export function StripesCard({ years, onShare }: StripesCardProps): ReactNode {
   const { t } = useLocalization();
   return (
     <Card
+      isStretched
       title={t("useful.stripes.title", { year: years[0].year })}
       accessory={
         <IconButton
@@ -26,7 +27,7 @@ export function StripesCard({ years, onShare }: StripesCardProps): ReactNode {
         />
       }
     >
-      <WarmingStripes years={years} height={72} hasYearLabels />
+      <WarmingStripes years={years} minHeight={72} hasYearLabels />
       <AppText variant="secondary">{t("useful.stripes.caption")}</AppText>
     </Card>
   );

@@ -9,13 +9,14 @@ import { AppText } from "../../ui";
 interface WarmingStripesProps {
   /** Without years, only the background is drawn. */
   years: AnnualValue[];
-  height: number;
+  /** The stripes grow to fill a stretched card. */
+  minHeight: number;
   /** Labels the first and the last year. */
   hasYearLabels?: boolean;
 }
 
 /** One stripe per year, from blue for the coldest to red for the warmest. The text beside it says its message. */
-export function WarmingStripes({ years, height, hasYearLabels = false }: WarmingStripesProps): ReactNode {
+export function WarmingStripes({ years, minHeight, hasYearLabels = false }: WarmingStripesProps): ReactNode {
   const [lowestC = 0, highestC = 0] = extent(years, ({ value }) => value);
   const stepC = (highestC - lowestC) / (stripeColors.length - 1);
   const getColor = scaleLinear<string>(
@@ -23,8 +24,8 @@ export function WarmingStripes({ years, height, hasYearLabels = false }: Warming
     stripeColors,
   );
   return (
-    <View aria-hidden className="gap-1">
-      <View className="flex-row overflow-hidden rounded-xl bg-raised" style={{ height }}>
+    <View aria-hidden className="grow gap-1">
+      <View className="grow flex-row overflow-hidden rounded-xl bg-raised" style={{ minHeight }}>
         {years.map(({ year, value }) => (
           <View
             key={year}

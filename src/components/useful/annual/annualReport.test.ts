@@ -71,6 +71,15 @@ test("an incomplete year is a gap that the cursor names", () => {
   expect([chart.series[0].values[1], chart.describePoint(1).text]).toEqual([null, "1941: incomplete year"]);
 });
 
+test("the warmest and the coldest year are labelled at the ends of their bars", () => {
+  const report = buildReport((index) => ({ 8: 13, 82: 17 })[index] ?? 15);
+
+  expect(buildAnnualChart(report, ANNUAL_METRIC_STYLES.meanTemperature, metric).labels).toMatchObject([
+    { text: "2022", value: 2, isBelow: false },
+    { text: "1948", value: -2, isBelow: true },
+  ]);
+});
+
 test("the trend line of a count stops at zero", () => {
   const report = buildReport((index) => (index < 10 ? 30 : 0));
 

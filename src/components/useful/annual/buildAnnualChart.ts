@@ -3,7 +3,7 @@ import { convertToPhrase, joinSentences, type Localization, type Phrase } from "
 import { mapPhrase } from "@/i18n/mapPhrase";
 import { colors } from "@/theme";
 import type { Measurement } from "@/types";
-import type { BarSeries, ChartModel } from "../../charts";
+import type { BarSeries, ChartLabel, ChartModel } from "../../charts";
 import { formatTick, listYearTicks } from "../chartAxes";
 import { convertAmount, describeAnnualValue, type AnnualUnit } from "./annualUnits";
 import { describeTrend } from "./describeTrend";
@@ -43,6 +43,16 @@ export function buildAnnualChart(
   }
 
   const values = years.map(({ value }) => plotValue(value));
+
+  /** Writes the year at the end of its bar. */
+  function labelYear(extreme: AnnualValue | null): ChartLabel[] {
+    const index = years.findIndex(({ year }) => year === extreme?.year);
+    const value = values[index];
+    if (!value) return [];
+    const isBelow = value < 0;
+    return [{ index, value, isBelow, text: String(years[index].year), color: isBelow ? belowColor : color }];
+  }
+
   const legend: Partial<BarSeries> = isRelative
     ? {
         label: t("useful.annual.above", NORMAL_PERIOD),
@@ -65,6 +75,8 @@ export function buildAnnualChart(
         values: years.map(({ year }) => plotValue(trend && getTrendValue(trend, year))),
       },
     ],
+    // From zero, the lowest bar is hidden between taller ones.
+    labels: (isRelative ? [highest, lowest] : [highest]).flatMap(labelYear),
     audioValues: values,
     describePoint: (index) => describeYear(years[index]),
     xTicks: listYearTicks(years.map(({ year }) => year)),

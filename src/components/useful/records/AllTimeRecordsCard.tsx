@@ -25,7 +25,7 @@ export function AllTimeRecordsCard({ records, onSelectDate }: AllTimeRecordsCard
   const { isCompact } = useLayout();
   const hasIcons = !useIsRowStacked();
   return (
-    <Card title={t("useful.records.allTime", { year: FIRST_HISTORY_YEAR })}>
+    <Card isStretched title={t("useful.records.allTime", { year: FIRST_HISTORY_YEAR })}>
       <RowList>
         {describeRecords(records, localization).map(({ kind, date, value, color, spokenLabel }) => (
           <Touchable

@@ -3,24 +3,35 @@ import { useLocalization } from "@/contexts";
 import { isRainyDay, summarizePeriod, type HistoryDay, type Normals } from "@/domain/climate";
 import { joinSentences, type Localization } from "@/i18n";
 import { colors } from "@/theme";
+import type { IsoDate } from "@/types";
 import { getYear } from "@/utils";
 import { ChartCard, type ChartModel } from "../../charts";
 import { buildHistoryChart, describeDayValues, formatDayValues } from "../../history";
 import { listYearTicks } from "../chartAxes";
+import { useChartHeight } from "../useChartHeight";
 
 interface DateAcrossYearsCardProps {
-  /** The same month and day in each year. */
+  date: IsoDate;
+  /** The month and day of `date` in each year. */
   days: HistoryDay[];
   normals: Normals;
 }
 
-export function DateAcrossYearsCard({ days, normals }: DateAcrossYearsCardProps): ReactNode {
+export function DateAcrossYearsCard(props: DateAcrossYearsCardProps): ReactNode {
+  const { date, days } = props;
   const localization = useLocalization();
-  const title = localization.t("useful.records.rainyYears", {
-    rainyCount: days.filter(isRainyDay).length,
-    yearCount: days.length,
-  });
-  return <ChartCard title={title} chart={buildChart({ days, normals }, localization)} />;
+  const { t, display } = localization;
+  const height = useChartHeight();
+  return (
+    <ChartCard
+      title={t("useful.records.rainyYears", {
+        rainyCount: days.filter(isRainyDay).length,
+        yearCount: days.length,
+      })}
+      subtitle={t("useful.records.everyYear", { date: display.formatDate(date, "dayMonth") })}
+      chart={{ ...buildChart(props, localization), height }}
+    />
+  );
 }
 
 /** The chart of a run of days, with dots for lines, because one year does not lead to the next. */

@@ -27,7 +27,7 @@ export function StripesPoster({ placeName, metric, report }: StripesPosterProps)
       headline={describeTemperatureChange(report, localization)}
       spokenDetails={caption}
     >
-      <WarmingStripes years={report.years} height={130} hasYearLabels />
+      <WarmingStripes years={report.years} minHeight={130} hasYearLabels />
       <AppText variant="label" className="text-center">
         {caption}
       </AppText>

@@ -11,7 +11,7 @@ interface PackingCardProps {
 export function PackingCard({ packingList: { garments, needsLayers } }: PackingCardProps): ReactNode {
   const { t } = useLocalization();
   return (
-    <Card title={t("useful.trip.pack.title")}>
+    <Card isStretched title={t("useful.trip.pack.title")}>
       <AppText variant="secondary" className="-mt-2">
         {t(needsLayers ? "useful.trip.pack.layers" : "useful.trip.pack.oneOutfit")}
       </AppText>

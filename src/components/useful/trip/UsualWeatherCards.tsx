@@ -52,8 +52,11 @@ export function UsualRainCard({ normal }: UsualWeatherProps): ReactNode {
       : t("useful.trip.usuallyDry"),
   );
   return (
-    <Card>
-      <SpokenGroup label={joinSentences([title, chance.spoken, detail.spoken])}>
+    <Card isStretched>
+      <SpokenGroup
+        label={joinSentences([title, chance.spoken, detail.spoken])}
+        className="grow justify-center"
+      >
         <RingSummary
           ring={<ProgressRing fraction={wetDayPercent / 100} color={colors.cyan} label={chance.text} />}
           title={title}

@@ -1,15 +1,29 @@
 import { maxIndex, minIndex } from "d3-array";
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
-import { DAYS_PER_WEEK, getMonthIndex, type WeekNormal } from "@/domain/climate";
+import { DAYS_PER_WEEK, type WeekNormal } from "@/domain/climate";
 import type { TripWeek } from "@/domain/trip-planner";
-import { capitalizeText, joinSentences, type Localization, type Phrase } from "@/i18n";
+import { joinSentences, type Localization, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
-import { ChartCard, type ChartModel, type ChartTick } from "../../charts";
+import { isPresent } from "@/utils";
+import { ChartCard, type ChartLabel, type ChartModel, type ChartTick } from "../../charts";
+import { buildMonthTick } from "../chartAxes";
 import { describeDateRange } from "../describeDateRange";
 import { useChartHeight } from "../useChartHeight";
 
 const MIN_WET_DAY_SCALE_PERCENT = 50;
+const MIDDLE_DAY_OF_MONTH = 15;
+const EXTREMES = [
+  { variable: "tMax", kind: "temperature", findIndex: maxIndex, color: colors.coral },
+  { variable: "tMin", kind: "temperature", findIndex: minIndex, color: colors.blue, isBelow: true },
+  {
+    variable: "wetDayPercent",
+    kind: "percent",
+    findIndex: maxIndex,
+    color: colors.cyan,
+    isOnLowerPanel: true,
+  },
+] as const;
 
 interface WeeksChartCardProps {
   weeks: TripWeek[];
@@ -81,6 +95,7 @@ function buildChart(
       ],
     },
     marker: { index: selectedIndex, value: highs[selectedIndex] },
+    labels: listExtremeLabels(rows, localization),
     audioValues: highs,
     describePoint,
     formatYTick: (value) => `${display.formatNumber(value)}°`,
@@ -88,15 +103,21 @@ function buildChart(
   };
 }
 
-/** Labels every third month, because months of four and five weeks would drop labels unevenly. */
+/** Labels the highest high, the lowest low and the highest chance of a wet day. */
+function listExtremeLabels(rows: WeekNormal[], { display, convertValue }: Localization): ChartLabel[] {
+  return EXTREMES.flatMap(({ variable, kind, findIndex, ...style }) => {
+    const index = findIndex(rows, (row) => row[variable]);
+    const value = rows[index]?.[variable];
+    if (!isPresent(value)) return [];
+    return { ...style, index, value: convertValue(kind, value), text: display.formatQuantity(kind, value) };
+  });
+}
+
+/** Labels the middle of each month, at a fractional index, so that months of four and five weeks are evenly spaced. */
 function listMonthTicks(weeks: TripWeek[], { display }: Localization): ChartTick[] {
-  return weeks
-    .map(({ startDate }, index) => ({ startDate, index }))
-    .filter(
-      ({ startDate }) => Number(startDate.slice(8)) <= DAYS_PER_WEEK && getMonthIndex(startDate) % 3 === 0,
-    )
-    .map(({ startDate, index }) => ({
-      index,
-      label: capitalizeText(display.formatDate(startDate, "monthShort")),
-    }));
+  return weeks.flatMap(({ startDate }, weekIndex) => {
+    const dayOffset = MIDDLE_DAY_OF_MONTH - Number(startDate.slice(8));
+    if (dayOffset < 0 || dayOffset >= DAYS_PER_WEEK) return [];
+    return buildMonthTick(weekIndex - 0.5 + dayOffset / DAYS_PER_WEEK, startDate, display);
+  });
 }

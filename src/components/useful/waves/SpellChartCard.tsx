@@ -12,6 +12,7 @@ import { ChartCard } from "../../charts";
 import { AppText } from "../../ui";
 import { buildAnnualChart } from "../annual/buildAnnualChart";
 import { describeTrend } from "../annual/describeTrend";
+import { useChartHeight } from "../useChartHeight";
 import { SPELL_COLORS } from "./spellColors";
 
 interface SpellChartCardProps {
@@ -24,6 +25,7 @@ interface SpellChartCardProps {
 export function SpellChartCard({ kind, spellCount, report }: SpellChartCardProps): ReactNode {
   const localization = useLocalization();
   const { t, buildPhrase } = localization;
+  const height = useChartHeight();
   const definition = buildPhrase((formatter) =>
     t(`useful.waves.${kind}.definition`, {
       dayCount: SPELL_RULES[kind].minDayCount,
@@ -34,8 +36,8 @@ export function SpellChartCard({ kind, spellCount, report }: SpellChartCardProps
   return (
     <ChartCard
       title={t(`useful.waves.${kind}.total`, { count: spellCount, year: FIRST_HISTORY_YEAR })}
-      header={<AppText variant="secondary" phrase={definition} className="-mt-2" />}
-      chart={buildAnnualChart(report, style, localization)}
+      subtitle={definition}
+      chart={{ ...buildAnnualChart(report, style, localization), height }}
     >
       {spellCount > 0 && (
         <AppText

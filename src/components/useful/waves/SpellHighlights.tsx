@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
-import { findLongestSpell, type Spell, type SpellKind } from "@/domain/climate";
+import { findLongestSpell, getSpellEndDate, type Spell, type SpellKind } from "@/domain/climate";
 import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { Grid, ValueTile } from "../../ui";
+import { describeDateRange } from "../describeDateRange";
 import { SPELL_COLORS } from "./spellColors";
 
 interface SpellHighlightsProps {
@@ -12,18 +13,23 @@ interface SpellHighlightsProps {
 }
 
 export function SpellHighlights({ kind, spells }: SpellHighlightsProps): ReactNode {
-  const { t, buildPhrase } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const isStacked = useIsRowStacked();
   const longest = findLongestSpell(spells);
   const latest = spells.at(-1);
   if (!longest || !latest) return null;
 
-  function renderTile(title: string, { dayCount, startDate }: Spell): ReactNode {
+  function renderTile(title: string, spell: Spell): ReactNode {
     return (
       <ValueTile
         title={title}
-        value={t("history.dayCount", { count: dayCount })}
-        detail={buildPhrase((formatter) => formatter.formatDate(startDate, "dateShort"))}
+        value={t("history.dayCount", { count: spell.dayCount })}
+        detail={describeDateRange(
+          { startDate: spell.startDate, endDate: getSpellEndDate(spell) },
+          localization,
+          "dateShort",
+        )}
         detailColor={SPELL_COLORS[kind]}
       />
     );

@@ -5,7 +5,6 @@ import { convertToPhrase, joinSentences } from "@/i18n";
 import { isPresent } from "@/utils";
 import { ChartCard } from "../../charts";
 import { describeAnomaly } from "../../history";
-import { AppText } from "../../ui";
 import { useChartHeight } from "../useChartHeight";
 import { buildAccumulatedRainChart, buildRunningAnomalyChart } from "./buildYearCharts";
 import { describeRainDifference } from "./describeRainDifference";
@@ -32,7 +31,8 @@ export function YearRainCard({ comparison }: YearChartProps): ReactNode {
   return (
     <ChartCard
       title={title}
-      header={<AppText variant="secondary" phrase={caption} className="-mt-2" />}
+      subtitle={caption}
+      isStretched
       chart={{
         ...buildAccumulatedRainChart(comparison, localization),
         height,
@@ -54,7 +54,8 @@ export function YearTemperatureCard({ comparison }: YearChartProps): ReactNode {
   return (
     <ChartCard
       title={title}
-      header={<AppText variant="secondary" phrase={caption} className="-mt-2" />}
+      subtitle={caption}
+      isStretched
       chart={{
         ...buildRunningAnomalyChart(comparison, localization),
         height,

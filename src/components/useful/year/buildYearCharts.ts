@@ -1,14 +1,11 @@
 import { range } from "d3-array";
 import { buildYearMonth, getMonthIndex, getPeriodRange, type YearComparison } from "@/domain/climate";
-import { capitalizeText, type Localization } from "@/i18n";
+import type { Localization } from "@/i18n";
 import { colors } from "@/theme";
 import type { IsoDate } from "@/types";
 import { addDays, countDaysBetween } from "@/utils";
 import type { ChartModel, ChartTick, LineSeries } from "../../charts";
-import { formatTick } from "../chartAxes";
-
-/** More labels collide in a narrow chart, which then drops them unevenly. */
-const MAX_MONTH_TICK_COUNT = 4;
+import { buildMonthTick, formatTick } from "../chartAxes";
 
 /** A chart without its summary, which repeats the sentences of its card. */
 type YearChart = Omit<ChartModel, "summary">;
@@ -30,13 +27,16 @@ function listTicks(comparison: YearComparison, { display }: Localization): Chart
       label: display.formatDate(getDate(comparison, index), "dayMonthShort"),
     }));
   }
-  return range(0, monthCount, Math.ceil(monthCount / MAX_MONTH_TICK_COUNT)).map((monthIndex) => {
+  return range(monthCount).map((monthIndex) => {
     const date = `${buildYearMonth(comparison.year, monthIndex)}-15`;
-    return {
-      index: countDaysBetween(getDate(comparison, 0), date),
-      label: capitalizeText(display.formatDate(date, "monthShort")),
-    };
+    return buildMonthTick(countDaysBetween(getDate(comparison, 0), date), date, display);
   });
+}
+
+/** Marks where a running year ends. */
+function buildLatestMarker({ precipMm }: YearComparison, values: LineSeries["values"]): ChartModel["marker"] {
+  const index = precipMm.length - 1;
+  return index < values.length - 1 ? { index, value: values[index] } : undefined;
 }
 
 function buildNormalLine(values: LineSeries["values"], { t }: Localization): LineSeries {
@@ -48,7 +48,6 @@ export function buildAccumulatedRainChart(comparison: YearComparison, localizati
   const { year, precipMm, normalPrecipMm } = comparison;
   const dayIndexes = listDayIndexes(comparison);
   const values = dayIndexes.map((index) => convertValue("rain", precipMm[index] ?? null));
-  const lastIndex = precipMm.length - 1;
   return {
     series: [
       buildNormalLine(
@@ -58,13 +57,13 @@ export function buildAccumulatedRainChart(comparison: YearComparison, localizati
       { kind: "line", color: colors.cyan, hasFill: true, label: String(year), values },
     ],
     includedValues: [0],
-    marker: lastIndex < values.length - 1 ? { index: lastIndex, value: values[lastIndex] } : undefined,
+    marker: buildLatestMarker(comparison, values),
     audioValues: precipMm,
     xTicks: listTicks(comparison, localization),
-    formatYTick: (value) => formatTick(value, display),
+    formatYTick: (value) => `${formatTick(value, display)} ${display.formatUnit("rain")}`,
     describePoint: (index) =>
       buildPhrase(({ formatDate, formatRain }) =>
-        t("useful.year.rain.point", {
+        t(index < precipMm.length ? "useful.year.rain.point" : "useful.year.rain.futurePoint", {
           date: formatDate(getDate(comparison, index), "dayMonthShort"),
           amount: formatRain(precipMm[index]),
           normal: formatRain(normalPrecipMm[index]),
@@ -86,13 +85,9 @@ export function buildRunningAnomalyChart(comparison: YearComparison, localizatio
       { kind: "band", color: colors.coral, values: zeros, upperValues: limitValues(Math.max) },
       { kind: "band", color: colors.blue, values: limitValues(Math.min), upperValues: zeros },
       buildNormalLine(zeros, localization),
-      {
-        kind: "line",
-        color: colors.primary,
-        label: String(year),
-        values,
-      },
+      { kind: "line", color: colors.primary, label: String(year), values },
     ],
+    marker: buildLatestMarker(comparison, values),
     audioValues: anomalyC,
     xTicks: listTicks(comparison, localization),
     formatYTick: (value) => `${formatTick(value, display, true)}°`,

@@ -35,3 +35,12 @@ test("a running year stops on its last day while the normal continues to the end
   expect(year.values.slice(40, 42)).toEqual([41, null]);
   expect(normal.values.at(-1)).toBe(2 * 59);
 });
+
+test("the readout of a day that is still to come gives only its normal", () => {
+  const days = [buildHistoryDay("2027-01-01", { precipMm: 1 })];
+  const comparison = compareYearWithNormal(days, buildNormals({ precipMm: 2 }));
+
+  const readout = buildAccumulatedRainChart(comparison, buildLocalization()).describePoint(14);
+
+  expect(readout.spoken).toBe("15 January: normally 30 millimetres");
+});

@@ -1,6 +1,6 @@
 import { getSkyState, type DayOutlook } from "@/domain/forecast";
 import type { ForecastHour } from "@/types";
-import { capitalizeText, joinSentences, type Localization } from "./createLocalization";
+import { capitalizeText, joinSentences, type Localization, type Phrase } from "./createLocalization";
 import { describeSkyState } from "./describeSkyState";
 
 function describeRain(
@@ -11,6 +11,12 @@ function describeRain(
     t("forecast.spoken.rainChance", { chance: spoken.formatPercent(precipProb) }),
     Boolean(precipMm) && t("forecast.spoken.rainAmount", { amount: spoken.formatRain(precipMm) }),
   ]);
+}
+
+export function describeFeelsLike({ feelsLikeC }: ForecastHour, { t, buildPhrase }: Localization): Phrase {
+  return buildPhrase(({ formatTemperature }) =>
+    t("today.conditions.feelsLike", { temperature: formatTemperature(feelsLikeC) }),
+  );
 }
 
 /** Returns what a screen reader says about `hour`, after the caller has said its time. */

@@ -20,7 +20,7 @@ export function describeWarmth(
   const { laterChange } = advice;
   return buildPhrase((formatter) =>
     joinSentences([
-      describeFeelsLike(advice, formatter, t),
+      describeFeelsLikeRange(advice, formatter, t),
       laterChange &&
         t(`clothing.later.${laterChange.direction}`, {
           temperature: formatter.formatTemperature(laterChange.feelsLikeC),
@@ -30,7 +30,7 @@ export function describeWarmth(
   );
 }
 
-function describeFeelsLike(
+function describeFeelsLikeRange(
   { feelsLike, band, needsLayers }: ClothingAdvice,
   { formatTemperature }: Formatter,
   t: Translate,

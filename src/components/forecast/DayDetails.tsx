@@ -18,7 +18,7 @@ export function DayDetails({ day, timezone, columnCount }: DayDetailsProps): Rea
   const uvLevelText =
     day.uvIndexMax === null ? "" : ` (${t(`today.tiles.uv.levels.${getUvLevel(day.uvIndexMax)}`)})`;
   return (
-    <View className="mb-3 gap-3 rounded-control bg-raised p-3">
+    <View className="mb-3 mt-1 gap-3 rounded-control bg-raised p-3">
       <AppText weight="medium">{describeSkyState(day.skyState, day.hasDaylight, t)}</AppText>
       <Grid columnCount={columnCount}>
         <Detail

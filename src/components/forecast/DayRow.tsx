@@ -55,7 +55,9 @@ export function DayRow({ day, scale, currentC, typicalErrorC }: DayRowProps): Re
         <View className="items-end" style={[temperatureStyle, { paddingTop: highOffset }]}>
           <AppText weight="semiBold">{display.formatTemperature(day.tMax)}</AppText>
           {typicalErrorC !== null && (
-            <AppText variant="caption">±{formatErrorSize(display, typicalErrorC)}</AppText>
+            <AppText variant="caption" className="-top-1">
+              ±{formatErrorSize(display, typicalErrorC)}
+            </AppText>
           )}
         </View>
       </View>

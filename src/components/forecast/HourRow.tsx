@@ -3,24 +3,21 @@ import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { getSkyState } from "@/domain/forecast";
 import { describeSkyState, joinSentences } from "@/i18n";
-import { describeHour } from "@/i18n/describeForecast";
+import { describeFeelsLike, describeHour } from "@/i18n/describeForecast";
 import { colors } from "@/theme";
 import type { ForecastHour, Instant } from "@/types";
 import { getTemperatureColor, HOUR_MS } from "@/utils";
 import { AppText, SpokenGroup } from "../ui";
 import { SkyAndRainChance } from "./SkyAndRainChance";
 import type { TemperatureScale } from "./temperatureScale";
+import { useTimeWidth } from "./useTimeWidth";
 import { WindArrow } from "./WindArrow";
 
 /** Widths at text size 1. */
-const TIME_CHARACTER_WIDTH = 9;
 const SKY_WIDTH = 160;
 const FEELS_LIKE_WIDTH = 110;
 const WIND_WIDTH = 70;
 const ARROW_SIZE = 14;
-
-/** 22:00 UTC has the most characters in both the 12-hour and the 24-hour format. */
-const WIDEST_TIME = 22 * HOUR_MS;
 
 interface HourRowProps {
   hour: ForecastHour;
@@ -35,19 +32,21 @@ interface HourRowProps {
 export function HourRow({ hour, now, timezone, scale, isWide }: HourRowProps): ReactNode {
   const localization = useLocalization();
   const { textScale, isCompact } = useLayout();
+  const timeWidth = useTimeWidth();
   const { t, display, spoken } = localization;
   const isPast = hour.time + HOUR_MS <= now;
   const isCurrent = !isPast && hour.time <= now;
+  const feelsLike = describeFeelsLike(hour, localization);
   const skyState = getSkyState(hour);
   const position = hour.tempC === null ? 0 : scale(hour.tempC);
   const fillColor = isPast || hour.tempC === null ? null : getTemperatureColor(hour.tempC);
-  const timeWidth = display.formatTime(WIDEST_TIME, "UTC").length * TIME_CHARACTER_WIDTH * textScale;
   return (
     <SpokenGroup
       label={joinSentences([
         isCurrent && t("common.now"),
         spoken.formatDayAndTime(hour.time, now, timezone),
         describeHour(hour, localization),
+        isWide && feelsLike.spoken,
       ])}
       className={`border-x border-line px-4 ${isCurrent ? "bg-raised" : "bg-card"} ${isCompact ? "border-t pb-3" : "flex-row items-center"}`}
     >
@@ -89,7 +88,7 @@ export function HourRow({ hour, now, timezone, scale, isWide }: HourRowProps): R
             className="ml-6"
             style={{ minWidth: FEELS_LIKE_WIDTH * textScale }}
           >
-            {t("today.conditions.feelsLike", { temperature: display.formatTemperature(hour.feelsLikeC) })}
+            {feelsLike.text}
           </AppText>
         )}
         <View

@@ -2,12 +2,16 @@ import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useLocalization } from "@/contexts";
 import { getSkyState } from "@/domain/forecast";
-import { joinSentences } from "@/i18n";
+import { convertToPhrase, joinSentences, type Phrase } from "@/i18n";
 import { describeHour } from "@/i18n/describeForecast";
-import { colors } from "@/theme";
+import { colors, spacing } from "@/theme";
 import type { ForecastHour } from "@/types";
-import { AppText, SpokenGroup } from "../ui";
+import { AppText, SpokenGroup, useMeasuredWidth } from "../ui";
 import { SkyAndRainChance } from "./SkyAndRainChance";
+import { useTimeWidth } from "./useTimeWidth";
+
+const TYPICAL_STRIP_WIDTH = 356;
+const MIN_TIME_GAP = 7;
 
 interface HourStripProps {
   present: ForecastHour;
@@ -17,42 +21,59 @@ interface HourStripProps {
 
 /** Now and the coming hours, in one row that scrolls to the edges of its card. */
 export function HourStrip({ present, comingHours, timezone }: HourStripProps): ReactNode {
+  const { t, display } = useLocalization();
+  const [width, handleLayout] = useMeasuredWidth(TYPICAL_STRIP_WIDTH);
+  const cellWidth = computeCellWidth(width - spacing.gap, useTimeWidth() + MIN_TIME_GAP);
+  const nowLabel = { text: t("forecast.hourly.nowShort"), spoken: t("common.now") };
   return (
     <ScrollView
       horizontal
       role="list"
       showsHorizontalScrollIndicator={false}
+      onLayout={handleLayout}
       className="-mx-4 -mb-1"
-      contentContainerClassName="grow px-3"
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.gap }}
     >
-      <HourCell isCurrent hour={present} timezone={timezone} />
+      <HourCell isCurrent hour={present} label={nowLabel} width={cellWidth} />
       {comingHours.map((hour) => (
-        <HourCell key={hour.time} hour={hour} timezone={timezone} />
+        <HourCell
+          key={hour.time}
+          hour={hour}
+          label={display.formatTime(hour.time, timezone)}
+          width={cellWidth}
+        />
       ))}
     </ScrollView>
   );
 }
 
+/** Lets the edge of the strip cut a cell in half, which shows that it scrolls. */
+function computeCellWidth(visibleWidth: number, minCellWidth: number): number {
+  const wholeCellCount = Math.floor(visibleWidth / minCellWidth - 0.5);
+  return visibleWidth / (wholeCellCount + 0.5);
+}
+
 interface HourCellProps {
   hour: ForecastHour;
-  timezone: string;
+  label: Phrase | string;
+  width: number;
   isCurrent?: boolean;
 }
 
-function HourCell({ hour, timezone, isCurrent = false }: HourCellProps): ReactNode {
+function HourCell({ hour, label, width, isCurrent = false }: HourCellProps): ReactNode {
   const localization = useLocalization();
-  const { t, display } = localization;
-  const time = isCurrent ? t("common.now") : display.formatTime(hour.time, timezone);
+  const { text, spoken } = convertToPhrase(label);
   return (
     <SpokenGroup
-      label={joinSentences([time, describeHour(hour, localization)])}
-      className={`grow items-center rounded-control px-2 py-2 ${isCurrent ? "bg-raised" : ""}`}
+      label={joinSentences([spoken, describeHour(hour, localization)])}
+      className={`grow items-center rounded-control px-1 py-2 ${isCurrent ? "bg-raised" : ""}`}
+      style={{ minWidth: width }}
     >
       <AppText variant="label" color={isCurrent ? colors.primary : colors.secondary}>
-        {time}
+        {text}
       </AppText>
       <SkyAndRainChance skyState={getSkyState(hour)} isDay={hour.isDay} precipProb={hour.precipProb} />
-      <AppText variant="headline">{display.formatTemperature(hour.tempC)}</AppText>
+      <AppText variant="headline">{localization.display.formatTemperature(hour.tempC)}</AppText>
     </SpokenGroup>
   );
 }

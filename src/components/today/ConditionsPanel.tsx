@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import type { PresentWeather } from "@/domain/forecast";
 import { capitalizeText, describeSkyState, joinSentences } from "@/i18n";
+import { describeFeelsLike } from "@/i18n/describeForecast";
 import { colors } from "@/theme";
 import type { ForecastDay, Instant } from "@/types";
 import { getLocalDate } from "@/utils";
@@ -20,16 +21,15 @@ interface ConditionsPanelProps {
 
 /** The glass card with the current temperature. */
 export function ConditionsPanel({ present, today, now, timezone }: ConditionsPanelProps): ReactNode {
-  const { t, display, spoken, buildPhrase } = useLocalization();
+  const localization = useLocalization();
   const { isCompact } = useLayout();
+  const { t, display, spoken } = localization;
   const skyText = describeSkyState(present.skyState, present.isDay, t);
   const dateAndTime = [
     capitalizeText(display.formatDate(getLocalDate(now, timezone), "weekdayDayMonth")),
     display.formatTime(now, timezone),
   ];
-  const feelsLike = buildPhrase(({ formatTemperature }) =>
-    t("today.conditions.feelsLike", { temperature: formatTemperature(present.feelsLikeC) }),
-  );
+  const feelsLike = describeFeelsLike(present, localization);
   const spokenLabel = joinSentences([
     t("today.conditions.temperature", { temperature: spoken.formatTemperature(present.tempC) }),
     skyText,

@@ -95,6 +95,11 @@ export const scenarios: Scenario[] = [
     route: { name: "Forecast" },
   },
   {
+    ...applyUsUnits(buildForecastScenario("forecast-hourly-past", "New York", { skyState: "showers" })),
+    route: { name: "Forecast" },
+    performSteps: (page, t) => page.getByText(t("forecast.hourly.showPast")).click(),
+  },
+  {
     name: "forecast-days",
     route: DAYS_ROUTE,
     performSteps: (page) => page.getByRole("button", { expanded: false }).nth(1).click(),

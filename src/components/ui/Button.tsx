@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
+import { useLayout } from "@/contexts";
 import { colors } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -16,6 +17,7 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof BUTTON_STYLES;
+  /** Left out when the layout is compact, to make room for the label. */
   icon?: IconName;
   accessibilityLabel?: string;
   isDisabled?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   isBusy = false,
   className = "",
 }: ButtonProps): ReactNode {
+  const { isCompact } = useLayout();
   const style = BUTTON_STYLES[variant];
   return (
     <Touchable
@@ -45,7 +48,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={style.color} />
       ) : (
-        icon && <Icon name={icon} size={20} color={style.color} />
+        icon && !isCompact && <Icon name={icon} size={20} color={style.color} />
       )}
       <AppText
         weight={variant === "primary" ? "semiBold" : "medium"}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
+import { useLayout } from "@/contexts";
 import { colors, motion } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -13,6 +14,7 @@ interface ToastProps {
 }
 
 export function Toast({ message, onDismiss }: ToastProps): ReactNode {
+  const { isCompact } = useLayout();
   const bottom = useBottomClearance(true);
   return (
     <View className="absolute inset-x-4 items-center" style={{ bottom, pointerEvents: "box-none" }}>
@@ -23,7 +25,7 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
           onPress={onDismiss}
           className="max-w-lg flex-row items-center gap-2.5 rounded-control bg-selected px-4 py-3"
         >
-          <Icon name="information-outline" size={20} color={colors.canvas} />
+          {!isCompact && <Icon name="information-outline" size={20} color={colors.canvas} />}
           <AppText variant="secondary" color={colors.canvas} className="shrink">
             {message}
           </AppText>

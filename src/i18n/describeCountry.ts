@@ -25,7 +25,7 @@ const COUNTRY_NAMES: Record<Language, Partial<Record<string, string | string[]>>
     VA: "Vatican City",
   },
   es: { ...es.countries, KP: "Corea del Norte", KR: "Corea del Sur", LA: "Laos", SY: "Siria" },
-  fr: { ...fr.countries, SZ: "Eswatini", TZ: "Tanzanie", US: "États-Unis" },
+  fr: { ...fr.countries, AE: "Émirats arabes unis", SZ: "Eswatini", TZ: "Tanzanie", US: "États-Unis" },
   de: { ...de.countries, RU: "Russland", SY: "Syrien", TZ: "Tansania", US: "Vereinigte Staaten" },
   pt: { ...pt.countries, CD: "República Democrática do Congo", CG: "República do Congo" },
   it: { ...it.countries, MM: "Myanmar", TW: "Taiwan", US: "Stati Uniti" },

@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type AccessibilityProps } from "react-native";
+import { ActivityIndicator, StyleSheet, View, type AccessibilityProps } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { findToday, getPresentWeather } from "@/domain/forecast";
 import { describeSkyState, joinSentences } from "@/i18n";
@@ -10,12 +10,13 @@ import type { Forecast, Instant, Place } from "@/types";
 import { applyOpacity } from "@/utils";
 import { AppText, Icon, Touchable } from "../ui";
 import { WeatherIcon } from "../weather";
+import { NextDaysStrip } from "./NextDaysStrip";
 
 /** Darkens the sky colour enough for white captions to keep a contrast of 4.5:1. */
 const GRADIENT_END_OPACITY = 0.82;
 
-/** The window width, in units of scaled text, from which a row with controls has room for a name and an icon. */
-const ICON_MIN_WIDTH = 360;
+/** The window width, in units of scaled text, below which a row with controls has room only for a small icon. */
+const NARROW_WIDTH = 360;
 
 export interface PlaceRowProps extends Pick<
   AccessibilityProps,
@@ -23,9 +24,12 @@ export interface PlaceRowProps extends Pick<
 > {
   place: Place;
   forecast: Forecast | null;
+  /** Whether weather that is missing is still expected. */
+  isLoading: boolean;
   now: Instant;
   onPress(): void;
   isSelected?: boolean;
+  hasNextDays?: boolean;
   /** Controls outside the pressable area, such as a drag handle and a menu button. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -35,16 +39,18 @@ export interface PlaceRowProps extends Pick<
 export function PlaceRow({
   place,
   forecast,
+  isLoading,
   now,
   onPress,
   isSelected = false,
+  hasNextDays = false,
   leading,
   trailing,
   ...accessibilityProps
 }: PlaceRowProps): ReactNode {
   const { t, language, display, spoken } = useLocalization();
   const { isCompact, windowWidth, textScale } = useLayout();
-  const hasIcon = isCompact || !leading || windowWidth / textScale >= ICON_MIN_WIDTH;
+  const isNarrow = !isCompact && leading && windowWidth / textScale < NARROW_WIDTH;
   const { timezone } = place.site;
   const weather = forecast && getPresentWeather(forecast, now);
   const today = forecast && findToday(forecast, now);
@@ -65,9 +71,33 @@ export function PlaceRow({
       }),
   ]);
 
+  const weatherSummary = weather && (
+    <View className={`flex-row items-center ${isNarrow ? "" : "gap-2"}`}>
+      <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={isNarrow ? 28 : 44} />
+      <View className={isCompact ? "" : "min-w-14 items-end"}>
+        <AppText variant="value" weight="light">
+          {display.formatTemperature(weather.tempC)}
+        </AppText>
+        <AppText variant="caption" color={colors.selected}>
+          {`${display.formatTemperature(today?.tMax)} / ${display.formatTemperature(today?.tMin)}`}
+        </AppText>
+      </View>
+    </View>
+  );
+
+  const placeholder = (
+    <View aria-hidden className="h-14 w-11 items-center justify-center">
+      {isLoading ? (
+        <ActivityIndicator color={colors.secondary} />
+      ) : (
+        <Icon name="cloud-off-outline" color={colors.caption} />
+      )}
+    </View>
+  );
+
   return (
     <View
-      className={`flex-row items-center overflow-hidden rounded-card border bg-canvas ${isSelected ? "border-selected" : "border-outline"}`}
+      className={`overflow-hidden rounded-card border bg-canvas ${isSelected ? "border-selected" : "border-outline"}`}
     >
       <LinearGradient
         colors={[skyTop, applyOpacity(skyMiddle, GRADIENT_END_OPACITY)]}
@@ -75,38 +105,36 @@ export function PlaceRow({
         end={{ x: 1, y: 0 }}
         style={StyleSheet.absoluteFill}
       />
-      {leading}
-      <Touchable
-        {...accessibilityProps}
-        accessibilityLabel={spokenLabel}
-        aria-selected={isSelected}
-        onPress={onPress}
-        className={`flex-1 gap-x-2 py-3.5 ${leading ? "" : "pl-4"} ${trailing ? "" : "pr-4"} ${isCompact ? "" : "flex-row items-center"}`}
-      >
-        <View className={isCompact ? "" : "flex-1"}>
-          <View className="flex-row items-center gap-1.5">
-            {place.isCurrentLocation && !leading && <Icon name="navigation-variant" size={16} />}
-            <AppText variant="headline" numberOfLines={2} className="shrink">
-              {place.name}
-            </AppText>
-          </View>
-          <AppText variant="caption" color={colors.selected}>
-            {[display.formatTime(now, timezone), origin].filter(Boolean).join(" · ")}
-          </AppText>
-        </View>
-        <View className="flex-row items-center gap-2">
-          {weather && hasIcon && <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={44} />}
-          <View className={isCompact ? "" : "min-w-16 items-end"}>
-            <AppText variant="value" weight="light">
-              {display.formatTemperature(weather?.tempC)}
-            </AppText>
+      <View className="flex-row items-center">
+        {leading}
+        <Touchable
+          {...accessibilityProps}
+          accessibilityLabel={spokenLabel}
+          aria-selected={isSelected}
+          onPress={onPress}
+          className={`flex-1 py-3.5 ${leading ? "" : "pl-4"} ${trailing ? "" : "pr-4"} ${isCompact ? "" : "flex-row items-center"}`}
+        >
+          <View className={isCompact ? "" : "flex-1"}>
+            <View className="flex-row items-center gap-1.5">
+              {place.isCurrentLocation && !leading && <Icon name="navigation-variant" size={16} />}
+              <AppText variant="headline" numberOfLines={2} className="shrink">
+                {place.name}
+              </AppText>
+              {isSelected && <Icon name="check-circle" size={18} />}
+            </View>
             <AppText variant="caption" color={colors.selected}>
-              {`${display.formatTemperature(today?.tMax)} / ${display.formatTemperature(today?.tMin)}`}
+              {[display.formatTime(now, timezone), origin].filter(Boolean).join(" · ")}
             </AppText>
           </View>
-        </View>
-      </Touchable>
-      {trailing}
+          {weatherSummary ?? placeholder}
+        </Touchable>
+        {trailing}
+      </View>
+      {hasNextDays && (
+        <Touchable accessible={false} focusable={false} accessibilityRole="none" onPress={onPress}>
+          <NextDaysStrip forecast={forecast} now={now} />
+        </Touchable>
+      )}
     </View>
   );
 }

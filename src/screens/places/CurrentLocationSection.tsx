@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Linking, View } from "react-native";
+import { FeatureList } from "@/components/onboarding";
 import { AppText, Button, Card, Grid, Icon, SwitchRow } from "@/components/ui";
 import { useAnnouncement, useLayout, useLocalization, useServices, useSettings } from "@/contexts";
 import { describeError } from "@/services";
@@ -22,6 +23,7 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (isOn: boolean) => (isOn ? enableCurrentLocation() : disableCurrentLocation()),
   });
+  const isSideBySide = isTablet && place !== undefined;
   const isLocating = isPending && variables;
   const errorMessage = error && describeError(error, t);
   useAnnouncement(errorMessage);
@@ -34,7 +36,7 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
   const menuSpacer = <View className="w-11" />;
 
   return (
-    <Grid columnCount={isTablet && place ? 2 : 1}>
+    <Grid columnCount={isSideBySide ? 2 : 1}>
       <Card isStretched>
         <View className="-my-2.5 grow justify-center">
           <SwitchRow
@@ -44,6 +46,7 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
             isDisabled={isPending}
             onChange={(isOn) => mutate(isOn)}
           />
+          {isSideBySide && <FeatureList featureNames={["rounded", "foreground"]} />}
         </View>
         {error && (
           <AppText variant="secondary" color={colors.amber}>
@@ -61,6 +64,7 @@ export function CurrentLocationSection({ place, onSelect }: CurrentLocationSecti
       {place && (
         <PlaceWeatherRow
           place={place}
+          hasNextDays={isTablet}
           leading={locationIcon}
           trailing={!isCompact && menuSpacer}
           onPress={() => onSelect(place.id)}

@@ -54,6 +54,7 @@ export function FavouriteList({ favourites, scrollRef, onSelect }: FavouriteList
     return (
       <PlaceWeatherRow
         place={place}
+        hasNextDays={isTablet}
         onPress={() => onSelect(place.id)}
         accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>

@@ -5,6 +5,7 @@ import { useLocalization, useNow } from "@/contexts";
 import { useForecast, useIsOnline, useOldestForecastTime, useRefreshTask, useSelectedPlace } from "@/hooks";
 import { joinSentences, type Phrase } from "@/i18n";
 import { joinPhrases } from "@/i18n/joinPhrases";
+import { mapPhrase } from "@/i18n/mapPhrase";
 import type { Instant, Site } from "@/types";
 
 function useLastUpdatedPhrase(fetchedAt: Instant | undefined, site: Site | undefined): Phrase | null {
@@ -27,7 +28,7 @@ export function OfflineBanner({ site, className }: OfflineBannerProps): ReactNod
   const isOnline = useIsOnline();
   const lastUpdated = useLastUpdatedPhrase(useForecast(site.id)?.fetchedAt, site);
   const { error } = useRefreshTask("forecast", site);
-  if (isOnline && !(error && lastUpdated)) return null;
+  if (!lastUpdated || (isOnline && !error)) return null;
 
   return (
     <View className={className}>
@@ -44,11 +45,10 @@ export function PlacesOfflineBanner(): ReactNode {
   const { t } = useLocalization();
   const lastUpdated = useLastUpdatedPhrase(useOldestForecastTime(), useSelectedPlace()?.site);
   const status = joinPhrases([t("common.banner.offline"), lastUpdated]);
-  const searchNote = t("places.search.offline");
   return (
     <Banner
       icon="cloud-off-outline"
-      message={{ text: `${status.text}\n${searchNote}`, spoken: joinSentences([status.spoken, searchNote]) }}
+      message={mapPhrase(status, (text) => joinSentences([text, t("places.search.offline")]))}
     />
   );
 }

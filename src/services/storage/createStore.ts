@@ -26,8 +26,6 @@ export interface Store {
   reopenSite(siteId: string): void;
   isSiteRemoved(siteId: string): boolean;
   listKeys(): Promise<StorageKey[]>;
-  /** Returns the stored text without validation, for measuring its size. */
-  readText(key: string): Promise<string | null>;
   /** Measures `keys`, which belong to `siteId` or to no site. A site's value is read again only after a write. */
   measureValues(keys: string[], siteId: string | undefined): Promise<ByteCounts>;
   subscribeToChanges(listener: (change: StorageKey) => void): Unsubscribe;
@@ -137,7 +135,6 @@ export function createStore(keyValueStore: KeyValueStore, clock: Clock): Store {
     reopenSite: (siteId) => void removedSiteIds.delete(siteId),
     isSiteRemoved: (siteId) => removedSiteIds.has(siteId),
     listKeys: async () => [...(await storage.getAllKeys())].sort().map(parseStorageKey).filter(isPresent),
-    readText: storage.getItem,
     measureValues: sizeIndex.measureValues,
     subscribeToChanges: changes.subscribe,
 

@@ -5,17 +5,21 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout, useLocalization } from "@/contexts";
 import { colors, spacing } from "@/theme";
-import type { SceneKind } from "@/types";
 import { applyOpacity } from "@/utils";
-import { WeatherScene } from "../scene";
+import { WeatherScene, type SceneState } from "../scene";
 import { AppText, HelpButton, IconButton, SpokenGroup } from "../ui";
 
 /** The space below the heading in which the landscape shows. */
 const LANDSCAPE_SPACE = 204;
 const TABLET_HERO_SHARE = 0.5;
+const COLUMN_CLASS_NAME = "w-full max-w-md self-center px-4";
 
-/** Darkens the sky behind the heading, so that white text keeps a contrast of 4.5:1 by day. */
-const SCRIM_COLORS = [applyOpacity(colors.canvas, 0.35), applyOpacity(colors.canvas, 0)] as const;
+/** Darkens the sky behind the heading, so that white text stays legible by day and over a cloud. */
+const SCRIM_COLORS = [
+  applyOpacity(colors.canvas, 0.25),
+  applyOpacity(colors.canvas, 0.25),
+  applyOpacity(colors.canvas, 0),
+] as const;
 
 /** At text size 1. */
 const SUBTITLE_MAX_WIDTH = 256;
@@ -23,12 +27,12 @@ const SUBTITLE_MAX_WIDTH = 256;
 interface HeroProps {
   title: string;
   subtitle: string;
-  sceneKind: SceneKind;
+  scene: SceneState;
   /** Absent on the first page, whose title is larger. */
   onBack?(): void;
 }
 
-function Hero({ title, subtitle, sceneKind, onBack }: HeroProps): ReactNode {
+function Hero({ title, subtitle, scene, onBack }: HeroProps): ReactNode {
   const { t } = useLocalization();
   const { isTablet, textScale } = useLayout();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
@@ -38,20 +42,15 @@ function Hero({ title, subtitle, sceneKind, onBack }: HeroProps): ReactNode {
       style={{ paddingTop: useSafeAreaInsets().top + spacing.gap, paddingBottom: LANDSCAPE_SPACE }}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
-      {size && (
-        <WeatherScene
-          {...size}
-          sceneKind={sceneKind}
-          skyState={onBack ? "clear" : "mostlyClear"}
-          sunAltitudeDeg={3}
-        />
-      )}
-      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.7]} style={StyleSheet.absoluteFill} />
+      {size && <WeatherScene {...size} {...scene} />}
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.45, 0.68]} style={StyleSheet.absoluteFill} />
       <View className="flex-row-reverse justify-between">
         <HelpButton variant="glass" help={t("onboarding.help")} />
         {onBack && <IconButton icon="arrow-left" variant="glass" label={t("common.back")} onPress={onBack} />}
       </View>
-      <View className={`gap-1 ${onBack ? "" : "grow justify-center"} ${isTablet ? "px-6 pt-24" : "pt-4"}`}>
+      <View
+        className={`gap-1 ${onBack ? "" : "grow justify-center"} ${isTablet ? `${COLUMN_CLASS_NAME} pt-24` : "pt-4"}`}
+      >
         <AppText variant={onBack ? "screenTitle" : "display"} weight="semiBold" accessibilityRole="header">
           {title}
         </AppText>
@@ -78,7 +77,8 @@ export function OnboardingPage({
   ...heroProps
 }: OnboardingPageProps): ReactNode {
   const { t } = useLocalization();
-  const { isTablet, windowWidth } = useLayout();
+  const { isTablet, windowWidth, windowHeight } = useLayout();
+  const isSideBySide = isTablet && windowWidth > windowHeight;
   const insets = useSafeAreaInsets();
   const hero = <Hero {...heroProps} />;
   return (
@@ -86,20 +86,22 @@ export function OnboardingPage({
       behavior="padding"
       style={{ flex: 1, flexDirection: "row", paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      {isTablet && <View style={{ width: windowWidth * TABLET_HERO_SHARE }}>{hero}</View>}
+      {isSideBySide && <View style={{ width: windowWidth * TABLET_HERO_SHARE }}>{hero}</View>}
       <View
-        className={isTablet ? "mx-auto max-w-md flex-1 justify-center px-2" : "flex-1"}
-        style={{ paddingTop: isTablet ? insets.top : 0, paddingBottom: insets.bottom + spacing.page }}
+        className={isSideBySide ? "flex-1 justify-center px-2" : "flex-1"}
+        style={{ paddingTop: isSideBySide ? insets.top : 0, paddingBottom: insets.bottom + spacing.page }}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={{ flexGrow: isTablet ? 0 : 1 }}
+          style={{ flexGrow: isSideBySide ? 0 : 1 }}
           contentContainerClassName="grow justify-center"
         >
-          {!isTablet && hero}
-          <View className={`gap-3 px-4 ${isTablet ? "py-6" : "-mt-10 pb-2"}`}>{content}</View>
+          {!isSideBySide && hero}
+          <View className={`gap-3 ${COLUMN_CLASS_NAME} ${isSideBySide ? "py-6" : "-mt-10 pb-2"}`}>
+            {content}
+          </View>
         </ScrollView>
-        <View className="gap-1 px-4">
+        <View className={`gap-1 ${COLUMN_CLASS_NAME}`}>
           <SpokenGroup
             label={t("onboarding.progress", { position: pageIndex + 1, total: pageCount })}
             className="flex-row justify-center gap-1.5 py-3"

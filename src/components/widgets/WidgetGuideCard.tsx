@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import { colors } from "@/theme";
 import type { WidgetAdapter } from "@/types/adapters/widgets";
-import { Card, ListRow, RowList } from "../ui";
+import { Card, ListRow } from "../ui";
 
 const TOPICS = [
   { name: "homeScreen", icon: "view-grid-plus-outline", color: colors.blue },
@@ -18,17 +19,18 @@ export function WidgetGuideCard({ platform }: WidgetGuideCardProps): ReactNode {
   const { t } = useLocalization();
   return (
     <Card isStretched title={t("widgets.guide.title")}>
-      <RowList>
-        {TOPICS.map(({ name, icon, color }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            iconColor={color}
-            title={t(`widgets.guide.${name}.title`)}
-            subtitle={t(`widgets.guide.${name}.${platform}`)}
-          />
+      <View className="-my-1.5 grow">
+        {TOPICS.map(({ name, icon, color }, index) => (
+          <View key={name} className={`grow justify-center ${index > 0 ? "border-t border-line" : ""}`}>
+            <ListRow
+              icon={icon}
+              iconColor={color}
+              title={t(`widgets.guide.${name}.title`)}
+              subtitle={t(`widgets.guide.${name}.${platform}`)}
+            />
+          </View>
         ))}
-      </RowList>
+      </View>
     </Card>
   );
 }

@@ -11,7 +11,23 @@ import { PlaceError } from "@/services/places";
 import type { RootScreenProps } from "@/types";
 import { ApiKeyList } from "../alerts";
 
-type PageContent = Pick<OnboardingPageProps, "title" | "subtitle" | "sceneKind" | "content" | "buttons">;
+/** The pages pass through one day. */
+const SCENES = {
+  dawn: { sceneKind: "twilight", skyState: "mostlyClear", sunAltitudeDeg: 3 },
+  day: { sceneKind: "day", skyState: "clear", sunAltitudeDeg: 3 },
+  dusk: { sceneKind: "twilight", skyState: "clear", sunAltitudeDeg: 2 },
+  night: {
+    sceneKind: "night",
+    skyState: "clear",
+    sunAltitudeDeg: -30,
+    moon: {
+      altitudeDeg: 3,
+      phase: { name: "full", illuminatedFraction: 1, litSide: "right", isSouthUp: false },
+    },
+  },
+} as const;
+
+type PageContent = Pick<OnboardingPageProps, "title" | "subtitle" | "scene" | "content" | "buttons">;
 
 export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">): ReactNode {
   const { t } = useLocalization();
@@ -53,14 +69,14 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
     {
       title: "Verimeteo",
       subtitle: t("onboarding.tagline"),
-      sceneKind: "twilight",
+      scene: SCENES.dawn,
       content: <FeatureList featureNames={["clothing", "reliability", "free"]} />,
       buttons: <Button label={t("onboarding.start")} onPress={openNextPage} />,
     },
     {
       title: t("onboarding.language.title"),
       subtitle: t("onboarding.language.subtitle"),
-      sceneKind: "day",
+      scene: SCENES.day,
       content: (
         <LanguagePicker
           selectedLanguage={settings.language}
@@ -72,14 +88,14 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
     {
       title: t("onboarding.units.title"),
       subtitle: t("onboarding.units.subtitle"),
-      sceneKind: "day",
+      scene: SCENES.day,
       content: <UnitPickers units={settings} onChange={updateSettings} />,
       buttons: continueButton,
     },
     {
       title: t("onboarding.location.title"),
       subtitle: t("onboarding.location.subtitle"),
-      sceneKind: "day",
+      scene: SCENES.dusk,
       content: <FeatureList featureNames={["travel", "rounded", "foreground"]} />,
       buttons: (
         <>
@@ -101,7 +117,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
     {
       title: t("onboarding.keys.title"),
       subtitle: t("onboarding.keys.subtitle"),
-      sceneKind: "twilight",
+      scene: SCENES.night,
       content: <ApiKeyList />,
       buttons: <Button label={t("onboarding.finish")} onPress={completion.runAction} />,
     },

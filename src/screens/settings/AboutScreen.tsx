@@ -15,24 +15,22 @@ export function AboutScreen(): ReactNode {
   const [areLicencesOpen, setAreLicencesOpen] = useState(false);
   return (
     <ScreenLayout title={t("settings.about.title")} help={t("settings.about.help")}>
+      <HeroCard
+        color={colors.violet}
+        illustration={<Image aria-hidden source={appIcon} style={APP_ICON_STYLE} />}
+        title="Verimeteo"
+        message={t("onboarding.tagline")}
+      >
+        <AppText variant="caption" className="text-center">
+          {t("settings.about.version", { version: appVersion })}
+        </AppText>
+      </HeroCard>
       <TwoPaneLayout
         primary={
-          <>
-            <HeroCard
-              color={colors.violet}
-              illustration={<Image aria-hidden source={appIcon} style={APP_ICON_STYLE} />}
-              title="Verimeteo"
-              message={t("onboarding.tagline")}
-            >
-              <AppText variant="caption" className="text-center">
-                {t("settings.about.version", { version: appVersion })}
-              </AppText>
-            </HeroCard>
-            <Card title={t("settings.about.data")}>
-              <AppText variant="secondary">{t("settings.about.modified")}</AppText>
-              <CreditList credits={DATA_CREDITS} />
-            </Card>
-          </>
+          <Card title={t("settings.about.data")}>
+            <AppText variant="secondary">{t("settings.about.modified")}</AppText>
+            <CreditList credits={DATA_CREDITS} />
+          </Card>
         }
         secondary={
           <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { RecipientRow } from "@/components/settings";
-import { Card, RowList, type IconName } from "@/components/ui";
-import { useLocalization, useNow } from "@/contexts";
+import { Card, Grid, RowList, type IconName } from "@/components/ui";
+import { useLayout, useLocalization, useNow } from "@/contexts";
 import { useRecord } from "@/hooks";
 import { convertToPhrase } from "@/i18n";
 import { providerStatusTable } from "@/services/http";
@@ -28,15 +28,13 @@ interface OperatorCardProps {
   providers: ProviderRowProps[];
 }
 
-/** The providers that one organisation runs. */
+/** The providers that one organisation runs. On a tablet, several of them need the full width. */
 export function OperatorCard({ operator, providers }: OperatorCardProps): ReactNode {
+  const { isTablet } = useLayout();
+  const rows = providers.map((provider) => <ProviderRow key={provider.providerId} {...provider} />);
   return (
     <Card title={operator} isStretched>
-      <RowList>
-        {providers.map((provider) => (
-          <ProviderRow key={provider.providerId} {...provider} />
-        ))}
-      </RowList>
+      <RowList>{isTablet && rows.length > 1 ? <Grid columnCount={2}>{rows}</Grid> : rows}</RowList>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { groups } from "d3-array";
 import type { ReactNode } from "react";
 import { HeroCard, RecipientRow } from "@/components/settings";
-import { AppText, Card, Grid, Icon, ListRow, RowList, ScreenLayout, TwoPaneLayout } from "@/components/ui";
+import { AppText, Card, Grid, Icon, ListRow, RowList, ScreenLayout } from "@/components/ui";
 import { BRIEF_VISIT_RETENTION_DAYS, PROVIDERS, REGULAR_VISIT_DAY_COUNT } from "@/config";
 import { useLayout, useLocalization, useServices } from "@/contexts";
 import { colors } from "@/theme";
@@ -38,59 +38,62 @@ export function PrivacyScreen(): ReactNode {
   const operators = groups(
     providers,
     ({ providerId }) => PROVIDERS[providerId].operator ?? t("privacy.tileSources"),
-  );
-  const [firstOperatorCard, ...otherOperatorCards] = operators.map(([operator, operatorProviders]) => (
-    <OperatorCard key={operator} operator={operator} providers={operatorProviders} />
-  ));
+  ).map(([operator, operatorProviders]) => ({ operator, providers: operatorProviders }));
 
   return (
     <ScreenLayout title={t("privacy.title")} help={t("privacy.help")}>
-      <TwoPaneLayout
-        primary={
-          <>
-            <HeroCard
-              color={colors.green}
-              illustration={<Icon name="shield-check-outline" size={52} color={colors.green} />}
-              title={t("privacy.headline")}
-              message={t("privacy.message")}
-            />
-            <Card title={t("privacy.kept.title")}>
-              <RowList>
-                {KEPT_DATA.map(({ name, ...iconProps }) => (
-                  <ListRow
-                    key={name}
-                    {...iconProps}
-                    title={t(`privacy.kept.${name}.title`)}
-                    subtitle={t(`privacy.kept.${name}.subtitle`, RETENTION_VALUES)}
-                  />
-                ))}
-              </RowList>
-            </Card>
-            <Card title={t("privacy.sent.title")}>
-              <AppText
-                variant="secondary"
-                phrase={buildPhrase((formatter) =>
-                  t("privacy.sent.message", {
-                    distance: formatter.formatDistance(ROUNDING_DISTANCE_KM, { decimalCount: 0 }),
-                  }),
-                )}
-              />
-              <RowList>
-                {SYSTEM_RECIPIENTS.map(({ name, ...iconProps }) => (
-                  <RecipientRow
-                    key={name}
-                    {...iconProps}
-                    purpose={t(`privacy.system.${name}.purpose`)}
-                    sentData={t(`privacy.system.${name}.sentData`)}
-                  />
-                ))}
-              </RowList>
-            </Card>
-          </>
-        }
-        secondary={firstOperatorCard}
+      <HeroCard
+        color={colors.green}
+        illustration={<Icon name="shield-check-outline" size={52} color={colors.green} />}
+        title={t("privacy.headline")}
+        message={t("privacy.message")}
       />
-      <Grid columnCount={isTablet ? 2 : 1}>{otherOperatorCards}</Grid>
+      <Grid columnCount={isTablet ? 2 : 1}>
+        <Card title={t("privacy.kept.title")} isStretched>
+          <RowList>
+            {KEPT_DATA.map(({ name, ...iconProps }) => (
+              <ListRow
+                key={name}
+                {...iconProps}
+                title={t(`privacy.kept.${name}.title`)}
+                subtitle={t(`privacy.kept.${name}.subtitle`, RETENTION_VALUES)}
+              />
+            ))}
+          </RowList>
+        </Card>
+        <Card title={t("privacy.sent.title")} isStretched>
+          <AppText
+            variant="secondary"
+            phrase={buildPhrase((formatter) =>
+              t("privacy.sent.message", {
+                distance: formatter.formatDistance(ROUNDING_DISTANCE_KM, { decimalCount: 0 }),
+              }),
+            )}
+          />
+          <RowList>
+            {SYSTEM_RECIPIENTS.map(({ name, ...iconProps }) => (
+              <RecipientRow
+                key={name}
+                {...iconProps}
+                purpose={t(`privacy.system.${name}.purpose`)}
+                sentData={t(`privacy.system.${name}.sentData`)}
+              />
+            ))}
+          </RowList>
+        </Card>
+      </Grid>
+      {operators
+        .filter((card) => card.providers.length > 1)
+        .map((card) => (
+          <OperatorCard key={card.operator} {...card} />
+        ))}
+      <Grid columnCount={isTablet ? 2 : 1}>
+        {operators
+          .filter((card) => card.providers.length === 1)
+          .map((card) => (
+            <OperatorCard key={card.operator} {...card} />
+          ))}
+      </Grid>
     </ScreenLayout>
   );
 }

@@ -61,7 +61,7 @@ function PlaceUsageRow({ usage, maxByteCount }: SiteRowProps): ReactNode {
   const name = display.formatList([...new Set(usage.places.map((place) => place.name))]);
   const button = (
     <ClearDownloadsAction
-      title={name}
+      title={t("settings.storage.clear.placeQuestion", { name })}
       siteId={usage.siteId}
       renderButton={(onPress, isRunning) => (
         <IconButton

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { UsageSummary } from "@/components/settings";
 import { AppText, Banner, Button, Card, ScreenLayout, SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { useLocalization, useServices } from "@/contexts";
+import { useLayout, useLocalization, useServices } from "@/contexts";
 import { useStorageUsage } from "@/hooks/settings";
 import type { RootScreenProps } from "@/types";
 import { LoadFailureCard } from "../shared";
@@ -11,6 +11,7 @@ import { SiteUsageCards } from "./SiteUsageCards";
 
 export function StorageScreen({ navigation }: RootScreenProps<"Storage">): ReactNode {
   const { t } = useLocalization();
+  const { isTablet } = useLayout();
   const { userData } = useServices();
   const { usage, error, retryMeasurement } = useStorageUsage();
 
@@ -53,7 +54,7 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
     <SkeletonCard height={296} />
   );
 
-  const eraseCard = (
+  const eraseCard = (usage || error) && (
     <Card title={t("settings.storage.erase.title")}>
       <AppText variant="secondary">{t("settings.storage.erase.description")}</AppText>
       <ConfirmedAction
@@ -79,11 +80,16 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
   return (
     <ScreenLayout title={t("settings.storage.title")} help={t("settings.storage.help")}>
       <TwoPaneLayout
-        primary={summary || placeholder}
+        primary={
+          <>
+            {summary || placeholder}
+            {isTablet && eraseCard}
+          </>
+        }
         secondary={
           <>
             {usage && !error && <SiteUsageCards sites={usage.sites} />}
-            {(usage || error) && eraseCard}
+            {!isTablet && eraseCard}
           </>
         }
       />

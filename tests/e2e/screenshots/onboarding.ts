@@ -15,8 +15,17 @@ async function openPage(page: Page, t: Translate, pageIndex: number): Promise<vo
     await page.getByRole("button", { name: t(key) }).click();
 }
 
-export const scenarios: Scenario[] = PAGE_NAMES.map((name, pageIndex) => ({
-  name: `onboarding-${name}`,
-  arrangeData: () => Promise.resolve(),
-  performSteps: (page, t) => openPage(page, t, pageIndex),
-}));
+const firstLaunch = { arrangeData: () => Promise.resolve() };
+
+export const scenarios: Scenario[] = [
+  ...PAGE_NAMES.map((name, pageIndex): Scenario => ({
+    ...firstLaunch,
+    name: `onboarding-${name}`,
+    performSteps: (page, t) => openPage(page, t, pageIndex),
+  })),
+  {
+    ...firstLaunch,
+    name: "onboarding-help",
+    performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
+  },
+];

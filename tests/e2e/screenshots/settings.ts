@@ -1,5 +1,5 @@
 import type { Page } from "playwright-core";
-import type { Translate, TranslationKey } from "@/i18n";
+import type { Translate, TranslationKey, TranslationValues } from "@/i18n";
 import { HOUR_MS } from "@/utils";
 import { getCity } from "../../../dev/mock-server/cities";
 import { addPlace, type TestEnvironment } from "../../support/environment";
@@ -37,8 +37,11 @@ function completeOnboarding({ services }: TestEnvironment): Promise<void> {
   return services.settings.updateSettings({ isOnboardingComplete: true });
 }
 
-function pressButton(key: TranslationKey): (page: Page, t: Translate) => Promise<void> {
-  return (page, t) => page.getByRole("button", { name: t(key) }).click();
+function pressButton(
+  key: TranslationKey,
+  values?: TranslationValues,
+): (page: Page, t: Translate) => Promise<void> {
+  return (page, t) => page.getByRole("button", { name: t(key, values) }).click();
 }
 
 function chooseFile(filePath: string): Scenario["performSteps"] {
@@ -67,7 +70,15 @@ export const scenarios: Scenario[] = [
     name: "settings-text-size",
     performSteps: pressButton("settings.textSize.title"),
   },
+  { ...settings, name: "settings-help", performSteps: pressButton("common.help") },
   { ...storage, name: "settings-storage", arrangeData: arrangeStorage },
+  {
+    ...storage,
+    name: "settings-storage-clear",
+    arrangeData: arrangeSettings,
+    performSteps: pressButton("settings.storage.clear.place", { name: "Sevilla" }),
+  },
+  { ...storage, name: "settings-storage-help", performSteps: pressButton("common.help") },
   {
     ...storage,
     name: "settings-storage-empty-damaged",
@@ -92,8 +103,16 @@ export const scenarios: Scenario[] = [
     name: "settings-backup-wrong-file",
     performSteps: chooseFile("app.json"),
   },
+  { ...backup, name: "settings-backup-help", performSteps: pressButton("common.help") },
   { name: "settings-privacy", route: { name: "Privacy" } },
+  {
+    ...base,
+    name: "settings-privacy-help",
+    route: { name: "Privacy" },
+    performSteps: pressButton("common.help"),
+  },
   { ...about, name: "settings-about" },
+  { ...about, name: "settings-about-help", performSteps: pressButton("common.help") },
   {
     ...about,
     name: "settings-about-licences",

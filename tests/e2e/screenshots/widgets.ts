@@ -15,6 +15,11 @@ function addWidget(page: Page, t: Translate): Promise<void> {
     .click();
 }
 
+async function openPlacePicker(page: Page, t: Translate): Promise<void> {
+  await addWidget(page, t);
+  await page.getByRole("button", { name: t("widgets.instanceName", { number: 1 }) }).click();
+}
+
 const base = {
   route: { name: "WidgetSettings" },
   arrangeData: arrangePlaces,
@@ -23,13 +28,17 @@ const base = {
 
 export const scenarios: Scenario[] = [
   { ...base, name: "widgets", performSteps: addWidget },
+  { ...base, name: "widgets-choose-place", performSteps: openPlacePicker },
   {
     ...base,
-    name: "widgets-choose-place",
-    async performSteps(page, t) {
-      await addWidget(page, t);
-      await page.getByRole("button", { name: t("widgets.instanceName", { number: 1 }) }).click();
-    },
+    name: "widgets-choose-place-empty",
+    arrangeData: ({ services }) => services.settings.updateSettings({ isOnboardingComplete: true }),
+    performSteps: openPlacePicker,
+  },
+  {
+    ...base,
+    name: "widgets-help",
+    performSteps: (page, t) => page.getByRole("button", { name: t("common.help") }).click(),
   },
   {
     ...base,

@@ -13,7 +13,7 @@ import { IntervalBar, IntervalBarLegend } from "./IntervalBar";
 import { VARIABLE_STYLES } from "./presentation";
 
 /** Widths at text size 1. */
-const DATE_COLUMN_WIDTH = 68;
+const DATE_COLUMN_WIDTH = 76;
 const PAIR_COLUMN_WIDTH = 102;
 
 interface CalibratedWeekProps {

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
-import type { LeadRating } from "@/domain/reliability";
+import { rateLead, type LeadRating } from "@/domain/reliability";
 import { capitalizeText } from "@/i18n";
 import { colors } from "@/theme";
 import type { IsoDate } from "@/types";
+import type { LeadScore, ReliabilityVerdict } from "@/types/reliability";
 import { addDays } from "@/utils";
 import { AppText, Grid } from "../ui";
 import { Legend } from "./Legend";
@@ -19,21 +20,23 @@ const RATING_COLORS: Record<LeadRating, string> = {
 const COMPACT_COLUMN_COUNT = 4;
 
 interface WeekRatingsProps {
-  /** One per lead, starting with tomorrow's. */
-  ratings: LeadRating[];
+  /** Leads 1 to 7, in order. */
+  leads: LeadScore[];
+  verdict: ReliabilityVerdict;
   today: IsoDate;
 }
 
 /** Draws the verdict on the coming week: which days of today's forecast can be relied on. */
-export function WeekRatings({ ratings, today }: WeekRatingsProps): ReactNode {
+export function WeekRatings({ leads, verdict, today }: WeekRatingsProps): ReactNode {
   const { t, display } = useLocalization();
   const { isCompact } = useLayout();
   const formatRuleValues = useRuleValues();
+  const ratings = leads.map((lead) => rateLead(lead, verdict));
   return (
-    <View aria-hidden className="gap-2.5 pt-1">
+    <View aria-hidden className="gap-2.5">
       <Grid columnCount={isCompact ? COMPACT_COLUMN_COUNT : ratings.length} gap={3}>
         {ratings.map((rating, index) => (
-          <View key={index} className="gap-1">
+          <View key={index} className="gap-1 pt-1">
             <AppText
               variant="caption"
               color={rating === "good" ? colors.primary : undefined}

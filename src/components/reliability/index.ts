@@ -6,7 +6,7 @@ export * from "./ComparisonCard";
 export * from "./describeVerdict";
 export * from "./LatestHighRow";
 export * from "./LeadTableCard";
-export * from "./MethodCard";
+export * from "./MethodSteps";
 export { formatErrorSize, VARIABLE_STYLES } from "./presentation";
 export * from "./RainCard";
 export * from "./SampleNote";

@@ -65,8 +65,12 @@ export function StationSummary({ observation, site }: StationSummaryProps): Reac
         />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="secondary" color={isFresh ? colors.secondary : colors.amber}>
-          {`${describeDistance(display)} · ${display.formatAge(now - time)}`}
+        <AppText variant="secondary">
+          {describeDistance(display)}
+          {isCompact ? "\n" : " · "}
+          <AppText variant="secondary" color={isFresh ? colors.secondary : colors.amber}>
+            {display.formatAge(now - time)}
+          </AppText>
         </AppText>
         {otherValues.length > 0 && <AppText variant="caption">{otherValues.join(" · ")}</AppText>}
       </View>

@@ -4,10 +4,12 @@ import {
   CalibratedTomorrow,
   CollectingProgress,
   LatestHighRow,
+  MethodSteps,
   VerdictSummary,
+  WeekRatings,
 } from "@/components/reliability";
 import { Card, Divider, SkeletonCard } from "@/components/ui";
-import { useLocalization, useNow } from "@/contexts";
+import { useLayout, useLocalization, useNow } from "@/contexts";
 import { findDay } from "@/domain/forecast";
 import { getTrustLevel } from "@/domain/reliability";
 import { useForecast } from "@/hooks";
@@ -23,6 +25,7 @@ interface ReliabilityCardProps {
 export function ReliabilityCard({ place }: ReliabilityCardProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalization();
+  const { isTablet } = useLayout();
   const today = getLocalDate(useNow(), place.site.timezone);
   const summary = useReliabilitySummary(place.siteId);
   const forecast = useForecast(place.siteId);
@@ -31,6 +34,14 @@ export function ReliabilityCard({ place }: ReliabilityCardProps): ReactNode {
 
   const { verdict, latestHigh, calibration, leads = [], station = null } = summary ?? {};
   const tomorrow = calibration?.days.find((day) => day.date === addDays(today, 1));
+  const calibratedTomorrow = station && calibration && tomorrow && (
+    <CalibratedTomorrow
+      calibration={calibration}
+      day={tomorrow}
+      providerDay={forecast ? findDay(forecast, tomorrow.date) : null}
+      stationName={station.name}
+    />
+  );
   return (
     <Card isStretched title={t("reliability.card.title")} onOpen={() => navigation.navigate("Reliability")}>
       {verdict ? (
@@ -42,20 +53,15 @@ export function ReliabilityCard({ place }: ReliabilityCardProps): ReactNode {
       ) : (
         <CollectingProgress variant="inline" leads={leads} statusMessage={backfill.message} />
       )}
+      {verdict && !calibratedTomorrow && <WeekRatings leads={leads} verdict={verdict} today={today} />}
+      {!verdict && isTablet && <MethodSteps />}
       {latestHigh && (
         <>
           <Divider />
           <LatestHighRow latestHigh={latestHigh} station={station} today={today} />
         </>
       )}
-      {station && calibration && tomorrow && (
-        <CalibratedTomorrow
-          calibration={calibration}
-          day={tomorrow}
-          providerDay={forecast ? findDay(forecast, tomorrow.date) : null}
-          stationName={station.name}
-        />
-      )}
+      {calibratedTomorrow}
     </Card>
   );
 }

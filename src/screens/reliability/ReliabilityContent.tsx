@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StatusRow } from "@/components/alerts";
-import { CollectingProgress, MethodCard } from "@/components/reliability";
-import { ChipGroup, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { CollectingProgress, MethodSteps } from "@/components/reliability";
+import { Card, ChipGroup, SkeletonCard, TwoPaneLayout } from "@/components/ui";
 import { useLocalization, useNow } from "@/contexts";
 import { getRecentPeriod, RECENT_DAY_COUNT } from "@/domain/reliability";
 import { useIsOnline } from "@/hooks";
@@ -56,7 +56,11 @@ export function ReliabilityContent({ site }: ReliabilityContentProps): ReactNode
               onRetry={hasFailed ? retryBackfill : undefined}
             />
           }
-          secondary={<MethodCard />}
+          secondary={
+            <Card>
+              <MethodSteps hasSubtitles />
+            </Card>
+          }
         />
       );
     }

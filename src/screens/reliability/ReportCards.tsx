@@ -12,7 +12,6 @@ import {
 } from "@/components/reliability";
 import { Card, CreditLink, TwoPaneLayout } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
-import { rateLead } from "@/domain/reliability";
 import { useForecast } from "@/hooks";
 import { useReliabilitySummary } from "@/hooks/reliability";
 import type { ReliabilityReport } from "@/services/reliability";
@@ -59,7 +58,7 @@ export function ReportCards({
           <>
             <Card>
               <VerdictSummary title={describeVerdict(verdict, t)} verdict={verdict} isEstimated={!station} />
-              <WeekRatings ratings={scores.map((score) => rateLead(score, verdict))} today={today} />
+              <WeekRatings leads={scores} verdict={verdict} today={today} />
             </Card>
             <LeadTableCard leads={scores} />
             {isTablet && calibrationCard}

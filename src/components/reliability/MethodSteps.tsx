@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useLocalization } from "@/contexts";
 import { colors } from "@/theme";
-import { Card, ListRow, RowList } from "../ui";
+import { ListRow, RowList } from "../ui";
 
 const STEPS = [
   { name: "save", icon: "calendar-check-outline", iconColor: colors.green },
@@ -9,21 +9,23 @@ const STEPS = [
   { name: "correct", icon: "target", iconColor: colors.coral },
 ] as const;
 
+interface MethodStepsProps {
+  hasSubtitles?: boolean;
+}
+
 /** Says what the app is doing while it has no score to show. */
-export function MethodCard(): ReactNode {
+export function MethodSteps({ hasSubtitles }: MethodStepsProps): ReactNode {
   const { t } = useLocalization();
   return (
-    <Card>
-      <RowList>
-        {STEPS.map(({ name, ...iconProps }) => (
-          <ListRow
-            key={name}
-            {...iconProps}
-            title={t(`reliability.method.${name}.title`)}
-            subtitle={t(`reliability.method.${name}.message`)}
-          />
-        ))}
-      </RowList>
-    </Card>
+    <RowList>
+      {STEPS.map(({ name, ...iconProps }) => (
+        <ListRow
+          key={name}
+          {...iconProps}
+          title={t(`reliability.method.${name}.title`)}
+          subtitle={hasSubtitles ? t(`reliability.method.${name}.message`) : undefined}
+        />
+      ))}
+    </RowList>
   );
 }

@@ -78,5 +78,6 @@ module.exports = {
   // The default would leave a 2-core machine with one worker.
   maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 180_000,
-  workerIdleMemoryLimit: "900MB",
+  // Jest warns about a worker that takes over 500 ms to exit, and freeing a 1 GB heap can take that long.
+  workerIdleMemoryLimit: "450MB",
 };

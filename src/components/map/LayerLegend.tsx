@@ -4,11 +4,15 @@ import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import type { MapLayer } from "@/domain/map";
 import { colors, mapColors } from "@/theme";
+import { clampValue } from "@/utils";
 import { AppText, SpokenGroup, useScaledFont } from "../ui";
 import { buildLegend } from "./buildLegend";
 import { LAYER_SCALES } from "./layerScales";
 
 const BAR_STYLE = { height: 8, borderRadius: 4, backgroundColor: mapColors.land };
+
+/** At text size 1. It keeps labels of four digits apart. */
+const WINDOW_WIDTH_PER_TICK = 72;
 
 interface LayerLegendProps {
   layer: MapLayer;
@@ -20,7 +24,9 @@ export function LayerLegend({ layer }: LayerLegendProps): ReactNode {
   const { t, display, spoken } = localization;
   const { lineHeight } = useScaledFont("caption");
   const { kind, values } = LAYER_SCALES[layer];
-  const { gradientColors, ticks } = buildLegend(layer, useLayout().isCompact ? 3 : 6, localization);
+  const { windowWidth, textScale } = useLayout();
+  const maxTickCount = clampValue(Math.floor(windowWidth / textScale / WINDOW_WIDTH_PER_TICK), 3, 6);
+  const { gradientColors, ticks } = buildLegend(layer, maxTickCount, localization);
   const bar = (
     <View className="justify-center" style={{ height: lineHeight }}>
       <LinearGradient colors={gradientColors} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={BAR_STYLE} />

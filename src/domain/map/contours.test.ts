@@ -81,6 +81,21 @@ test("each sample of any field lies in the band of its value and in no other", (
   );
 });
 
+test("a peak that equals a threshold has a contour without a straight side", () => {
+  const field = buildField((column, row) => -((column - 4.5) ** 2 + (row - 4.5) ** 2));
+
+  const [{ points }] = traceIsolines(field, [field.max - 0.001]);
+
+  const radii = points.map(getGridPosition).map(([column, row]) => Math.hypot(column - 4.5, row - 4.5));
+  for (const radius of radii) expect(radius).toBeCloseTo(Math.SQRT1_2, 1);
+});
+
+test("interpolation invents no band above the highest value", () => {
+  const field = buildField((column) => (column >= 4 ? 4.9 : 0));
+
+  expect(traceBands(field, [1, 5]).map(({ value }) => value)).toEqual([1]);
+});
+
 test("interpolation invents no rain away from a single wet point", () => {
   const field = buildField((column, row) => (column === 4 && row === 4 ? 50 : 0));
 

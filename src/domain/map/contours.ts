@@ -40,7 +40,7 @@ interface Contours {
   levels: { value: number; polygons: Ring[][] }[];
 }
 
-/** `thresholds` is ascending. Each one costs a pass over the field, so those of empty bands are skipped. */
+/** `thresholds` is ascending. Those whose band lies outside the range of the grid's values are skipped. */
 export function traceContours(field: Field, thresholds: number[]): Contours {
   const usedThresholds = thresholds.filter(
     (threshold, index) => threshold <= field.max && field.min < (thresholds[index + 1] ?? Infinity),

@@ -9,17 +9,21 @@ export interface Field {
   height: number;
   /** Row by row, from the north-west. */
   samples: number[];
+  /** The range of the grid's values. */
   min: number;
   max: number;
 }
 
-/** Interpolates bicubically. The field passes through every value and stays within their range. */
+/**
+ * Interpolates bicubically. The field passes through every value and never falls below the lowest. It can
+ * exceed the highest, because a flattened peak would have an angular contour.
+ */
 export function interpolateField(gridWindow: GridWindow, values: number[], samplesPerCell: number): Field {
   const { columnCount, rowCount } = gridWindow;
   const min = Math.min(...values);
   const max = Math.max(...values);
   const interpolateLine = (line: number[]): number[] =>
-    interpolateCatmullRom(line, samplesPerCell).map((sample) => Math.min(max, Math.max(min, sample)));
+    interpolateCatmullRom(line, samplesPerCell).map((sample) => Math.max(min, sample));
 
   const rows = range(rowCount).map((row) =>
     interpolateLine(values.slice(row * columnCount, (row + 1) * columnCount)),

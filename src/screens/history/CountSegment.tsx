@@ -1,6 +1,5 @@
 import { sum } from "d3-array";
 import { useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
 import {
   buildCountTable,
   DownloadProgressCard,
@@ -20,10 +19,10 @@ import { TableSegment, type TableSegmentProps } from "./TableSegment";
 export function CountSegment(props: TableSegmentProps): ReactNode {
   const [measure, setMeasure] = useState<CountMeasure>("hotDays");
   const chips = (
-    <View className="gap-2">
+    <>
       {props.chips}
       <MeasurePicker selectedMeasure={measure} onSelect={setMeasure} />
-    </View>
+    </>
   );
   return measure === "dustHazeDays" ? (
     <DustHazeTable {...props} chips={chips} />

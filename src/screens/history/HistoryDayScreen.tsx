@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { ChartCard } from "@/components/charts";
 import {
   buildHistoryChart,
@@ -9,8 +9,8 @@ import {
   HistoryCredit,
   SavedForecastCard,
 } from "@/components/history";
-import { SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { useLocalization } from "@/contexts";
+import { Grid, SkeletonCard } from "@/components/ui";
+import { useLayout, useLocalization } from "@/contexts";
 import { limitRange } from "@/domain/climate";
 import { useClimateSummary, useHistoryDays, useHistoryDownload, useLastHistoryDate } from "@/hooks/climate";
 import { useTrackRecord } from "@/hooks/reliability";
@@ -65,47 +65,54 @@ function DayContent({ site, date: requestedDate, onChangeDate, onOpenDate }: Day
   const day = download.status === "ready" ? days?.find((other) => other.date === date) : undefined;
   const history = summary && days && day ? { ...summary, days, day } : null;
   const isMissing = day?.tMax === null;
+  const hasForecasts = Boolean(trackRecord?.snapshots.length);
+  const forecastCard = day && trackRecord && <SavedForecastCard day={day} trackRecord={trackRecord} />;
 
-  const primary = (
+  return (
     <>
-      <DayOverviewCard date={date} lastDate={lastDate} day={day} onSelectDate={onChangeDate} />
+      <CardRow>
+        <DayOverviewCard date={date} lastDate={lastDate} day={day} onSelectDate={onChangeDate} />
+        {history && !isMissing && <DayNormalCard day={history.day} normals={history.normals} />}
+      </CardRow>
       <HistoryDownloadCard site={site} download={download} />
-      {history && (
+      {isMissing && <MissingDaysCard download={download} />}
+      {!history && !download.error && <SkeletonCard height={280} />}
+      {history && !isMissing && (
         <>
-          {isMissing ? (
-            <MissingDaysCard download={download} />
-          ) : (
-            <DayNormalCard day={history.day} normals={history.normals} />
-          )}
-          <ChartCard
-            title={localization.t("history.day.surroundingDays")}
-            chart={buildHistoryChart({ ...history, selectedDate: date }, localization)}
-          />
+          <CardRow>
+            <ChartCard
+              isStretched={hasForecasts}
+              title={localization.t("history.day.surroundingDays")}
+              chart={buildHistoryChart({ ...history, selectedDate: date }, localization)}
+            />
+            {hasForecasts && forecastCard}
+          </CardRow>
+          <CardRow>
+            <HistoryBoundary
+              site={site}
+              requirement={{ ...years, dataset: "extended" }}
+              skeleton={<SkeletonCard height={212} />}
+            >
+              {() => <DayDetailsCard day={history.day} />}
+            </HistoryBoundary>
+            {history.records && (
+              <DateRecordsCard isStretched date={date} records={history.records} onSelectDate={onOpenDate} />
+            )}
+          </CardRow>
+          {!hasForecasts && forecastCard}
+          <HistoryCredit />
         </>
       )}
     </>
   );
-  const secondary = history ? (
-    <>
-      {!isMissing && (
-        <HistoryBoundary
-          site={site}
-          requirement={{ ...years, dataset: "extended" }}
-          skeleton={<SkeletonCard height={212} />}
-        >
-          {() => <DayDetailsCard day={history.day} />}
-        </HistoryBoundary>
-      )}
-      {history.records && <DateRecordsCard date={date} records={history.records} onSelectDate={onOpenDate} />}
-      {trackRecord && <SavedForecastCard day={history.day} trackRecord={trackRecord} />}
-    </>
-  ) : (
-    !download.error && <SkeletonCard height={280} />
-  );
-  return (
-    <>
-      <TwoPaneLayout primary={primary} secondary={secondary} />
-      {history && <HistoryCredit />}
-    </>
-  );
+}
+
+interface CardRowProps {
+  children: ReactNode;
+}
+
+/** Cards side by side on a tablet, and one after the other on a phone. */
+function CardRow({ children }: CardRowProps): ReactNode {
+  const { isTablet } = useLayout();
+  return <Grid columnCount={isTablet ? Children.toArray(children).length : 1}>{children}</Grid>;
 }

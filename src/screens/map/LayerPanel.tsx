@@ -32,11 +32,12 @@ export function LayerPanel({ layer, state, timezone }: LayerPanelProps): ReactNo
       </GlassPanel>
     );
   }
+  const hasTimeline = state.frameTimes.length > 1;
   return (
     <GlassPanel className="gap-1.5 bg-scrim px-4 pt-3">
       <LayerHeading layer={layer} state={state} timezone={timezone} />
       <LayerLegend layer={layer} />
-      {state.frameTimes.length > 1 && (
+      {hasTimeline && (
         <Timeline
           frameTimes={state.frameTimes}
           frameIndex={state.frameIndex}
@@ -46,7 +47,7 @@ export function LayerPanel({ layer, state, timezone }: LayerPanelProps): ReactNo
           onSelectTime={state.selectTime}
         />
       )}
-      <View className="-mb-1 -mt-3">
+      <View className={`-mb-1 ${hasTimeline ? "-mt-3" : "-mt-1.5"}`}>
         <LayerCredit layer={layer} />
       </View>
     </GlassPanel>

@@ -33,6 +33,11 @@ async function arrangePausedArchive(environment: TestEnvironment): Promise<void>
   });
 }
 
+async function arrangeAirQualityYears(environment: TestEnvironment): Promise<void> {
+  const { site } = await addRefreshedPlace(environment);
+  await environment.services.airQuality.downloadModelYears(site, {});
+}
+
 async function arrangeNewDecade(environment: TestEnvironment): Promise<void> {
   environment.clock.setTime("2030-12-31T12:00:00Z");
   await arrangeSevilla(environment);
@@ -95,6 +100,8 @@ export const scenarios: Scenario[] = [
   {
     name: "history-counts-dust",
     route,
+    arrangeData: arrangeAirQualityYears,
+    devState: { faults: { archive: "hang" } },
     performSteps: (page, t) => openMeasure(page, t, "dustHazeDays"),
   },
   { name: "history-day", route: recentDayRoute },

@@ -1,38 +1,47 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { FIRST_HISTORY_YEAR, getRecordsOfDate, type DateRecords } from "@/domain/climate";
 import { describeRecords } from "@/i18n/describeRecords";
 import { colors } from "@/theme";
 import type { IsoDate } from "@/types";
 import { getYear } from "@/utils";
-import { AppText, Card, Grid, Touchable } from "../../ui";
+import { AppText, Card, Touchable } from "../../ui";
 
 interface DateRecordsCardProps {
   date: IsoDate;
   records: DateRecords;
+  /** Fills the height of a `Grid` row. */
+  isStretched?: boolean;
   onSelectDate(date: IsoDate): void;
 }
 
 /** The records for the month and day of `date`. Each opens its own day. */
-export function DateRecordsCard({ date, records, onSelectDate }: DateRecordsCardProps): ReactNode {
+export function DateRecordsCard({
+  date,
+  records,
+  isStretched,
+  onSelectDate,
+}: DateRecordsCardProps): ReactNode {
   const localization = useLocalization();
   const { t, display } = localization;
   const { isCompact } = useLayout();
   const recordSet = getRecordsOfDate(records, date);
   return (
     <Card
+      isStretched={isStretched}
       title={t("history.records.title", {
         date: display.formatDate(date, "dayMonth"),
         year: FIRST_HISTORY_YEAR,
       })}
     >
-      <Grid columnCount={isCompact ? 1 : 3} gap={6}>
+      <View className={`grow gap-1.5 ${isCompact ? "" : "flex-row"}`}>
         {describeRecords(recordSet, localization).map((record) => (
           <Touchable
             key={record.kind}
             accessibilityLabel={record.spokenLabel}
             onPress={() => onSelectDate(record.date)}
-            className="grow items-center rounded-xl bg-raised py-2.5"
+            className={`items-center justify-center rounded-xl bg-raised py-2.5 ${isCompact ? "" : "flex-1"}`}
           >
             <AppText variant="caption" color={colors.secondary} className="text-center">
               {record.label}
@@ -45,7 +54,7 @@ export function DateRecordsCard({ date, records, onSelectDate }: DateRecordsCard
             </AppText>
           </Touchable>
         ))}
-      </Grid>
+      </View>
     </Card>
   );
 }

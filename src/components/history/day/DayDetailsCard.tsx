@@ -28,7 +28,7 @@ export function DayDetailsCard({ day }: DayDetailsCardProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
   const isStacked = useIsRowStacked();
   return (
-    <Card title={t("history.details.title")}>
+    <Card isStretched title={t("history.details.title")}>
       <Grid columnCount={isStacked ? 1 : 2}>
         {(Object.keys(DETAIL_STYLES) as DetailVariable[]).map((variable) => {
           const { icon, color, kind } = DETAIL_STYLES[variable];

@@ -15,7 +15,10 @@ export function DayNormalCard({ day, normals }: DayNormalCardProps): ReactNode {
   const { t } = localization;
   const anomalyC = getDayAnomaly(normals, day);
   return (
-    <Card title={anomalyC === null ? t("common.noData") : describeAnomaly(anomalyC, localization)}>
+    <Card
+      isStretched
+      title={anomalyC === null ? t("common.noData") : describeAnomaly(anomalyC, localization)}
+    >
       <ComparisonRows
         isDetailed
         rows={[

@@ -25,7 +25,7 @@ export function DayOverviewCard({ date, lastDate, day, onSelectDate }: DayOvervi
   const { isCompact } = useLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <Card>
+    <Card isStretched>
       <PeriodStepper
         title={display.formatDate(date, isCompact ? "dateShort" : "date")}
         pickerLabel={t("history.picker.day")}

@@ -45,7 +45,7 @@ export function SavedForecastCard({ day, trackRecord }: SavedForecastCardProps):
     snapshots.some(({ isBackfilled }) => isBackfilled) && t("history.forecast.backfillNote"),
   ].filter(Boolean);
   return (
-    <Card title={t("history.forecast.title")}>
+    <Card isStretched title={t("history.forecast.title")}>
       <AppText variant="secondary">{t("history.forecast.intro")}</AppText>
       <ComparisonRows rows={rows} />
       {notes.length > 0 && <AppText variant="caption">{notes.join(" ")}</AppText>}

@@ -7,6 +7,7 @@ export interface TileAppearance {
   /** Shown below the label. */
   value?: Phrase;
   color?: string;
+  textColor?: string;
   isSelected?: boolean;
   isDisabled?: boolean;
 }
@@ -20,12 +21,13 @@ export function PickerTile({
   label,
   value,
   color = colors.raised,
+  textColor: unselectedTextColor = colors.primary,
   isSelected,
   isDisabled,
   onPress,
 }: PickerTileProps): ReactNode {
   const { text, spoken } = convertToPhrase(label);
-  const textColor = isSelected ? colors.canvas : colors.primary;
+  const textColor = isSelected ? colors.canvas : unselectedTextColor;
   return (
     <Touchable
       accessibilityLabel={value ? `${spoken}, ${value.spoken}` : spoken}

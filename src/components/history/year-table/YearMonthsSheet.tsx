@@ -31,7 +31,7 @@ export function YearMonthsSheet({
     const value = row.months[getMonthIndex(yearMonth)];
     return value === null
       ? { value: buildPhrase((formatter) => formatter.formatNumber(null)) }
-      : { value: model.describeMonth(value), color: model.getColor(value) };
+      : { value: model.describeValue(value), ...model.getCellColors(value) };
   }
 
   return (

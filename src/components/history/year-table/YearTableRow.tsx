@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useLocalization } from "@/contexts";
 import type { MetricYear } from "@/domain/climate";
 import { colors } from "@/theme";
+import type { Measurement } from "@/types";
 import { AppText, Touchable } from "../../ui";
 import type { TableLayout } from "./computeTableLayout";
 import { TableLine } from "./TableLine";
@@ -26,6 +27,28 @@ export const YearTableRow = memo(function YearTableRow({
   const { t, display } = useLocalization();
   const { year, months, value } = row;
   const textColor = isHighlighted ? colors.amber : colors.primary;
+  const formatTotal = (total: number): string =>
+    layout.isStacked ? model.describeValue(total).text : model.formatCell(total);
+
+  function renderCell(monthValue: Measurement, monthIndex: number): ReactNode {
+    if (monthValue === null)
+      return <View key={monthIndex} className="flex-1 rounded-[5px] border border-raised" />;
+    const cellColors = model.getCellColors(monthValue);
+    return (
+      <View
+        key={monthIndex}
+        className="flex-1 items-center justify-center rounded-[5px]"
+        style={{ backgroundColor: cellColors.color }}
+      >
+        {layout.hasCellText && (
+          <AppText variant="caption" color={cellColors.textColor}>
+            {model.formatCell(monthValue)}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+
   return (
     <View className="border-x border-line bg-card" style={{ height: layout.rowHeight }}>
       <Touchable
@@ -42,27 +65,11 @@ export const YearTableRow = memo(function YearTableRow({
           }
           total={
             <AppText variant="label" weight="medium" color={value === null ? colors.caption : textColor}>
-              {value === null ? display.formatNumber(null) : model.formatCell(value)}
+              {value === null ? display.formatNumber(null) : formatTotal(value)}
             </AppText>
           }
         >
-          {months.map((monthValue, monthIndex) =>
-            monthValue === null ? (
-              <View key={monthIndex} className="flex-1 rounded-[5px] border border-raised" />
-            ) : (
-              <View
-                key={monthIndex}
-                className="flex-1 items-center justify-center rounded-[5px]"
-                style={{ backgroundColor: model.getColor(monthValue) }}
-              >
-                {layout.hasCellText && (
-                  <AppText variant="caption" color={monthValue === 0 ? colors.caption : colors.primary}>
-                    {model.formatCell(monthValue)}
-                  </AppText>
-                )}
-              </View>
-            ),
-          )}
+          {months.map(renderCell)}
         </TableLine>
       </Touchable>
     </View>

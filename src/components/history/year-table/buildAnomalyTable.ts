@@ -1,5 +1,6 @@
 import type { MetricYear } from "@/domain/climate";
 import type { Localization } from "@/i18n";
+import { colors } from "@/theme";
 import { getAnomalyColor } from "@/utils";
 import { describeAnomaly } from "../describeHistory";
 import type { YearTableModel } from "./yearTableModel";
@@ -20,8 +21,11 @@ export function buildAnomalyTable(anomalies: MetricYear[], localization: Localiz
     totalLength: 5,
     formatCell,
     describeYear: (anomalyC) => describeAnomaly(anomalyC, localization),
-    describeMonth: (anomalyC) => ({ ...describeAnomaly(anomalyC, localization), text: formatCell(anomalyC) }),
-    getColor: (anomalyC) => getAnomalyColor(anomalyC * MONTHLY_COLOR_GAIN),
+    describeValue: (anomalyC) => ({ ...describeAnomaly(anomalyC, localization), text: formatCell(anomalyC) }),
+    getCellColors: (anomalyC) => ({
+      color: getAnomalyColor(anomalyC * MONTHLY_COLOR_GAIN),
+      textColor: colors.primary,
+    }),
     hasAnomalyLegend: true,
   };
 }

@@ -1,14 +1,20 @@
-import { max } from "d3-array";
+import { extent } from "d3-array";
+import { scaleQuantize } from "d3-scale";
 import { computeAnnualNormal, FIRST_HISTORY_YEAR, type MetricYear } from "@/domain/climate";
 import type { Formatter, Localization, Phrase } from "@/i18n";
 import { colors } from "@/theme";
-import { applyOpacity, HOUR_MS } from "@/utils";
+import { applyOpacity, HOUR_MS, isPresent } from "@/utils";
 import { getMeasureStyle, type CountMeasure } from "./countMeasures";
 import type { YearTableModel } from "./yearTableModel";
 
-/** White text keeps a contrast of 4.5 on every measure's colour up to the upper opacity. */
-const MIN_CELL_OPACITY = 0.1;
-const MAX_CELL_OPACITY = 0.5;
+/** From the lowest values to the highest. Between opacities 0.5 and 0.8, no text colour has a contrast of 4.5 on every measure. */
+const CELL_STEPS = [
+  { opacity: 0.16, textColor: colors.primary },
+  { opacity: 0.32, textColor: colors.primary },
+  { opacity: 0.5, textColor: colors.primary },
+  { opacity: 0.8, textColor: colors.canvas },
+  { opacity: 1, textColor: colors.canvas },
+];
 
 interface CountTableInput {
   measure: CountMeasure;
@@ -24,7 +30,10 @@ export function buildCountTable(
 ): YearTableModel {
   const { color, unit, threshold } = getMeasureStyle(measure);
   const normal = computeAnnualNormal(years);
-  const maxMonthValue = max(years, ({ months }) => max(months, (value) => value)) ?? 0;
+  const [minMonthValue = 0, maxMonthValue = 0] = extent(
+    years.flatMap(({ months }) => months).filter(isPresent),
+  );
+  const getCellStep = scaleQuantize([minMonthValue, maxMonthValue], CELL_STEPS);
   const formatCell = (value: number): string => display.formatNumber(value);
 
   function formatValue(formatter: Formatter, value: number): string {
@@ -50,17 +59,15 @@ export function buildCountTable(
     ),
     years,
     cellLength: formatCell(maxMonthValue).length,
-    totalLength: 4,
+    totalLength: unit === "hours" ? 5 : 4,
     formatCell,
-    describeMonth: describeValue,
+    describeValue,
     describeYear: describeValue,
-    getColor: (value) =>
-      value === 0
-        ? colors.raised
-        : applyOpacity(
-            color,
-            MIN_CELL_OPACITY + ((MAX_CELL_OPACITY - MIN_CELL_OPACITY) * value) / maxMonthValue,
-          ),
+    getCellColors(value) {
+      if (value === 0) return { color: colors.raised, textColor: colors.caption };
+      const { opacity, textColor } = getCellStep(value);
+      return { color: applyOpacity(color, opacity), textColor };
+    },
     footnote:
       sourceStartYear > FIRST_HISTORY_YEAR && years[0].year === sourceStartYear
         ? t("history.countTable.noEarlierData", { year: sourceStartYear })

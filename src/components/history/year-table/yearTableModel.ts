@@ -14,9 +14,9 @@ export interface YearTableModel {
   /** Formats a value for a narrow cell. */
   formatCell(value: number): string;
   describeYear(value: number): Phrase;
-  /** Its text is short enough for a tile. */
-  describeMonth(value: number): Phrase;
-  getColor(monthValue: number): string;
+  /** A value with its unit, short enough for a tile. */
+  describeValue(value: number): Phrase;
+  getCellColors(monthValue: number): { color: string; textColor: string };
   hasAnomalyLegend?: boolean;
   /** Says why the table has no earlier years. */
   footnote?: string;

@@ -58,7 +58,11 @@ export function HourRow({ hour, now, timezone, scale, isWide }: HourRowProps): R
         >
           {display.formatTime(hour.time, timezone)}
         </AppText>
-        <SkyAndRainChance skyState={skyState} isDay={hour.isDay} precipProb={hour.precipProb} />
+        <SkyAndRainChance
+          skyState={skyState}
+          isDay={hour.isDay}
+          precipProb={isPast ? undefined : hour.precipProb}
+        />
       </View>
       {isWide && (
         <View className="ml-2" style={{ width: SKY_WIDTH * textScale }}>

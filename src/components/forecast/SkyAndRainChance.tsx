@@ -17,7 +17,8 @@ const MIN_SHOWN_PROBABILITY = 20;
 interface SkyAndRainChanceProps {
   skyState: SkyState | null;
   isDay: boolean;
-  precipProb: Measurement;
+  /** Omit it for a time that has passed. */
+  precipProb?: Measurement;
 }
 
 /** An icon above the chance of rain. Its size is the same with and without the chance. */
@@ -25,7 +26,7 @@ export function SkyAndRainChance({ skyState, isDay, precipProb }: SkyAndRainChan
   const { display } = useLocalization();
   const { textScale } = useLayout();
   const { lineHeight } = useScaledFont("caption");
-  const isChanceShown = precipProb === null || precipProb >= MIN_SHOWN_PROBABILITY;
+  const isChanceShown = precipProb === null || (precipProb ?? 0) >= MIN_SHOWN_PROBABILITY;
   return (
     <View
       className="items-center justify-center"

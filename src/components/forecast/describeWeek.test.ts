@@ -33,11 +33,11 @@ test.each([
 
 test("a wetter day after the first wet one is named", () => {
   expect(describeWeekDetails(buildWeek({ "2027-01-10": 1, "2027-01-11": 16 }), localization).text).toBe(
-    "Monday is the wettest, with 16\u00a0mm. Highs stay near 18° all week.",
+    "Another 16\u00a0mm on Monday. Highs stay near 18° all week.",
   );
 });
 
-test("the first wet day is not named again as the wettest", () => {
+test("the first wet day is not named again when it is the wettest", () => {
   expect(describeWeekDetails(buildWeek({ "2027-01-10": 16, "2027-01-11": 1 }), localization).text).toBe(
     "Highs stay near 18° all week.",
   );

@@ -1,5 +1,5 @@
 import type { DayOutlook, WeekSummary } from "@/domain/forecast";
-import { capitalizeText, joinSentences, type Localization, type Phrase } from "@/i18n";
+import { joinSentences, type Localization, type Phrase } from "@/i18n";
 
 /** Names the first wet day, or the dry week. `isTomorrowAmbiguous` replaces "tomorrow" with its weekday. */
 export function describeWeekRain(
@@ -31,12 +31,10 @@ export function describeWeekDetails(
     joinSentences([
       wettestDay &&
         wettestDay !== firstWetDay &&
-        capitalizeText(
-          t("forecast.days.wettest", {
-            weekday: formatDate(wettestDay.date, "weekday"),
-            amount: formatRain(wettestDay.precipMm),
-          }),
-        ),
+        t("forecast.days.wettest", {
+          weekday: formatDate(wettestDay.date, "weekday"),
+          amount: formatRain(wettestDay.precipMm),
+        }),
       trend &&
         t(`forecast.days.trend.${trend.direction}`, {
           temperature: formatTemperature(trend.day.tMax),

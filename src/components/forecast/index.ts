@@ -4,6 +4,7 @@ export * from "./buildWindChart";
 export * from "./DateHeading";
 export * from "./DayList";
 export * from "./describeWeek";
+export * from "./EmptyForecastCard";
 export * from "./HourList";
 export * from "./HourStrip";
 export { createDayScale } from "./temperatureScale";

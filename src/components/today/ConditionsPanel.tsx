@@ -69,8 +69,9 @@ export function ConditionsPanel({ present, today, now, timezone }: ConditionsPan
 
 export function ConditionsSkeleton(): ReactNode {
   const { t } = useLocalization();
+  const { isCompact } = useLayout();
   return (
-    <GlassPanel className={PANEL_WIDTH_CLASS}>
+    <GlassPanel className={isCompact ? "" : PANEL_WIDTH_CLASS}>
       <SpokenGroup label={t("common.loading")} aria-busy className="gap-4 px-4 py-5">
         <View className="h-3.5 w-3/4 rounded-full bg-line" />
         <View className="h-[74px] w-1/2 rounded-2xl bg-line" />

@@ -76,6 +76,8 @@ describe("rain gear", () => {
     [{ precipProb: 80, gustKmh: 49 }, "umbrella"],
     [{ precipProb: 80, gustKmh: 50 }, "raincoat"],
     [{ precipProb: 80, weatherCode: 73 }, "boots"],
+    [{ precipProb: 45, weatherCode: 3, tempC: -5 }, "boots"],
+    [{ precipProb: 45, weatherCode: 3, tempC: 1 }, "umbrella"],
   ])("for %j is %s", (conditions, expectedGear) => {
     expect(computeAdvice("14:00", "now", () => conditions).rain?.gear).toBe(expectedGear);
   });
@@ -85,6 +87,17 @@ describe("rain gear", () => {
       hour === 15 ? { precipProb: 80 } : { gustKmh: 70 },
     );
     expect(advice.garments).toContain("umbrella");
+  });
+
+  test("for now counts the current gust, which the wind tile shows", () => {
+    const forecast = buildForecast({ getHour: () => ({ precipProb: 80, gustKmh: 45 }) });
+    forecast.current = { time: parseTime("14:15"), gustKmh: 56 };
+    const [nowPeriod] = listUpcomingPeriods(parseTime("14:20"), forecast.timezone);
+
+    expect(computeClothingAdvice(forecast, nowPeriod, 0).rain).toMatchObject({
+      gear: "raincoat",
+      maxGustKmh: 56,
+    });
   });
 
   test("for now includes rain later today", () => {

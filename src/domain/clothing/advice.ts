@@ -3,11 +3,11 @@ import type { Forecast, ForecastHour, Instant } from "@/types";
 import { isPresent } from "@/utils";
 import {
   getEndOfDay,
-  getPresentWeather,
   getSkyState,
   isLateNight,
   isPrecipitation,
   listHoursBetween,
+  listHoursFromNow,
   listHoursOverlapping,
   needsSunProtection,
 } from "../forecast";
@@ -49,7 +49,7 @@ export function computeClothingAdvice(
   comfortOffsetC: number,
 ): ClothingAdvice | null {
   const hours = listHoursOverlapping(forecast, period.start, period.end);
-  const conditions = listConditions(forecast, period, hours);
+  const conditions = period.name === "now" ? listHoursFromNow(forecast, period.start, period.end) : hours;
   const [minC, maxC] = extent(conditions, (hour) => hour.feelsLikeC);
   if (minC === undefined) return null;
 
@@ -68,12 +68,6 @@ export function computeClothingAdvice(
     hasPrecipitation: conditions.map(getSkyState).filter(isPresent).some(isPrecipitation),
     notes,
   };
-}
-
-/** "Now" starts from the current conditions instead of its first hour, so that it agrees with those on Today. */
-function listConditions(forecast: Forecast, period: ClothingPeriod, hours: ForecastHour[]): ForecastHour[] {
-  const present = period.name === "now" ? getPresentWeather(forecast, period.start) : null;
-  return present ? [present, ...hours.slice(1)] : hours;
 }
 
 function findLaterChange(

@@ -6,7 +6,9 @@ import {
   getEndOfDay,
   getSkyState,
   isLateNight,
+  isPrecipitation,
   isRainExpected,
+  listHoursFromNow,
   listHoursOverlapping,
 } from "../forecast";
 import type { ClothingPeriod } from "./periods";
@@ -37,8 +39,8 @@ export interface RainAdvice {
 
 /** For "now", includes the rest of today, because someone who leaves now may still be out later. */
 export function listRainHours(forecast: Forecast, { name, start, end }: ClothingPeriod): ForecastHour[] {
-  const rainEnd = name === "now" ? Math.max(end, getEndOfDay(start, forecast.timezone)) : end;
-  return listHoursOverlapping(forecast, start, rainEnd);
+  if (name !== "now") return listHoursOverlapping(forecast, start, end);
+  return listHoursFromNow(forecast, start, Math.max(end, getEndOfDay(start, forecast.timezone)));
 }
 
 /** Returns null when none of the period's rain hours is wet. */
@@ -47,7 +49,7 @@ export function computeRainAdvice(forecast: Forecast, period: ClothingPeriod): R
   if (wetHours.length === 0) return null;
 
   const isNow = period.name === "now";
-  const isSnow = wetHours.some((hour) => getSkyState(hour) === "snow");
+  const isSnow = wetHours.some(isSnowHour);
   const maxGustKmh = max(wetHours, (hour) => hour.gustKmh) ?? null;
   const isGearDeferred = wetHours[0].time >= period.end && isLateNight(period.start, forecast.timezone);
   const followingHour = findHour(forecast, wetHours[wetHours.length - 1].time + HOUR_MS);
@@ -64,6 +66,13 @@ export function computeRainAdvice(forecast: Forecast, period: ClothingPeriod): R
 
 function isWetHour(hour: ForecastHour): boolean {
   return isRainExpected(hour) || (hour.precipMm ?? 0) >= WET_HOUR_AMOUNT_MM;
+}
+
+/** An hour that is wet by its probability alone has no weather code for what falls, so its temperature decides. */
+function isSnowHour(hour: ForecastHour): boolean {
+  const skyState = getSkyState(hour);
+  if (skyState && isPrecipitation(skyState)) return skyState === "snow";
+  return hour.tempC !== null && hour.tempC <= 0;
 }
 
 function selectRainGear(isSnow: boolean, maxGustKmh: Measurement): RainGear {

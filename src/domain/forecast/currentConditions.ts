@@ -1,6 +1,6 @@
 import type { Forecast, ForecastHour, Instant, SceneKind, SkyState } from "@/types";
 import { getLocalDate, HOUR_MS, isPresent, isStale, MINUTE_MS } from "@/utils";
-import { findDay, findHour } from "./selectors";
+import { findDay, findHour, listHoursOverlapping } from "./selectors";
 import { getSkyState, isPrecipitation } from "./skyState";
 import { findCurrentSunCycle, getSunCycle } from "./sunCycle";
 
@@ -35,6 +35,14 @@ export function getPresentWeather(forecast: Forecast, now: Instant): PresentWeat
     skyState,
     sceneKind: getSceneKind(skyState, isDay, isTwilight(forecast, now)),
   };
+}
+
+/** Lists the hours from `now` to `end`. The first has the present values, so that it agrees with Today's header. */
+export function listHoursFromNow(forecast: Forecast, now: Instant, end: Instant): ForecastHour[] {
+  const present = getPresentWeather(forecast, now);
+  return listHoursOverlapping(forecast, now, end).map((hour) =>
+    present && hour.time <= now ? { ...present, time: hour.time } : hour,
+  );
 }
 
 /** Unlike sunrise and sunset times, the altitude also gives the midday twilight of a polar night. */

@@ -1,5 +1,5 @@
 import { useNow } from "@/contexts";
-import { findToday, getPresentWeather, type PresentWeather } from "@/domain/forecast";
+import { findToday, getPresentWeather, listUpcomingDays, type PresentWeather } from "@/domain/forecast";
 import type { Forecast, ForecastDay, Instant } from "@/types";
 import { useForecast } from "../useForecast";
 
@@ -8,6 +8,8 @@ export interface TodayWeather {
   present: PresentWeather;
   today: ForecastDay | null;
   now: Instant;
+  /** No day from today on has a value. */
+  isEmpty: boolean;
 }
 
 /** Returns null until a forecast that covers the present is stored. */
@@ -15,5 +17,7 @@ export function useTodayWeather(siteId: string): TodayWeather | null {
   const now = useNow();
   const forecast = useForecast(siteId);
   const present = forecast && getPresentWeather(forecast, now);
-  return forecast && present ? { forecast, present, today: findToday(forecast, now), now } : null;
+  if (!forecast || !present) return null;
+  const isEmpty = listUpcomingDays(forecast, now).length === 0;
+  return { forecast, present, today: findToday(forecast, now), now, isEmpty };
 }

@@ -7,7 +7,7 @@ import {
   describeWeekDetails,
   describeWeekRain,
 } from "@/components/forecast";
-import { AppText, Card, Grid } from "@/components/ui";
+import { Card, Grid } from "@/components/ui";
 import { useLayout, useLocalization } from "@/contexts";
 import { isLateNight, listDayOutlooks, summarizeWeek } from "@/domain/forecast";
 import { MAX_LEAD_DAYS } from "@/domain/reliability";
@@ -38,16 +38,15 @@ export function DaysSegment({ place, weather: { forecast, present, now } }: Days
     <SegmentScrollView place={place}>
       <Grid columnCount={isTablet ? 2 : 1}>
         <ChartCard
+          isStretched={isTablet}
           title={describeWeekRain(week, isLateNight(now, timezone), localization)}
-          header={details.text !== "" && <AppText variant="secondary" phrase={details} className="-mt-2" />}
+          subtitle={details.text === "" ? null : details}
           chart={buildDaysChart(days, leadScores, localization)}
         />
         {isTablet && <ReliabilityCard place={place} />}
-        {nearDays.length > 0 && (
-          <Card title={t("forecast.days.nearTitle")}>
-            <DayList {...listProps} days={nearDays} />
-          </Card>
-        )}
+        <Card title={t("forecast.days.nearTitle")}>
+          <DayList {...listProps} days={nearDays} />
+        </Card>
         {laterDays.length > 0 && (
           <Card title={t("forecast.days.laterTitle")}>
             <DayList {...listProps} days={laterDays} />

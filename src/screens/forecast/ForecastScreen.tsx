@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { EmptyForecastCard } from "@/components/forecast";
 import { ChipGroup, SkeletonCard, TwoPaneLayout } from "@/components/ui";
 import { useLocalization } from "@/contexts";
 import { useRefreshTask } from "@/hooks";
@@ -14,7 +15,7 @@ import { SegmentScrollView } from "./SegmentScrollView";
 
 const SEGMENT_NAMES = ["hourly", "days", "clothing"] as const;
 const SEGMENTS = { hourly: HourlySegment, days: DaysSegment, clothing: ClothingSegment };
-const SKELETON_HEIGHT = 282;
+const SKELETON_HEIGHTS = [282, 420];
 
 export function ForecastScreen({
   route,
@@ -49,15 +50,22 @@ function SegmentContent({ place, segmentName }: SegmentContentProps): ReactNode 
   const weather = useTodayWeather(place.siteId);
   const { error, retryTask } = useRefreshTask("forecast", place.site);
   const Segment = SEGMENTS[segmentName];
+  if (weather?.isEmpty) {
+    return (
+      <SegmentScrollView place={place}>
+        <EmptyForecastCard onRetry={retryTask} />
+      </SegmentScrollView>
+    );
+  }
   if (weather) return <Segment place={place} weather={weather} />;
 
-  const skeleton = <SkeletonCard height={SKELETON_HEIGHT} />;
+  const skeletons = SKELETON_HEIGHTS.map((height) => <SkeletonCard key={height} height={height} />);
   return (
     <SegmentScrollView place={place}>
       {error ? (
         <LoadFailureCard title={t("common.forecastFailed")} error={error} onRetry={retryTask} />
       ) : (
-        <TwoPaneLayout primary={skeleton} secondary={skeleton} />
+        <TwoPaneLayout primary={skeletons} secondary={skeletons} />
       )}
     </SegmentScrollView>
   );

@@ -16,12 +16,15 @@ import { StationCard } from "../stations";
 import { NextDaysCard } from "./NextDaysCard";
 import { NextHoursCard } from "./NextHoursCard";
 
-const SKELETON_HEIGHT = 172;
+const HOURS_CARD_HEIGHT = 174;
+const CHART_CARD_HEIGHT = 282;
 
 interface TodayDetailsProps {
   place: Place;
   /** Null leaves out the forecast's cards. The others have their own sources. */
   weather: TodayWeather | null;
+  /** The first forecast is downloading. */
+  isLoading: boolean;
   hasTwoColumns: boolean;
 }
 
@@ -29,11 +32,11 @@ interface TodayDetailsProps {
  * Mounts one section per frame, after Today's first. A deferred render would instead restart at each storage
  * change of the start-up refresh, which leaves a slow phone without these cards for seconds.
  */
-export function TodayDetails({ place, weather, hasTwoColumns }: TodayDetailsProps): ReactNode {
+export function TodayDetails({ place, weather, isLoading, hasTwoColumns }: TodayDetailsProps): ReactNode {
   const narrowTileColumnCount = useLayout().isCompact ? 1 : 2;
   const tileColumnCount = hasTwoColumns ? 3 : narrowTileColumnCount;
   const sections = [
-    weather && <NextHoursCard key="hours" weather={weather} />,
+    weather && !weather.isEmpty && <NextHoursCard key="hours" weather={weather} />,
     weather && <SurroundingHoursCard key="chart" weather={weather} />,
     <CardPair key="days" isSideBySide={hasTwoColumns && weather !== null}>
       <ReliabilityCard place={place} />
@@ -51,9 +54,11 @@ export function TodayDetails({ place, weather, hasTwoColumns }: TodayDetailsProp
     <IncrementalList items={sections} initialItemCount={0}>
       {(mountedSections) => (
         <>
+          {isLoading && <SkeletonCard height={HOURS_CARD_HEIGHT} />}
+          {isLoading && <SkeletonCard height={CHART_CARD_HEIGHT} />}
           {mountedSections}
           {mountedSections.length < sections.length ? (
-            <SkeletonCard height={SKELETON_HEIGHT} />
+            <SkeletonCard height={CHART_CARD_HEIGHT} />
           ) : (
             <CreditLink />
           )}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, HelpButton, Icon, IconButton } from "@/components/ui";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { COMFORT_STEP_C, NOW_PERIOD_MS, RAINCOAT_GUST_KMH, WET_HOUR_AMOUNT_MM } from "@/domain/clothing";
 import { RAIN_PROBABILITY_THRESHOLD } from "@/domain/forecast";
 import type { Place } from "@/types";
@@ -14,6 +14,7 @@ interface TodayHeaderProps {
 
 export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
+  const { isCompact } = useLayout();
   const navigation = useNavigation();
   const help = buildPhrase((formatter) =>
     t("today.help", {
@@ -25,8 +26,8 @@ export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
     }),
   );
   return (
-    <View className="mb-2 flex-row items-center gap-2">
-      <View className="flex-1 flex-row">
+    <View className="mb-2 flex-row flex-wrap items-center justify-end gap-2">
+      <View className={`flex-row ${isCompact ? "max-w-full grow" : "flex-1"}`}>
         {place && (
           <PlaceSwitcherButton
             placeName={place.name}
@@ -40,13 +41,15 @@ export function TodayHeader({ place }: TodayHeaderProps): ReactNode {
           </PlaceSwitcherButton>
         )}
       </View>
-      <HelpButton variant="glass" help={help} />
-      <IconButton
-        icon="cog-outline"
-        variant="glass"
-        label={t("today.openSettings")}
-        onPress={() => navigation.navigate("Settings")}
-      />
+      <View className="flex-row gap-2">
+        <HelpButton variant="glass" help={help} />
+        <IconButton
+          icon="cog-outline"
+          variant="glass"
+          label={t("today.openSettings")}
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </View>
     </View>
   );
 }

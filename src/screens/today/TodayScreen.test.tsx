@@ -58,6 +58,24 @@ describe("Today", () => {
     expect(screen.queryByRole("adjustable")).toBeNull();
   });
 
+  test("a forecast without any values says so", async () => {
+    await renderFromStorage({
+      getDay: () => ({ tMax: null, tMin: null, precipMm: null, weatherCode: null }),
+    });
+
+    expect(screen.getByText("No forecast right now")).toBeVisible();
+  });
+
+  test("“Next hours” reads now and the next twelve whole hours", async () => {
+    await renderFromStorage({ getHour: (hour) => ({ tempC: hour }) });
+
+    const cells = await screen.findAllByLabelText(/^(Now|\d\d:00)\. .*Wind/);
+
+    expect(cells).toHaveLength(13);
+    expect(cells[0]).toHaveAccessibleName(/^Now\. 14 degrees Celsius/);
+    expect(cells[12]).toHaveAccessibleName(/^02:00\. 2 degrees Celsius/);
+  });
+
   test("polar night in Tromsø gives the date of the next sunrise", async () => {
     const getDay = (date) => {
       const midnight = Date.parse(`${date}T00:00+01:00`);

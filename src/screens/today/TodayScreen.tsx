@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { EmptyForecastCard } from "@/components/forecast";
 import { ConditionsPanel, ConditionsSkeleton, TodayLayout } from "@/components/today";
 import { SkeletonCard } from "@/components/ui";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { useRefreshTask, useSelectedPlace } from "@/hooks";
 import { useSceneState, useTodayWeather } from "@/hooks/today";
 import type { Place } from "@/types";
@@ -17,16 +18,34 @@ import { TodayHeader } from "./TodayHeader";
 const DEFAULT_SCENE = { sceneKind: "day", skyState: "mostlyClear", sunAltitudeDeg: 30 } as const;
 
 const CLOTHING_CARD_HEIGHT = 385;
-const CHART_CARD_HEIGHT = 282;
+
+/** The window height, in units of scaled text, at which a button below the scene clears the tab bar. */
+const CARD_BELOW_SCENE_MIN_HEIGHT = 800;
 
 export function TodayScreen(): ReactNode {
   const place = useSelectedPlace();
-  if (place) return <PlaceWeather key={place.siteId} place={place} />;
+  return place ? <PlaceWeather key={place.siteId} place={place} /> : <NoPlaceState />;
+}
+
+function NoPlaceState(): ReactNode {
+  const { windowHeight, textScale } = useLayout();
+  const isCardOverSky = windowHeight / textScale < CARD_BELOW_SCENE_MIN_HEIGHT;
+  const card = (
+    <View className="w-full max-w-lg self-center">
+      <NoPlaceCard />
+    </View>
+  );
   return (
-    <TodayLayout scene={DEFAULT_SCENE} hero={<TodayHeader place={null} />}>
-      <View className="w-full max-w-lg self-center">
-        <NoPlaceCard />
-      </View>
+    <TodayLayout
+      scene={DEFAULT_SCENE}
+      hero={
+        <>
+          <TodayHeader place={null} />
+          {isCardOverSky && card}
+        </>
+      }
+    >
+      {!isCardOverSky && card}
     </TodayLayout>
   );
 }
@@ -64,15 +83,13 @@ function PlaceWeather({ place }: PlaceWeatherProps): ReactNode {
         </>
       }
       renderDetails={(hasTwoColumns) => (
-        <>
-          {isLoading && <SkeletonCard height={CHART_CARD_HEIGHT} />}
-          <TodayDetails place={place} weather={weather} hasTwoColumns={hasTwoColumns} />
-        </>
+        <TodayDetails place={place} weather={weather} isLoading={isLoading} hasTwoColumns={hasTwoColumns} />
       )}
     >
       <WarningList place={place} />
       <PossibleRecordBanner place={place} />
-      {weather && <ClothingCard weather={weather} />}
+      {weather?.isEmpty && <EmptyForecastCard onRetry={retryTask} />}
+      {weather && !weather.isEmpty && <ClothingCard weather={weather} />}
       {isLoading && <SkeletonCard height={CLOTHING_CARD_HEIGHT} />}
     </TodayLayout>
   );

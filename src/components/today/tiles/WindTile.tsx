@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
 import { useLocalization } from "@/contexts";
-import { listRemainingHoursOfDay } from "@/domain/forecast";
+import { getEndOfDay, listHoursFromNow } from "@/domain/forecast";
 import { colors } from "@/theme";
 import { WindArrow } from "../../forecast";
 import { AppText } from "../../ui";
@@ -17,7 +17,8 @@ const TICK_DASHES = [1, (2 * Math.PI * DIAL_RADIUS) / TICK_COUNT - 1];
 export function WindTile({ forecast, present, now }: WeatherTileProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
   const { windKmh, windDirectionDeg } = present;
-  const maxGustKmh = max([present, ...listRemainingHoursOfDay(forecast, now)], (hour) => hour.gustKmh);
+  const remainingHours = listHoursFromNow(forecast, now, getEndOfDay(now, forecast.timezone));
+  const maxGustKmh = max(remainingHours, (hour) => hour.gustKmh);
   const gusts = buildPhrase(({ formatWind }) =>
     t("today.tiles.wind.gusts", { speed: formatWind(maxGustKmh) }),
   );

@@ -27,10 +27,14 @@ export function fitLabelX(
   return clampValue(x, left + halfWidth, right - halfWidth);
 }
 
+function measureGap(first: PositionedTick, second: PositionedTick, fontSize: number): number {
+  return Math.abs(first.x - second.x) - estimateTextWidth(first.label + second.label, fontSize) / 2;
+}
+
 /** Longer labels need a wider gap, or a row of years reads as one number. */
-function areOverlapping(first: PositionedTick, second: PositionedTick, fontSize: number): boolean {
+function areCrowded(first: PositionedTick, second: PositionedTick, fontSize: number): boolean {
   const meanWidth = estimateTextWidth(first.label + second.label, fontSize) / 2;
-  return Math.abs(first.x - second.x) < meanWidth + Math.max(LABEL_GAP, meanWidth / 3);
+  return measureGap(first, second, fontSize) < Math.max(LABEL_GAP, meanWidth / 3);
 }
 
 /** Keeps the emphasised ticks and every nth tick from the first of them, with the smallest n that fits. */
@@ -40,9 +44,9 @@ function sampleTicks(ticks: PositionedTick[], fontSize: number): PositionedTick[
   const samples = range(1, ticks.length + 1).map((stride) =>
     ticks.filter((tick, index) => tick.isEmphasized || (index - anchorIndex) % stride === 0),
   );
-  const hasOverlap = (sample: PositionedTick[]): boolean =>
-    pairs(sample).some(([first, second]) => areOverlapping(first, second, fontSize));
-  return samples.find((sample) => !hasOverlap(sample)) ?? ticks;
+  const isCrowded = (sample: PositionedTick[]): boolean =>
+    pairs(sample).some(([first, second]) => areCrowded(first, second, fontSize));
+  return samples.find((sample) => !isCrowded(sample)) ?? ticks;
 }
 
 /** Returns the labels of the horizontal axis: evenly spaced, inside the chart and without overlap. */
@@ -64,7 +68,8 @@ export function layOutXTicks(
   const keptTicks: PositionedTick[] = [];
   for (const tick of ticksByPriority) {
     const fittedTick = { ...tick, x: fitX(tick) };
-    if (!keptTicks.some((kept) => areOverlapping(kept, fittedTick, fontSize))) keptTicks.push(fittedTick);
+    if (keptTicks.every((kept) => measureGap(kept, fittedTick, fontSize) >= LABEL_GAP))
+      keptTicks.push(fittedTick);
   }
   return sort(keptTicks, (tick) => tick.x);
 }

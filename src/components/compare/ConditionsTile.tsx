@@ -10,7 +10,7 @@ import { AppText, SpokenGroup } from "../ui";
 import { WeatherIcon } from "../weather";
 import type { ComparedPlace } from "./comparedPlace";
 
-/** Below this width, a full-size icon does not fit beside the temperature. */
+/** Below this width, two tiles in a row have no room for a full-size temperature and icon. */
 const NARROW_WINDOW_WIDTH = 375;
 
 interface ConditionsTileProps {
@@ -21,7 +21,8 @@ interface ConditionsTileProps {
 /** One place's sky, temperature and local time. */
 export function ConditionsTile({ place: { name, forecast, weather }, now }: ConditionsTileProps): ReactNode {
   const { t, display, spoken, buildPhrase } = useLocalization();
-  const iconSize = useLayout().windowWidth < NARROW_WINDOW_WIDTH ? 36 : 52;
+  const { windowWidth, isCompact } = useLayout();
+  const isNarrow = windowWidth < NARROW_WINDOW_WIDTH && !isCompact;
   const [skyTop, skyMiddle] = scenePalettes[weather.sceneKind].sky;
   const skyText = describeSkyState(weather.skyState, weather.isDay, t);
   const localTime = buildPhrase(
@@ -39,8 +40,8 @@ export function ConditionsTile({ place: { name, forecast, weather }, now }: Cond
       <AppText weight="semiBold" phrase={name} />
       <AppText variant="label" color={colors.primary} phrase={capitalizeText(localTime.text)} />
       <View className="mt-2 grow flex-row flex-wrap content-end items-center justify-between">
-        <AppText variant="display" phrase={display.formatTemperature(weather.tempC)} />
-        <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={iconSize} />
+        <AppText variant={isNarrow ? "value" : "display"} phrase={display.formatTemperature(weather.tempC)} />
+        <WeatherIcon skyState={weather.skyState} isDay={weather.isDay} size={isNarrow ? 32 : 52} />
       </View>
       <AppText variant="label" color={colors.primary} phrase={skyText} />
     </SpokenGroup>

@@ -27,6 +27,7 @@ export function HourlyComparisonCard({ places, today, now }: HourlyComparisonCar
   }));
   return (
     <ChartCard
+      isStretched
       title={t("compare.hourly.title")}
       chart={buildHourlyChart(places, metric, { today, now }, localization)}
       header={

@@ -35,7 +35,7 @@ export function PastDayTile({ date, day, onPress }: PastDayTileProps): ReactNode
         {skyState ? (
           <WeatherIcon skyState={skyState} size={40} />
         ) : (
-          <Icon name="calendar-blank-outline" color={colors.caption} />
+          <Icon name={day ? "thermometer" : "calendar-blank-outline"} color={colors.caption} />
         )}
       </View>
       <View className="flex-row flex-wrap justify-center gap-x-1.5">

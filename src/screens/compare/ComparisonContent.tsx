@@ -5,9 +5,9 @@ import {
   HourlyComparisonCard,
   PlacePairPicker,
 } from "@/components/compare";
-import { Banner, CreditLink, SkeletonCard, TwoPaneLayout } from "@/components/ui";
+import { Banner, CreditLink, Grid, SkeletonCard } from "@/components/ui";
 import { FORECAST_MAX_AGE_MS } from "@/config";
-import { useLocalization, useNow, useServices } from "@/contexts";
+import { useLayout, useLocalization, useNow, useServices } from "@/contexts";
 import type { Pair } from "@/domain/compare";
 import { useAction } from "@/hooks";
 import { useComparisonRefresh, type Comparison } from "@/hooks/compare";
@@ -27,6 +27,8 @@ export function ComparisonContent({
   onChangeLocation,
 }: ComparisonContentProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
+  const { isTablet } = useLayout();
+  const columnCount = isTablet ? 2 : 1;
   const now = useNow();
   const today = getLocalDate(now, place.site.timezone);
   const { error, retryRefresh } = useComparisonRefresh(place.site, location);
@@ -42,7 +44,10 @@ export function ComparisonContent({
       return <LoadFailureCard title={t("compare.failed")} error={error} onRetry={retryRefresh} />;
     if (!places)
       return (
-        <TwoPaneLayout primary={<SkeletonCard height={540} />} secondary={<SkeletonCard height={340} />} />
+        <Grid columnCount={columnCount}>
+          <SkeletonCard height={516} />
+          <SkeletonCard height={isTablet ? 516 : 346} />
+        </Grid>
       );
 
     const orderedPlaces = orderPair(places);
@@ -58,15 +63,11 @@ export function ComparisonContent({
     return (
       <>
         {isOtherOutdated && <Banner icon="cloud-alert-outline" message={lastUpdated} />}
-        <TwoPaneLayout
-          primary={
-            <>
-              <ConditionsCard places={orderedPlaces} now={now} />
-              <HourlyComparisonCard places={orderedPlaces} today={today} now={now} />
-            </>
-          }
-          secondary={<DailyComparisonCards places={orderedPlaces} today={today} />}
-        />
+        <Grid columnCount={columnCount}>
+          <ConditionsCard places={orderedPlaces} now={now} />
+          <HourlyComparisonCard places={orderedPlaces} today={today} now={now} />
+        </Grid>
+        <DailyComparisonCards places={orderedPlaces} today={today} />
         <CreditLink />
       </>
     );

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { HistoryCredit } from "@/components/history";
-import { ChipGroup, IconBadge, SkeletonCard, StateCard, TwoPaneLayout } from "@/components/ui";
+import { ChipGroup, Grid, IconBadge, SkeletonCard, StateCard } from "@/components/ui";
 import { SummaryPeriodStepper, SummaryPoster } from "@/components/useful";
 import { useLayout, useLocalization } from "@/contexts";
 import {
   getLastWeekRange,
   getPeriodRange,
   limitRange,
+  NORMAL_PERIOD,
   PERIOD_KINDS,
   trimMissingDays,
   type DateRange,
@@ -31,10 +32,14 @@ export function ShareSummaryScreen({ route }: RootScreenProps<"ShareSummary">): 
   return (
     <PlaceScreenLayout title={t("useful.entries.ShareSummary.title")} help={help}>
       {(place) => (
-        <>
-          <SummaryContent key={month} place={place} initialMonth={month} />
-          <HistoryCredit />
-        </>
+        <HistoryBoundary site={place.site} requirement={NORMAL_PERIOD} skeleton={SKELETON}>
+          {() => (
+            <>
+              <SummaryContent key={month} place={place} initialMonth={month} />
+              <HistoryCredit />
+            </>
+          )}
+        </HistoryBoundary>
       )}
     </PlaceScreenLayout>
   );
@@ -69,7 +74,10 @@ function SummaryContent({ place, initialMonth }: SummaryContentProps): ReactNode
   if (isTablet) {
     return (
       <View className="w-full max-w-[760px] self-center pt-2">
-        <TwoPaneLayout primary={renderPane("week")} secondary={renderPane("month")} />
+        <Grid columnCount={2}>
+          {renderPane("week")}
+          {renderPane("month")}
+        </Grid>
       </View>
     );
   }
@@ -98,12 +106,12 @@ function PeriodPane({ place, kind, date, onSelectDate }: PeriodPaneProps): React
   const range = limitRange(getPeriodRange(kind, date > lastDate ? lastDate : date), lastDate);
   const years = { startYear: getYear(range.startDate), endYear: getYear(range.endDate) };
   return (
-    <>
+    <View className="grow gap-3">
       <SummaryPeriodStepper kind={kind} range={range} lastDate={lastDate} onSelect={onSelectDate} />
       <HistoryBoundary site={place.site} requirement={years} skeleton={SKELETON}>
         {({ normals }) => <SummaryPreview place={place} range={range} normals={normals} />}
       </HistoryBoundary>
-    </>
+    </View>
   );
 }
 

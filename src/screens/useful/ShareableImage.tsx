@@ -17,9 +17,9 @@ export function ShareableImage({ children }: ShareableImageProps): ReactNode {
   const imageRef = useRef<View>(null);
   const sharing = useMutation({ mutationFn: (view: View) => imageSharing.shareViewAsImage(view) });
   return (
-    <View className="w-full max-w-[420px] gap-3 self-center">
-      <View className="overflow-hidden rounded-card border border-line">
-        <View ref={imageRef} collapsable={false}>
+    <View className="w-full max-w-[420px] grow gap-3 self-center">
+      <View className="grow overflow-hidden rounded-card border border-line">
+        <View ref={imageRef} collapsable={false} className="grow">
           {children}
         </View>
       </View>

@@ -51,8 +51,7 @@ test("29 February is compared across its 22 leap years", async () => {
   await openScreen({ name: "Records" });
   await pressControls("button", "9 January, Choose a day");
 
-  await pressControls("radio", "February");
-  await pressControls("button", "29 February");
+  await pressControls("button", "February", "29 February");
 
   expect(await screen.findByRole("header", { name: /^Rainy in \d+ of 22 years$/ })).toBeVisible();
 });

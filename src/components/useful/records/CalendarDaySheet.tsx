@@ -6,7 +6,7 @@ import { capitalizeText } from "@/i18n";
 import type { IsoDate } from "@/types";
 import { getYear, getYearMonth, listDates } from "@/utils";
 import { PickerTile } from "../../history";
-import { ChipGroup, Grid, Sheet } from "../../ui";
+import { Divider, Grid, Sheet } from "../../ui";
 
 interface CalendarDaySheetProps {
   /** A date of a leap year, so that 29 February can be selected. */
@@ -21,13 +21,7 @@ export function CalendarDaySheet({ selectedDate, onSelect, onClose }: CalendarDa
   const { isCompact } = useLayout();
   const [yearMonth, setYearMonth] = useState(getYearMonth(selectedDate));
   const { startDate, endDate } = getMonthRange(yearMonth);
-  const monthOptions = range(12).map((monthIndex) => {
-    const value = buildYearMonth(getYear(selectedDate), monthIndex);
-    return {
-      value,
-      label: buildPhrase(({ formatDate }) => capitalizeText(formatDate(`${value}-01`, "monthShort"))),
-    };
-  });
+  const yearMonths = range(12).map((monthIndex) => buildYearMonth(getYear(selectedDate), monthIndex));
 
   function selectDate(date: IsoDate): void {
     onClose();
@@ -36,7 +30,17 @@ export function CalendarDaySheet({ selectedDate, onSelect, onClose }: CalendarDa
 
   return (
     <Sheet title={t("history.picker.day")} onClose={onClose}>
-      <ChipGroup<string> options={monthOptions} selectedValue={yearMonth} onSelect={setYearMonth} />
+      <Grid columnCount={isCompact ? 3 : 4} gap={4}>
+        {yearMonths.map((month) => (
+          <PickerTile
+            key={month}
+            label={buildPhrase(({ formatDate }) => capitalizeText(formatDate(`${month}-01`, "monthShort")))}
+            isSelected={month === yearMonth}
+            onPress={() => setYearMonth(month)}
+          />
+        ))}
+      </Grid>
+      <Divider />
       <Grid columnCount={isCompact ? 5 : 7} gap={4}>
         {listDates(startDate, endDate).map((date, index) => (
           <PickerTile

@@ -54,13 +54,13 @@ export function PosterFrame({
           credit,
         ])}
         onLayout={handleLayout}
-        className="bg-canvas"
+        className="grow bg-canvas"
       >
         <View className="absolute w-full" style={{ height: SCENE_HEIGHT }}>
           <LinearGradient colors={sky} locations={[0, 0.36, 0.56]} style={StyleSheet.absoluteFill} />
           <Landscape width={width + 1} ridgeColors={ridges} />
         </View>
-        <View aria-hidden className="gap-3 px-4 pb-3 pt-4">
+        <View aria-hidden className="grow gap-3 px-4 pb-3 pt-4">
           <View className="mb-[72px]">
             <AppText variant="secondary" color={colors.primary}>
               {subject.text}

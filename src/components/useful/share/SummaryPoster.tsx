@@ -54,7 +54,7 @@ export function SummaryPoster({ placeName, days, normals }: SummaryPosterProps):
         ),
       )}
     >
-      <View className="rounded-card border border-outline bg-card/90 p-2">
+      <View className="grow justify-center rounded-card border border-outline bg-card/90 p-2">
         {days.length <= DAYS_PER_WEEK ? (
           <PosterWeek days={days} />
         ) : (

@@ -21,7 +21,8 @@ interface WeekPickerSheetProps {
 export function WeekPickerSheet({ weeks, selectedWeek, onSelect, onClose }: WeekPickerSheetProps): ReactNode {
   const localization = useLocalization();
   const { t, display } = localization;
-  const { isCompact } = useLayout();
+  const { isCompact, isTablet } = useLayout();
+  const phoneColumnCount = isCompact ? 1 : 2;
 
   function selectWeek({ week }: TripWeek): void {
     onClose();
@@ -35,7 +36,7 @@ export function WeekPickerSheet({ weeks, selectedWeek, onSelect, onClose }: Week
           <AppText variant="secondary" weight="medium" accessibilityRole="header">
             {capitalizeText(display.formatDate(`${yearMonth}-01`, "monthYear"))}
           </AppText>
-          <Grid columnCount={isCompact ? 1 : 2} gap={6}>
+          <Grid columnCount={isTablet ? 4 : phoneColumnCount} gap={6}>
             {monthWeeks.map((tripWeek) => (
               <PickerTile
                 key={tripWeek.week}

@@ -23,9 +23,13 @@ export function WarningDescriptions({ descriptions, sourceName }: WarningDescrip
         <AppText
           key={text}
           accessibilityLanguage={quoteLanguage}
-          phrase={{ text, spoken: expandUnitSymbols(text, quoteLanguage) }}
+          phrase={{ text: preventBreaksAfterNumbers(text), spoken: expandUnitSymbols(text, quoteLanguage) }}
         />
       ))}
     </View>
   );
+}
+
+function preventBreaksAfterNumbers(text: string): string {
+  return text.replace(/(\d) /g, "$1\u00a0");
 }

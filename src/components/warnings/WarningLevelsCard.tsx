@@ -12,7 +12,7 @@ export function WarningLevelsCard(): ReactNode {
         <LevelRow
           key={level}
           level={level}
-          title={t(`alerts.levels.${level}.colour`)}
+          title={t(`alerts.levels.${level}.name`)}
           detail={t(`alerts.levels.${level}.meaning`)}
         />
       ))}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import {
   CalibratedTomorrow,
   CollectingProgress,
@@ -44,24 +45,28 @@ export function ReliabilityCard({ place }: ReliabilityCardProps): ReactNode {
   );
   return (
     <Card isStretched title={t("reliability.card.title")} onOpen={() => navigation.navigate("Reliability")}>
-      {verdict ? (
-        <VerdictSummary
-          title={t(`reliability.card.${getTrustLevel(verdict)}`)}
-          verdict={verdict}
-          isEstimated={!station}
-        />
-      ) : (
-        <CollectingProgress variant="inline" leads={leads} statusMessage={backfill.message} />
-      )}
-      {verdict && !calibratedTomorrow && <WeekRatings leads={leads} verdict={verdict} today={today} />}
-      {!verdict && isTablet && <MethodSteps />}
-      {latestHigh && (
-        <>
-          <Divider />
-          <LatestHighRow latestHigh={latestHigh} station={station} today={today} />
-        </>
-      )}
-      {calibratedTomorrow}
+      <View className="grow justify-between gap-3">
+        {verdict ? (
+          <VerdictSummary
+            title={t(`reliability.card.${getTrustLevel(verdict)}`)}
+            verdict={verdict}
+            isEstimated={!station}
+          />
+        ) : (
+          <CollectingProgress variant="inline" leads={leads} statusMessage={backfill.message} />
+        )}
+        {verdict && (isTablet || !calibratedTomorrow) && (
+          <WeekRatings leads={leads} verdict={verdict} today={today} />
+        )}
+        {!verdict && isTablet && <MethodSteps />}
+        {latestHigh && (
+          <>
+            <Divider />
+            <LatestHighRow latestHigh={latestHigh} station={station} today={today} />
+          </>
+        )}
+        {calibratedTomorrow}
+      </View>
     </Card>
   );
 }

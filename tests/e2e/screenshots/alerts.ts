@@ -13,7 +13,8 @@ const faults = { archive: "429", previousRuns: "429", historicalForecast: "429",
 const arrangeCity = (cityName: string) => (environment: TestEnvironment) =>
   addPlaceWithKey(environment, cityName);
 const openKeySheet = (name: RegExp) => (page: Page) => page.getByRole("button", { name }).click();
-const openHelp = (page: Page, t: Translate) => page.getByRole("button", { name: t("common.help") }).click();
+const openHelp = (page: Page, t: Translate): Promise<void> =>
+  page.getByRole("button", { name: t("common.help") }).click();
 
 const searchDepartment = (query: string) => async (page: Page, t: Translate) => {
   await page.getByRole("button", { name: t("alerts.department.choose") }).click();

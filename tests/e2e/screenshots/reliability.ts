@@ -78,7 +78,11 @@ export const scenarios: Scenario[] = [
     name: "reliability-empty",
     arrangeData: addPlace,
     devState: { hasOnlyNulls: true },
-    performSteps: (page, t) => page.getByText(t("reliability.collecting.remaining", { count: 7 })).waitFor(),
+    performSteps: (page, t) =>
+      page
+        .getByText(t("reliability.collecting.remaining", { count: 7 }))
+        .last()
+        .waitFor(),
   },
   {
     ...base,

@@ -1,1 +1,2 @@
+export * from "./NoSavedPlacesCard";
 export * from "./PlaceRow";

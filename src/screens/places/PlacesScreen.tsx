@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
-import { CreditLink, ScreenLayout, SkeletonCard, StateCard, useBottomClearance } from "@/components/ui";
-import { WeatherIcon } from "@/components/weather";
+import { NoSavedPlacesCard } from "@/components/places";
+import { CreditLink, ScreenLayout, SkeletonCard, useBottomClearance } from "@/components/ui";
 import { MAX_FAVOURITE_COUNT } from "@/config";
 import { useLocalization, useServices } from "@/contexts";
 import { useAction, usePlaces } from "@/hooks";
@@ -41,13 +41,7 @@ export function PlacesScreen({ navigation }: RootScreenProps<"Places">): ReactNo
               onSelect={selectPlace}
             />
             {!places && <SkeletonCard height={88} />}
-            {places && favourites.length === 0 && (
-              <StateCard
-                illustration={<WeatherIcon skyState="partlyCloudy" size={72} />}
-                title={t("places.empty.title")}
-                message={t("places.empty.message")}
-              />
-            )}
+            {places && favourites.length === 0 && <NoSavedPlacesCard />}
             {favourites.length > 0 && (
               <FavouriteList favourites={favourites} scrollRef={scrollRef} onSelect={selectPlace} />
             )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { UsageSummary } from "@/components/settings";
 import { AppText, Banner, Button, Card, ScreenLayout, SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { useLayout, useLocalization, useServices } from "@/contexts";
+import { useLocalization, useServices } from "@/contexts";
 import { useStorageUsage } from "@/hooks/settings";
 import type { RootScreenProps } from "@/types";
 import { LoadFailureCard } from "../shared";
@@ -11,7 +11,6 @@ import { SiteUsageCards } from "./SiteUsageCards";
 
 export function StorageScreen({ navigation }: RootScreenProps<"Storage">): ReactNode {
   const { t } = useLocalization();
-  const { isTablet } = useLayout();
   const { userData } = useServices();
   const { usage, error, retryMeasurement } = useStorageUsage();
 
@@ -79,19 +78,10 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
 
   return (
     <ScreenLayout title={t("settings.storage.title")} help={t("settings.storage.help")}>
+      {summary || placeholder}
       <TwoPaneLayout
-        primary={
-          <>
-            {summary || placeholder}
-            {isTablet && eraseCard}
-          </>
-        }
-        secondary={
-          <>
-            {usage && !error && <SiteUsageCards sites={usage.sites} />}
-            {!isTablet && eraseCard}
-          </>
-        }
+        primary={usage && !error && <SiteUsageCards sites={usage.sites} />}
+        secondary={eraseCard}
       />
     </ScreenLayout>
   );

@@ -7,5 +7,6 @@ export * from "./PlaceScreenLayout";
 export * from "./PlaceSearch";
 export * from "./PlaceSwitcherButton";
 export * from "./PlaceSwitcherSheet";
+export * from "./PlaceWeatherList";
 export * from "./PlaceWeatherRow";
 export * from "./usePullToRefresh";

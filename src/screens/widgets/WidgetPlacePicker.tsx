@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { AppText, CreditLink, SkeletonCard } from "@/components/ui";
-import { useLocalization, useServices } from "@/contexts";
+import { NoSavedPlacesCard } from "@/components/places";
+import { CreditLink, SkeletonCard } from "@/components/ui";
+import { useServices } from "@/contexts";
 import { useAction, usePlaces } from "@/hooks";
 import { useWidgets } from "@/hooks/widgets";
 import type { GeocodingResult, Place } from "@/types";
 import type { WidgetInstance } from "@/types/widgets";
-import { PlaceSearch, PlaceWeatherRow } from "../shared";
+import { PlaceSearch, PlaceWeatherList } from "../shared";
 
 interface WidgetPlacePickerProps {
   widget: WidgetInstance;
@@ -14,7 +15,6 @@ interface WidgetPlacePickerProps {
 
 /** Links `widget` to a saved place, or to a searched one, which becomes a favourite. */
 export function WidgetPlacePicker({ widget, onLinked }: WidgetPlacePickerProps): ReactNode {
-  const { t } = useLocalization();
   const services = useServices();
   const places = usePlaces();
   const linkedPlace = useWidgets().data?.find(
@@ -34,15 +34,8 @@ export function WidgetPlacePicker({ widget, onLinked }: WidgetPlacePickerProps):
   if (!places) return <SkeletonCard height={160} />;
   return (
     <PlaceSearch onSelect={linkSearchResult}>
-      {places.map((place) => (
-        <PlaceWeatherRow
-          key={place.id}
-          place={place}
-          isSelected={place.id === linkedPlace?.id}
-          onPress={() => linkSavedPlace(place)}
-        />
-      ))}
-      {places.length > 0 ? <CreditLink /> : <AppText variant="secondary">{t("widgets.noPlaces")}</AppText>}
+      <PlaceWeatherList places={places} selectedPlaceId={linkedPlace?.id} onSelect={linkSavedPlace} />
+      {places.length > 0 ? <CreditLink /> : <NoSavedPlacesCard />}
     </PlaceSearch>
   );
 }

@@ -47,7 +47,11 @@ export function createWidgetLinks({ store, places }: CoreServices): WidgetLinks 
       const initializedRef = initializedWidgetTable.getRef(getAddress(widget));
       if (slotNumber > 1 || (await store.read(initializedRef))) return;
       const place = await places.getSelectedPlace();
-      if (!place) return;
+      if (!place) {
+        // The write announces a new Android widget to the list in Settings. The slots on iOS are always listed.
+        if (widget.slotNumber === undefined) await store.update(initializedRef, () => false);
+        return;
+      }
       await store.update(
         widgetConfigTable.getRef(getAddress(widget)),
         (stored) => stored ?? { widgetId, kind, placeId: place.id },

@@ -34,6 +34,17 @@ describe("links", () => {
     expect(getViewModel(environment, widget).headers.small.title).toBe("Sevilla");
   });
 
+  test("a widget that is added without any place announces a change", async () => {
+    const { services, adapters } = createTestEnvironment();
+    const listener = jest.fn();
+    services.store.subscribeToChanges(listener);
+
+    adapters.widgets.addWidget("nextDays");
+    await services.widgets.updateWidgets();
+
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ tableName: "initializedWidget" }));
+  });
+
   test("a widget keeps its place when another is selected", async () => {
     const { environment, services, widget, paris } = await arrangeWidget();
 

@@ -9,7 +9,7 @@ export const widgetConfigTable = defineTable({
   schema: widgetConfigSchema,
 });
 
-/** Marks a widget that has had its first place, so that it gets no other when that place is deleted. */
+/** True once a widget has had its first place, so that it gets no other when that place is deleted. */
 export const initializedWidgetTable = defineTable({
   name: "initializedWidget",
   category: "device",

@@ -28,17 +28,20 @@ const METEOCON_NAMES: Record<WeatherIconName, string> = {
   unknown: "thermometer",
 };
 
+/** The original snowflakes are thin and blue, so they look like drizzle in a list, and one overlaps the cloud. */
+function emphasizeSnowflakes(svg: string): string {
+  return svg
+    .replace('fill="#86C3DB" transform="translate(0, 0)"', 'fill="#86C3DB" transform="translate(0, 16)"')
+    .replaceAll('fill="#86C3DB"', `fill="${colors.primary}" stroke="${colors.primary}"`);
+}
+
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const [iconName, meteoconName] of Object.entries(METEOCON_NAMES)) {
   const svg = readFileSync(`${SOURCE_DIRECTORY}/${meteoconName}.svg`, "utf8")
     .replace('viewBox="0 0 128 128"', 'viewBox="10 10 108 108"')
     // The original raindrops are too dark for a black canvas.
-    .replaceAll("#0A5AD4", colors.cyan)
-    // The middle snowflake overlaps its cloud.
-    .replace('fill="#86C3DB" transform="translate(0, 0)"', 'fill="#86C3DB" transform="translate(0, 16)"')
-    // The original snowflakes are thin and blue, and look like drizzle in a list.
-    .replaceAll('fill="#86C3DB"', `fill="${colors.primary}" stroke="${colors.primary}" stroke-width="1"`);
-  const image = new Resvg(svg, {
+    .replaceAll("#0A5AD4", colors.cyan);
+  const image = new Resvg(iconName === "snow" ? emphasizeSnowflakes(svg) : svg, {
     fitTo: { mode: "width", value: ICON_SIZE_PX },
     font: { loadSystemFonts: false },
   });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { getSkyState } from "@/domain/forecast";
 import { convertToPhrase, joinSentences, type Phrase } from "@/i18n";
 import { describeHour } from "@/i18n/describeForecast";
@@ -8,10 +8,11 @@ import { colors, spacing } from "@/theme";
 import type { ForecastHour } from "@/types";
 import { AppText, SpokenGroup, useMeasuredWidth } from "../ui";
 import { SkyAndRainChance } from "./SkyAndRainChance";
-import { useTimeWidth } from "./useTimeWidth";
 
 const TYPICAL_STRIP_WIDTH = 356;
-const MIN_TIME_GAP = 7;
+
+/** At text size 1. */
+const MIN_CELL_WIDTH = 52;
 
 interface HourStripProps {
   present: ForecastHour;
@@ -22,8 +23,9 @@ interface HourStripProps {
 /** Now and the coming hours, in one row that scrolls to the edges of its card. */
 export function HourStrip({ present, comingHours, timezone }: HourStripProps): ReactNode {
   const { t, display } = useLocalization();
+  const { textScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth(TYPICAL_STRIP_WIDTH);
-  const cellWidth = computeCellWidth(width - spacing.gap, useTimeWidth() + MIN_TIME_GAP);
+  const cellWidth = computeCellWidth(width - spacing.gap, MIN_CELL_WIDTH * textScale);
   const nowLabel = { text: t("forecast.hourly.nowShort"), spoken: t("common.now") };
   return (
     <ScrollView
@@ -39,7 +41,7 @@ export function HourStrip({ present, comingHours, timezone }: HourStripProps): R
         <HourCell
           key={hour.time}
           hour={hour}
-          label={display.formatTime(hour.time, timezone)}
+          label={shortenTime(display.formatTime(hour.time, timezone))}
           width={cellWidth}
         />
       ))}
@@ -51,6 +53,11 @@ export function HourStrip({ present, comingHours, timezone }: HourStripProps): R
 function computeCellWidth(visibleWidth: number, minCellWidth: number): number {
   const wholeCellCount = Math.floor(visibleWidth / minCellWidth - 0.5);
   return visibleWidth / (wholeCellCount + 0.5);
+}
+
+/** Shortens "3:00 PM" to "3 PM". Keeps "15:00", because "15" would look like a temperature. */
+function shortenTime(timeText: string): string {
+  return timeText.replace(/:00(?=\s)/, "");
 }
 
 interface HourCellProps {

@@ -68,7 +68,7 @@ export function buildHourlyChart(
         },
       ],
     },
-    marker: { index: nowIndex, value: values[nowIndex], label: t("common.now") },
+    marker: { index: nowIndex, value: values[nowIndex], label: t("forecast.hourly.nowShort") },
     labels: listLabels(hours, nowIndex, localization),
     icons: listIcons(series, iconHourStep, nowIndex),
     xTicks: listTicks(series, display),

@@ -30,7 +30,7 @@ export function buildWindChart(series: HourlySeries, localization: Localization)
     includedValues: [0],
     formatYTick: (value) => display.formatNumber(value),
     xTicks: listWeekdayTicks(series, display),
-    marker: { index: nowIndex, value: speeds[nowIndex], label: t("common.now") },
+    marker: { index: nowIndex, value: speeds[nowIndex], label: t("forecast.hourly.nowShort") },
     describePoint: (index) =>
       buildPhrase(({ formatDayAndTime, formatWind }) =>
         t("forecast.wind.readout", {

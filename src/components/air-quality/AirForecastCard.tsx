@@ -5,7 +5,7 @@ import { capitalizeText, joinSentences, type Localization } from "@/i18n";
 import type { IsoDate } from "@/types";
 import { addDays, getLocalDate, getLocalInstant, HOUR_MS } from "@/utils";
 import { ChartCard, type ChartModel } from "../charts";
-import { AppText, RowList } from "../ui";
+import { RowList } from "../ui";
 import { buildAqiBars } from "./buildAqiBars";
 import { formatCategory, formatRating } from "./formatRating";
 import { RatingRow } from "./RatingRow";
@@ -48,7 +48,7 @@ export function AirForecastCard({ outlook, timezone }: AirForecastCardProps): Re
   };
 
   return (
-    <ChartCard title={title} chart={chart} header={<AppText variant="secondary">{caption}</AppText>}>
+    <ChartCard title={title} chart={chart} subtitle={caption}>
       <RowList>
         {days.map((day) => (
           <RatingRow

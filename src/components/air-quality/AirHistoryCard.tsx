@@ -57,7 +57,7 @@ export function AirHistoryCard({ days, scale }: AirHistoryCardProps): ReactNode 
   };
 
   return (
-    <ChartCard title={title} chart={chart} header={<AppText variant="secondary">{caption}</AppText>}>
+    <ChartCard title={title} chart={chart} subtitle={caption}>
       {summary && (
         <RowList>
           {summary.bands.map(({ rating, dayCount: count }) => {

@@ -5,7 +5,6 @@ import { joinSentences, type Localization, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
 import type { AirStation, AnnualAirMetric } from "@/types/airQuality";
 import { ChartCard, type ChartModel, type ChartSeries } from "../charts";
-import { AppText } from "../ui";
 import { formatAnnualAirValue } from "./formatAnnualAirValue";
 
 interface AnnualAirChartCardProps {
@@ -41,7 +40,7 @@ export function AnnualAirChartCard({ report, station, chartHeight }: AnnualAirCh
       }),
     height: chartHeight,
   };
-  return <ChartCard title={title} chart={chart} header={<AppText variant="secondary" phrase={caption} />} />;
+  return <ChartCard title={title} chart={chart} subtitle={caption} />;
 }
 
 function buildSeries(

@@ -14,6 +14,6 @@ export function formatAnnualAirValue(
   if (value === null) return formatter.formatNumber(null);
   if (metric === "badAirDayCount") return t("airQuality.days", { count: value });
   if (metric === "europeanIndex")
-    return t("airQuality.annual.points", { value: formatter.formatNumber(value, options) });
+    return t("airQuality.annual.points", { count: value, value: formatter.formatNumber(value, options) });
   return formatter.formatQuantity("concentration", value, options);
 }

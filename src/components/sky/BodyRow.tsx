@@ -7,7 +7,7 @@ import { colors } from "@/theme";
 import { AppText, Icon, SpokenGroup, Touchable } from "../ui";
 import { BodyIcon } from "./BodyIcon";
 import { describePosition } from "./describeBody";
-import { usePaneWidth } from "./usePaneWidth";
+import { useIsPaneNarrow, usePaneWidth } from "./usePaneWidth";
 
 const SUMMARY_CLASS_NAME = "flex-row items-center gap-3";
 
@@ -27,10 +27,11 @@ export function BodyRow({ body, moonPhase, crossings, actions }: BodyRowProps): 
   const { t } = localization;
   const { isCompact, textScale } = useLayout();
   const hasButtonText = usePaneWidth() / textScale >= MIN_LABELLED_BUTTON_PANE_WIDTH || isCompact;
+  const isPaneNarrow = useIsPaneNarrow();
   const name = t(`sky.bodies.${body.id}`);
   const status =
     body.visibility === "visible"
-      ? describePosition(body, localization)
+      ? describePosition(body, localization, { isAbbreviated: isPaneNarrow })
       : convertToPhrase(t(`sky.visibility.${body.visibility}`));
   const label = joinSentences([name, status.spoken, crossings.spoken]);
   const summary = (

@@ -4,21 +4,28 @@ import { joinPhrases } from "@/i18n/joinPhrases";
 import type { Instant } from "@/types";
 import { DAY_MS, normalizeDegrees } from "@/utils";
 
-/** Formats "east, 92°". The direction is written in full for the eye too. */
-export function formatAzimuth(azimuthDeg: number, formatter: Formatter, { spoken }: Localization): string {
+/** Formats "east, 92°". The display formatter as `directionFormatter` gives "E, 92°". */
+export function formatAzimuth(
+  azimuthDeg: number,
+  formatter: Formatter,
+  directionFormatter: Formatter,
+): string {
   const angle = formatter.formatQuantity("angle", normalizeDegrees(Math.round(azimuthDeg)));
-  return `${spoken.formatDirection(azimuthDeg)},\u00a0${angle}`;
+  return `${directionFormatter.formatDirection(azimuthDeg)},\u00a0${angle}`;
 }
 
-export function describePosition(body: SkyBody, localization: Localization): Phrase {
-  const { t, buildPhrase } = localization;
+export function describePosition(
+  body: SkyBody,
+  { t, spoken, buildPhrase }: Localization,
+  { isAbbreviated = false } = {},
+): Phrase {
   return joinPhrases([
     body.visibility === "belowHorizon"
       ? t("sky.visibility.belowHorizon")
       : buildPhrase(({ formatQuantity }) =>
           t("sky.altitude", { angle: formatQuantity("angle", body.altitudeDeg) }),
         ),
-    buildPhrase((formatter) => formatAzimuth(body.azimuthDeg, formatter, localization)),
+    buildPhrase((formatter) => formatAzimuth(body.azimuthDeg, formatter, isAbbreviated ? formatter : spoken)),
   ]);
 }
 

@@ -29,3 +29,13 @@ test("a label at the edge moves inside the chart", () => {
 
   expect(label.x + label.halfWidth).toBeCloseTo(CHART_RADIUS);
 });
+
+test("a label moves further out when bodies block it both above and below", () => {
+  const markers = [
+    { x: 0, y: 0, text: "Jupiter" },
+    { x: -10, y: -4, text: "Mars" },
+    { x: -30, y: 16, text: "Moon" },
+  ].map((marker) => ({ ...marker, radius: 9, isPoint: true }));
+
+  expect(layoutLabels(markers, FONT_SIZE, CHART_RADIUS)[0].marker.text).toBe("Jupiter");
+});

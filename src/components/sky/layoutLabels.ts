@@ -45,8 +45,9 @@ export function layoutLabels<T extends Marker>(
     const halfHeight = fontSize / 2 + 1;
     const x = clampValue(marker.x, halfWidth - chartRadius, chartRadius - halfWidth);
     const offset = marker.radius + LABEL_GAP + halfHeight;
-    const box = [marker.y + offset, marker.y - offset]
-      .map((y) => ({ x, y, halfWidth, halfHeight }))
+    const farOffset = offset + marker.radius;
+    const box = [offset, -offset, farOffset, -farOffset]
+      .map((offsetY) => ({ x, y: marker.y + offsetY, halfWidth, halfHeight }))
       .find(
         (candidate) =>
           Math.abs(candidate.y) + halfHeight <= chartRadius &&

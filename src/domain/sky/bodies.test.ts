@@ -35,3 +35,14 @@ test("the highlights are the planets, three stars and two constellations, each f
     "jupiter mars saturn sirius capella rigel orion canisMajor",
   );
 });
+
+test("Sirius, 3° above the horizon, is not among the three highlighted stars", () => {
+  const stars = computeBodies(SEVILLA, Date.parse("2027-01-09T19:00Z"), [
+    "sirius",
+    "vega",
+    "capella",
+    "rigel",
+  ]);
+
+  expect(selectHighlights(stars).map(({ id }) => id)).toEqual(["vega", "capella", "rigel"]);
+});

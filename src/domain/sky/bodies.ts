@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import type { Coordinates, Instant } from "@/types";
 import type { HorizontalPosition } from "./horizon";
@@ -11,6 +12,9 @@ import {
 import { createPositionConverter, FIXED_BODIES, isNamedStarId, type FixedBodyId } from "./stars";
 
 const SUN_AND_MOON_RADIUS_DEG = 0.265;
+
+/** Haze and buildings usually hide a star below this altitude. */
+const MIN_HIGHLIGHT_ALTITUDE_DEG = 10;
 
 const BODY_KINDS = ["sunOrMoon", "planet", "star", "constellation"] as const;
 
@@ -91,9 +95,10 @@ export function isVisible({ visibility }: SkyBody): boolean {
   return visibility === "visible";
 }
 
-/** Shortens the result of `computeBodies` to the solar system and the brightest stars and constellations. */
+/** Shortens the result of `computeBodies` to the solar system and the best stars and constellations. */
 export function selectHighlights(bodies: SkyBody[]): SkyBody[] {
+  const rankedBodies = sort(bodies, ({ altitudeDeg }) => altitudeDeg < MIN_HIGHLIGHT_ALTITUDE_DEG);
   return BODY_KINDS.flatMap((kind) =>
-    bodies.filter((body) => body.kind === kind).slice(0, HIGHLIGHT_COUNTS[kind]),
+    rankedBodies.filter((body) => body.kind === kind).slice(0, HIGHLIGHT_COUNTS[kind]),
   );
 }

@@ -17,7 +17,7 @@ import type { Site } from "@/types";
 import { LoadFailureCard, PlaceScreenLayout } from "../shared";
 import { NoAirDataCard } from "./NoAirDataCard";
 
-const CARD_HEIGHTS = { overview: 315, pollutants: 505, forecast: 474, pollen: 400, history: 366 };
+const CARD_HEIGHTS = { overview: 315, pollutants: 530, forecast: 466, pollen: 379, history: 366 };
 
 export function AirQualityScreen(): ReactNode {
   const { t } = useLocalization();

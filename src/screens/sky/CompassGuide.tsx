@@ -55,7 +55,7 @@ export function CompassGuide({
       illustration={<BodyIcon bodyId={bodyId} moonPhase={moonPhase} size={96} />}
       title={buildPhrase((formatter) =>
         t("sky.compass.direction", {
-          azimuth: formatAzimuth(body.azimuthDeg, formatter, localization),
+          azimuth: formatAzimuth(body.azimuthDeg, formatter, localization.spoken),
         }),
       )}
       message={t("sky.compass.noSensor")}
@@ -99,44 +99,40 @@ export function CompassGuide({
     </>
   );
 
-  function renderPanes(): ReactNode {
-    if (!hasHeadingSensor)
-      return (
-        <TwoPaneLayout
-          primary={
-            <>
-              {compass}
-              {details}
-            </>
-          }
-          secondary={chart}
-        />
-      );
-    if (windowWidth > windowHeight)
-      return (
-        <TwoPaneLayout
-          primary={compass}
-          secondary={
-            <>
-              {details}
-              {chart}
-            </>
-          }
-        />
-      );
-    // On an upright tablet, a pane would halve the dial and leave most of the screen empty.
-    return (
-      <>
-        {compass}
+  // On an upright tablet, a pane would halve the largest drawing and leave most of the screen empty.
+  const portraitContent = (
+    <>
+      {compass}
+      {hasHeadingSensor ? (
         <TwoPaneLayout primary={details} secondary={chart} />
-      </>
-    );
-  }
-
+      ) : (
+        <>
+          {details}
+          {chart}
+        </>
+      )}
+    </>
+  );
+  const landscapeContent = (
+    <TwoPaneLayout
+      primary={
+        <>
+          {compass}
+          {!hasHeadingSensor && details}
+        </>
+      }
+      secondary={
+        <>
+          {hasHeadingSensor && details}
+          {chart}
+        </>
+      }
+    />
+  );
   return (
     <>
       {(isSunUp || bodyId === "sun") && <Banner icon="alert" message={t("sky.compass.sunWarning")} />}
-      {renderPanes()}
+      {windowWidth > windowHeight ? landscapeContent : portraitContent}
     </>
   );
 }

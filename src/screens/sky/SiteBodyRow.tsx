@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
-import { BodyRow, describeCrossings } from "@/components/sky";
+import { BodyRow, describeCrossings, useIsPaneNarrow } from "@/components/sky";
 import { useLocalization, useNow } from "@/contexts";
 import { listNextCrossings, type BodyId, type Sky, type SkyBody } from "@/domain/sky";
 import type { Site } from "@/types";
@@ -26,11 +26,16 @@ export function SiteBodyRow({
   const navigation = useNavigation();
   const now = useNow();
   const crossings = useMemo(() => listNextCrossings(body, site, time), [body, site, time]);
+  const shownCrossings = useIsPaneNarrow() && onSelect ? crossings.slice(0, 1) : crossings;
   return (
     <BodyRow
       body={body}
       moonPhase={moonPhase}
-      crossings={describeCrossings(crossings, { body, time, now, timezone: site.timezone }, localization)}
+      crossings={describeCrossings(
+        shownCrossings,
+        { body, time, now, timezone: site.timezone },
+        localization,
+      )}
       actions={
         onSelect && {
           isSelected,

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useIsPaneNarrow } from "@/components/sky";
 import { AppText } from "@/components/ui";
 import { useLocalization, useNow } from "@/contexts";
 import { getPresentWeather } from "@/domain/forecast";
@@ -28,10 +29,16 @@ interface SkySubtitleProps {
 
 function SkySubtitle({ place: { name, site } }: SkySubtitleProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
+  const isPaneNarrow = useIsPaneNarrow();
   const now = useNow();
   const forecast = useForecast(site.id);
   const weather = forecast && getPresentWeather(forecast, now);
   const time = buildPhrase(({ formatTime }) => formatTime(now, site.timezone));
   const conditions = weather?.skyState && describeSkyState(weather.skyState, weather.isDay, t);
-  return <AppText variant="secondary" phrase={joinPhrases([name, time, conditions])} />;
+  return (
+    <AppText
+      variant="secondary"
+      phrase={joinPhrases(isPaneNarrow ? [name, time] : [name, time, conditions])}
+    />
+  );
 }

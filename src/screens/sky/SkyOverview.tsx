@@ -59,7 +59,8 @@ export function SkyOverview({ site }: SkyOverviewProps): ReactNode {
   ].filter(isPresent);
   const nightCard = <NightCard site={site} night={night} />;
   const moonCard = <MoonCard site={site} />;
-  const isMoonBelowChart = isTablet && listedBodies.length + hiddenSolarSystem.length > MAX_SHORT_LIST_LENGTH;
+  const isListLong = listedBodies.length + hiddenSolarSystem.length > MAX_SHORT_LIST_LENGTH;
+  const isMoonBelowChart = isTablet && (isListLong || night === null);
 
   return (
     <>

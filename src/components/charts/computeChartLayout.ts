@@ -1,4 +1,4 @@
-import { extent, max, sort } from "d3-array";
+import { extent, max } from "d3-array";
 import { scaleLinear, type ScaleLinear } from "d3-scale";
 import { clampValue, isPresent } from "@/utils";
 import type { ChartModel, ChartSeries } from "./chartModel";

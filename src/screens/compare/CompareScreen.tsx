@@ -60,6 +60,7 @@ function PlaceComparison({ place }: PlaceComparisonProps): ReactNode {
       {isPickerOpen && (
         <PlacePickerSheet
           title={t("compare.choose")}
+          excludedSiteId={place.siteId}
           onPick={handlePick}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -51,7 +51,7 @@ export function AnnualChartCard({
         <StateCard
           illustration={<IconBadge name="calendar-remove-outline" color={style.color} />}
           title={title}
-          message={unit === "days" ? definition : t("useful.annual.neverEstimated")}
+          message={unit === "days" ? definition : t("useful.annual.estimateNote")}
         />
         {chips}
       </>

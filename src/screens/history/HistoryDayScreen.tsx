@@ -64,6 +64,7 @@ function DayContent({ site, date: requestedDate, onChangeDate, onOpenDate }: Day
   const trackRecord = useTrackRecord(site.id, { startDate: date, endDate: date }).data;
   const day = download.status === "ready" ? days?.find((other) => other.date === date) : undefined;
   const history = summary && days && day ? { ...summary, days, day } : null;
+  const isReading = !history && download.status !== "downloading";
   const isMissing = day?.tMax === null;
   const hasForecasts = Boolean(trackRecord?.snapshots.length);
   const forecastCard = day && trackRecord && <SavedForecastCard day={day} trackRecord={trackRecord} />;
@@ -72,6 +73,7 @@ function DayContent({ site, date: requestedDate, onChangeDate, onOpenDate }: Day
     <>
       <CardRow>
         <DayOverviewCard date={date} lastDate={lastDate} day={day} onSelectDate={onChangeDate} />
+        {isReading && <SkeletonCard height={190} />}
         {history && !isMissing && <DayNormalCard day={history.day} normals={history.normals} />}
       </CardRow>
       <HistoryDownloadCard site={site} download={download} />

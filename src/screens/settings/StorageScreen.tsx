@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { UsageSummary } from "@/components/settings";
 import { AppText, Banner, Button, Card, ScreenLayout, SkeletonCard, TwoPaneLayout } from "@/components/ui";
-import { useLocalization, useServices } from "@/contexts";
+import { useLayout, useLocalization, useServices } from "@/contexts";
 import { useStorageUsage } from "@/hooks/settings";
 import type { RootScreenProps } from "@/types";
 import { LoadFailureCard } from "../shared";
@@ -11,6 +11,7 @@ import { SiteUsageCards } from "./SiteUsageCards";
 
 export function StorageScreen({ navigation }: RootScreenProps<"Storage">): ReactNode {
   const { t } = useLocalization();
+  const { isTablet } = useLayout();
   const { userData } = useServices();
   const { usage, error, retryMeasurement } = useStorageUsage();
 
@@ -25,6 +26,7 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
           isBusy={isRunning}
           isDisabled={!error && usage?.downloadedByteCount === 0}
           onPress={onPress}
+          className={isTablet ? "self-end" : ""}
         />
       )}
     />

@@ -60,10 +60,10 @@ export function ReliabilityCard({ place }: ReliabilityCardProps): ReactNode {
         )}
         {!verdict && isTablet && <MethodSteps />}
         {latestHigh && (
-          <>
+          <View className="gap-3">
             <Divider />
             <LatestHighRow latestHigh={latestHigh} station={station} today={today} />
-          </>
+          </View>
         )}
         {calibratedTomorrow}
       </View>

@@ -29,9 +29,10 @@ interface RegularSunTileProps {
 
 /** Leads with the next of sunrise and sunset. */
 function RegularSunTile({ cycle, now, timezone }: RegularSunTileProps): ReactNode {
-  const { t, display, buildPhrase } = useLocalization();
+  const { t, display, spoken, buildPhrase } = useLocalization();
   const isSunUp = cycle !== null && cycle.sunrise <= now;
   const [nextTime, otherTime] = isSunUp ? [cycle.sunset, cycle.sunrise] : [cycle?.sunrise, cycle?.sunset];
+  const [clockText, meridiem] = display.formatTime(nextTime, timezone).split(/\s/);
   const otherText = t(isSunUp ? "today.tiles.sun.rose" : "today.tiles.sun.sets", {
     time: display.formatTime(otherTime, timezone),
   });
@@ -44,7 +45,8 @@ function RegularSunTile({ cycle, now, timezone }: RegularSunTileProps): ReactNod
     <Tile
       icon={isSunUp ? "weather-sunset-down" : "weather-sunset-up"}
       title={t(isSunUp ? "today.tiles.sun.sunset" : "today.tiles.sun.sunrise")}
-      value={buildPhrase(({ formatTime }) => formatTime(nextTime, timezone))}
+      value={{ text: clockText, spoken: spoken.formatTime(nextTime, timezone) }}
+      suffix={meridiem}
       caption={
         daylight && {
           text: `${otherText}\n${daylight.text}`,

@@ -55,9 +55,7 @@ export function Tile({
         </AppText>
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
-        <AppText variant="value" numberOfLines={1} adjustsFontSizeToFit className="max-w-full">
-          {value.text}
-        </AppText>
+        <AppText variant="value">{value.text}</AppText>
         {suffix !== undefined && <AppText variant="secondary">{suffix}</AppText>}
       </View>
       <View onLayout={handleLayout} className="mb-1 justify-center" style={{ minHeight: DRAWING_HEIGHT }}>

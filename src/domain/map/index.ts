@@ -1,4 +1,5 @@
 export * from "./grid";
+export * from "./isCoveredByMarker";
 export * from "./layerGeometry";
 export * from "./layers";
 export * from "./mercator";

@@ -1,15 +1,15 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useRef, useState, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { View, type LayoutChangeEvent } from "react-native";
 import { LayerPicker } from "@/components/map";
 import { IconButton, useBottomClearance } from "@/components/ui";
 import { useLayout, useLocalization, useServices } from "@/contexts";
-import { computeViewport, MAP_ZOOM, type MapLayer, type MapSize } from "@/domain/map";
+import { computeViewport, isCoveredByMarker, MAP_ZOOM, type MapLayer, type MapSize } from "@/domain/map";
 import { usePlaces } from "@/hooks";
 import { useMapLayer, useSettledCamera } from "@/hooks/map";
 import { colors, spacing } from "@/theme";
 import type { Place } from "@/types";
-import type { MapCamera, MapMarker, MapViewHandle } from "@/types/adapters/map";
+import type { MapCamera, MapMarker, MapOverlay, MapViewHandle } from "@/types/adapters/map";
 import { LayerPanel } from "./LayerPanel";
 import { SpokenMap } from "./SpokenMap";
 
@@ -17,6 +17,14 @@ import { SpokenMap } from "./SpokenMap";
 const TOP_PADDING = 64;
 const FADE_STYLE = { height: TOP_PADDING, pointerEvents: "none" } as const;
 const SIDE_COLUMN_WIDTH = 380;
+
+function removeCoveredLabels(overlay: MapOverlay | null, places: Place[], zoom: number): MapOverlay | null {
+  if (overlay?.kind !== "shapes") return overlay;
+  const labels = overlay.labels.filter(
+    ({ coordinates }) => !places.some(({ site }) => isCoveredByMarker(coordinates, site, zoom)),
+  );
+  return { ...overlay, labels };
+}
 
 interface WeatherMapProps {
   place: Place;
@@ -39,7 +47,7 @@ export function WeatherMap({
   const { t } = useLocalization();
   const { isTablet, textScale } = useLayout();
   const { MapView } = useServices().adapters.map;
-  const places = usePlaces() ?? [place];
+  const places = usePlaces();
   const bottomClearance = useBottomClearance(true) - spacing.page + spacing.gap;
   const mapRef = useRef<MapViewHandle>(null);
   const [size, setSize] = useState<MapSize | null>(null);
@@ -51,7 +59,11 @@ export function WeatherMap({
   const padding = { top: isTablet ? 0 : TOP_PADDING, bottom: bottomClearance + panelHeight.max };
   const state = useMapLayer(layer, size && computeViewport(camera, size, padding), isMoving);
 
-  const markers = places.map(({ id, name, site: { lat, lon } }): MapMarker => ({
+  const overlay = useMemo(
+    () => removeCoveredLabels(state.overlay, places ?? [], camera.zoom),
+    [state.overlay, places, camera.zoom],
+  );
+  const markers = (places ?? [place]).map(({ id, name, site: { lat, lon } }): MapMarker => ({
     name,
     coordinates: { lat, lon },
     isSelected: id === place.id,
@@ -85,7 +97,7 @@ export function WeatherMap({
           initialCamera={camera}
           padding={padding}
           markers={markers}
-          overlay={state.overlay}
+          overlay={overlay}
           onMoveStart={onMoveStart}
           onMoveEnd={handleMoveEnd}
         />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { FadeInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -15,11 +15,18 @@ interface SheetProps {
   onClose(): void;
   /** Takes the full height, for content whose size changes, such as search results. */
   isFullHeight?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while it is mounted. `Modal` gives it Android back and traps screen-reader focus. */
-export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  isFullHeight = false,
+  scrollViewRef,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
@@ -73,7 +80,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
                     </View>
                   </View>
                 </GestureDetector>
-                <ScrollView keyboardShouldPersistTaps="handled">
+                <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
                   <View className="gap-3 px-5 pt-2" style={{ paddingBottom: insets.bottom + 20 }}>
                     {children}
                   </View>

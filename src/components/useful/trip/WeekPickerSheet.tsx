@@ -1,6 +1,6 @@
 import { groups } from "d3-array";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useRef, type ReactNode } from "react";
+import { View, type LayoutChangeEvent, type ScrollView } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import type { TripWeek } from "@/domain/trip-planner";
 import { capitalizeText } from "@/i18n";
@@ -23,6 +23,12 @@ export function WeekPickerSheet({ weeks, selectedWeek, onSelect, onClose }: Week
   const { t, display } = localization;
   const { isCompact, isTablet } = useLayout();
   const phoneColumnCount = isCompact ? 1 : 2;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const selectedMonth = getYearMonth(selectedWeek.startDate);
+
+  function scrollToMonth({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
 
   function selectWeek({ week }: TripWeek): void {
     onClose();
@@ -30,9 +36,13 @@ export function WeekPickerSheet({ weeks, selectedWeek, onSelect, onClose }: Week
   }
 
   return (
-    <Sheet title={t("useful.week.choose")} onClose={onClose}>
+    <Sheet title={t("useful.week.choose")} onClose={onClose} scrollViewRef={scrollViewRef}>
       {groups(weeks, ({ startDate }) => getYearMonth(startDate)).map(([yearMonth, monthWeeks]) => (
-        <View key={yearMonth} className="gap-1.5">
+        <View
+          key={yearMonth}
+          className="gap-1.5"
+          onLayout={yearMonth === selectedMonth ? scrollToMonth : undefined}
+        >
           <AppText variant="secondary" weight="medium" accessibilityRole="header">
             {capitalizeText(display.formatDate(`${yearMonth}-01`, "monthYear"))}
           </AppText>

@@ -30,9 +30,7 @@ export function HourlyComparisonCard({ places, today, now }: HourlyComparisonCar
       isStretched
       title={t("compare.hourly.title")}
       chart={buildHourlyChart(places, metric, { today, now }, localization)}
-      header={
-        <ChipGroup<HourlyMetric> isScrollable options={options} selectedValue={metric} onSelect={setMetric} />
-      }
+      header={<ChipGroup<HourlyMetric> options={options} selectedValue={metric} onSelect={setMetric} />}
     >
       {timeDifference && (
         <View className="flex-row items-center gap-2.5 rounded-control bg-raised px-3 py-2.5">

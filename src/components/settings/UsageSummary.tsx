@@ -1,7 +1,8 @@
+import { sum } from "d3-array";
 import type { ReactNode } from "react";
 import { useLayout, useLocalization } from "@/contexts";
 import { joinSentences } from "@/i18n";
-import { describeByteCount } from "@/i18n/describeByteCount";
+import { describeByteCount, roundUpToKilobyte } from "@/i18n/describeByteCount";
 import type { Usage } from "@/services/user-data";
 import { AppText, Grid, SpokenGroup } from "../ui";
 import { USAGE_SEGMENTS, UsageBar } from "./UsageBar";
@@ -15,7 +16,9 @@ export function UsageSummary({ usage }: UsageSummaryProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const { isCompact } = useLayout();
-  const total = describeByteCount(usage.totalByteCount, localization);
+  // The sum of the rounded parts, so that the figures shown add up.
+  const totalByteCount = sum(USAGE_SEGMENTS, ({ field }) => roundUpToKilobyte(usage[field]));
+  const total = describeByteCount(totalByteCount, localization);
   return (
     <>
       <SpokenGroup label={`${total.spoken} ${t("settings.storage.total")}`}>

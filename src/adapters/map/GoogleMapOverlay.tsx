@@ -46,9 +46,9 @@ const Shapes = memo(function Shapes({ overlay }: Pick<OverlayProps<ShapeOverlay>
           zIndex={1}
         />
       ))}
-      {overlay.labels.map(({ coordinates, text }, index) => (
+      {overlay.labels.map(({ coordinates, text }) => (
         <StaticMarker
-          key={index}
+          key={`${coordinates.lat},${coordinates.lon},${text}`}
           coordinate={convertToLatLng(coordinates)}
           anchor={VALUE_LABEL_ANCHOR}
           tappable={false}

@@ -80,9 +80,11 @@ describe("warmth", () => {
     );
   });
 
-  test("advises no layers with a T-shirt", () => {
+  test("advises layers across two bands", () => {
     const advice = buildAdvice((hour) => ({ feelsLikeC: hour === 14 ? 22 : 27 }));
-    expect(describeWarmth(advice, TIMEZONE, localization).text).toBe("Feels like 22° to 27°.");
+    expect(describeWarmth(advice, TIMEZONE, localization).text).toBe(
+      "Feels like 22° to 27°, so dress in layers.",
+    );
   });
 });
 

@@ -31,16 +31,14 @@ export function describeWarmth(
 }
 
 function describeFeelsLikeRange(
-  { feelsLike, band, needsLayers }: ClothingAdvice,
+  { feelsLike, needsLayers }: ClothingAdvice,
   { formatTemperature }: Formatter,
   t: Translate,
 ): string {
   const low = formatTemperature(feelsLike.minC);
   const high = formatTemperature(feelsLike.maxC);
   if (low === high) return t("clothing.feelsLike.single", { temperature: low });
-  // The outfit of the warm band is a T-shirt, which has no layer to take off.
-  const hasLayers = needsLayers && band !== "warm";
-  return t(hasLayers ? "clothing.feelsLike.layers" : "clothing.feelsLike.range", { low, high });
+  return t(needsLayers ? "clothing.feelsLike.layers" : "clothing.feelsLike.range", { low, high });
 }
 
 export function describeRain(

@@ -8,8 +8,10 @@ import { useRequiredContext } from "./useRequiredContext";
 
 const MAX_COMBINED_TEXT_SCALE = 2;
 
-/** Below this window width, in units of scaled text, rows reflow to one column. */
+/** Window widths, in units of scaled text. */
 const COMPACT_WIDTH = 310;
+const NARROW_WIDTH = 350;
+const WIDE_WIDTH = 1020;
 
 interface Layout {
   windowWidth: number;
@@ -18,8 +20,32 @@ interface Layout {
   textScale: number;
   /** Two panes fit at the current text size. */
   isTablet: boolean;
+  /** Null unless `isTablet`. */
+  tabletOrientation: "landscape" | "portrait" | null;
+  /** Three panes fit, as on most tablets in landscape. */
+  isWide: boolean;
+  /** A row of many columns needs a second line. True whenever `isCompact` is. */
+  isNarrow: boolean;
   /** Text is large for the window: stack what would otherwise share a row. */
   isCompact: boolean;
+}
+
+function computeLayout(windowWidth: number, windowHeight: number, textScale: number): Layout {
+  const scaledWidth = windowWidth / textScale;
+  // Small text does not make a phone a tablet.
+  const paneAreaWidth = Math.min(windowWidth, scaledWidth);
+  const isTablet = paneAreaWidth >= spacing.tabletMinWidth;
+  const orientation = windowWidth > windowHeight ? "landscape" : "portrait";
+  return {
+    windowWidth,
+    windowHeight,
+    textScale,
+    isTablet,
+    tabletOrientation: isTablet ? orientation : null,
+    isWide: paneAreaWidth >= WIDE_WIDTH,
+    isNarrow: scaledWidth < NARROW_WIDTH,
+    isCompact: scaledWidth < COMPACT_WIDTH,
+  };
 }
 
 const SettingsContext = createContext<Settings | null>(null);
@@ -41,16 +67,7 @@ export function SettingsProvider({ settings, children }: SettingsProviderProps):
     () => createLocalization({ language, tempUnit, windUnit, rainUnit, pressureUnit }, device.getLocale()),
     [language, tempUnit, windUnit, rainUnit, pressureUnit, device],
   );
-  const layout = useMemo(
-    () => ({
-      windowWidth: width,
-      windowHeight: height,
-      textScale,
-      isTablet: width / Math.max(1, textScale) >= spacing.tabletMinWidth,
-      isCompact: width / textScale < COMPACT_WIDTH,
-    }),
-    [width, height, textScale],
-  );
+  const layout = useMemo(() => computeLayout(width, height, textScale), [width, height, textScale]);
 
   return (
     <SettingsContext value={settings}>

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { anomalyStops } from "@/theme";
-import { useIsRowStacked } from "../forecast/useIsRowStacked";
 import { AppText, ScaleBar } from "../ui";
 
 /** Hidden from screen readers, because each coloured cell says its own anomaly. */
 export function AnomalyLegend(): ReactNode {
   const { t } = useLocalization();
-  const isStacked = useIsRowStacked();
+  const isStacked = useLayout().isNarrow;
   const scale = <ScaleBar fraction={null} gradientColors={anomalyStops.colors} />;
   return (
     <View aria-hidden>

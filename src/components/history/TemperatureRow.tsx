@@ -5,7 +5,6 @@ import type { DayNormal } from "@/domain/climate";
 import { colors } from "@/theme";
 import { RangeBar } from "../forecast/RangeBar";
 import type { TemperatureScale } from "../forecast/temperatureScale";
-import { useIsRowStacked } from "../forecast/useIsRowStacked";
 import { AppText } from "../ui";
 
 /** Column widths at text size 1. */
@@ -32,7 +31,7 @@ export function TemperatureRow({
 }: TemperatureRowProps): ReactNode {
   const { display } = useLocalization();
   const { textScale } = useLayout();
-  const isStacked = useIsRowStacked() || isDetailed;
+  const isStacked = useLayout().isNarrow || isDetailed;
   const decimalCount = Number(isDetailed);
   const temperatureStyle = { minWidth: (TEMPERATURE_WIDTH + decimalCount * DECIMAL_WIDTH) * textScale };
 

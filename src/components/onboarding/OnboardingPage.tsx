@@ -77,8 +77,8 @@ export function OnboardingPage({
   ...heroProps
 }: OnboardingPageProps): ReactNode {
   const { t } = useLocalization();
-  const { isTablet, windowWidth, windowHeight } = useLayout();
-  const isSideBySide = isTablet && windowWidth > windowHeight;
+  const { isTablet, tabletOrientation, windowWidth, windowHeight } = useLayout();
+  const isSideBySide = tabletOrientation === "landscape";
   const insets = useSafeAreaInsets();
   const hero = <Hero {...heroProps} />;
   return (

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
+import { useLayout } from "@/contexts";
 import { Grid } from "../ui";
-import { useTabletOrientation } from "./useTabletOrientation";
 
 interface LandscapePanesProps {
   primary: ReactNode;
@@ -10,7 +10,7 @@ interface LandscapePanesProps {
 
 /** Two stacks of cards that are side by side only on a tablet in landscape. In portrait, a chart gets the full width. */
 export function LandscapePanes({ primary, secondary }: LandscapePanesProps): ReactNode {
-  const isLandscape = useTabletOrientation() === "landscape";
+  const isLandscape = useLayout().tabletOrientation === "landscape";
   const paneClassName = isLandscape ? "flex-1 gap-3" : "gap-3";
   return (
     <View className={isLandscape ? "flex-row gap-3" : "gap-3"}>
@@ -26,6 +26,6 @@ interface PortraitRowProps {
 
 /** Within `LandscapePanes`, cards that share a row on a tablet in portrait. */
 export function PortraitRow({ children }: PortraitRowProps): ReactNode {
-  const isPortrait = useTabletOrientation() === "portrait";
+  const isPortrait = useLayout().tabletOrientation === "portrait";
   return isPortrait ? <Grid columnCount={Children.toArray(children).length}>{children}</Grid> : children;
 }

@@ -21,7 +21,6 @@ export * from "./trip/PackingCard";
 export * from "./trip/TripWeekStepper";
 export * from "./trip/UsualWeatherCards";
 export * from "./trip/WeeksChartCard";
-export * from "./useTabletOrientation";
 export * from "./waves/SpellChartCard";
 export * from "./waves/SpellHighlights";
 export * from "./waves/SpellYearsCard";

@@ -18,7 +18,6 @@ import { describeComfortOffset } from "@/i18n/describeComfortOffset";
 import type { Forecast, Place } from "@/types";
 import { addDays, getLocalDate } from "@/utils";
 import { SegmentScrollView } from "./SegmentScrollView";
-import { useIsWideWindow } from "./useIsWideWindow";
 
 const LEAD_DAYS = [1, 2];
 const LATE_NIGHT_LEAD_DAYS = [0, ...LEAD_DAYS];
@@ -31,18 +30,17 @@ interface ClothingSegmentProps {
 export function ClothingSegment({ place, weather: { forecast, now } }: ClothingSegmentProps): ReactNode {
   const localization = useLocalization();
   const { comfortOffsetC } = useSettings();
-  const { isTablet } = useLayout();
-  const isWideWindow = useIsWideWindow();
+  const { isTablet, isWide } = useLayout();
   const today = getLocalDate(now, forecast.timezone);
   const shownLeads = isLateNight(now, forecast.timezone) ? LATE_NIGHT_LEAD_DAYS : LEAD_DAYS;
   const dates = shownLeads.map((leadDays) => addDays(today, leadDays));
   return (
     <SegmentScrollView place={place}>
-      <Grid columnCount={isTablet && !isWideWindow ? 2 : 1}>
+      <Grid columnCount={isTablet && !isWide ? 2 : 1}>
         {dates.map((date) => (
           <View key={date} className="gap-2">
             <DateHeading date={date} today={today} variant="detailTitle" className="px-1 pt-1" />
-            <Grid columnCount={isWideWindow ? 3 : 1}>
+            <Grid columnCount={isWide ? 3 : 1}>
               {listDayParts(date, forecast.timezone).map((period) => (
                 <DayPartCard
                   key={period.name}

@@ -8,7 +8,6 @@ import { listFourDayHours } from "@/domain/forecast";
 import type { TodayWeather } from "@/hooks/today";
 import type { Place } from "@/types";
 import { usePullToRefresh } from "../shared";
-import { useIsWideWindow } from "./useIsWideWindow";
 
 interface HourlySegmentProps {
   place: Place;
@@ -17,8 +16,7 @@ interface HourlySegmentProps {
 
 export function HourlySegment({ place, weather: { forecast, now } }: HourlySegmentProps): ReactNode {
   const localization = useLocalization();
-  const { isTablet } = useLayout();
-  const isWideWindow = useIsWideWindow();
+  const { isTablet, isWide } = useLayout();
   const refreshControl = usePullToRefresh(place);
   const paddingBottom = useBottomClearance(true);
   const { t, buildPhrase } = localization;
@@ -30,7 +28,7 @@ export function HourlySegment({ place, weather: { forecast, now } }: HourlySegme
     />
   );
 
-  if (!isWideWindow) {
+  if (!isWide) {
     return (
       <HourList {...series} isWide={isTablet} header={temperatureCard} refreshControl={refreshControl} />
     );

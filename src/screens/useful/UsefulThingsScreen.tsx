@@ -2,12 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { HistoryCredit } from "@/components/history";
 import { AppText, Card, Grid, type IconName } from "@/components/ui";
-import {
-  describeTemperatureChange,
-  EntryTile,
-  useTabletOrientation,
-  WarmingStripes,
-} from "@/components/useful";
+import { describeTemperatureChange, EntryTile, WarmingStripes } from "@/components/useful";
 import { useLayout, useLocalization } from "@/contexts";
 import { buildAnnualReport, FIRST_HISTORY_YEAR, NORMAL_PERIOD } from "@/domain/climate";
 import { useHistoryDownload, useMetricYears } from "@/hooks/climate";
@@ -91,7 +86,7 @@ function AnnualReportsEntry({ place: { site } }: EntryProps): ReactNode {
 function EntryGrid({ place }: EntryProps): ReactNode {
   const { t } = useLocalization();
   const { isCompact } = useLayout();
-  const isLandscape = useTabletOrientation() === "landscape";
+  const isLandscape = useLayout().tabletOrientation === "landscape";
   const navigation = useNavigation();
   const previews = useEntryPreviews(place);
   const portraitColumnCount = isCompact ? 1 : 2;

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import type { DATASET_VARIABLES, HistoryDay } from "@/domain/climate";
 import type { QuantityKind } from "@/domain/units";
 import { colors } from "@/theme";
 import { HOUR_MS } from "@/utils";
-import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { AppText, Card, Grid, IconBadge, SpokenGroup, type IconName } from "../../ui";
 
 type DetailVariable = (typeof DATASET_VARIABLES.extended)[number];
@@ -26,7 +25,7 @@ interface DayDetailsCardProps {
 
 export function DayDetailsCard({ day }: DayDetailsCardProps): ReactNode {
   const { t, buildPhrase } = useLocalization();
-  const isStacked = useIsRowStacked();
+  const isStacked = useLayout().isNarrow;
   return (
     <Card isStretched title={t("history.details.title")}>
       <Grid columnCount={isStacked ? 1 : 2}>

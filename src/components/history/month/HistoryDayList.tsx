@@ -6,7 +6,6 @@ import { capitalizeText } from "@/i18n";
 import { colors, spacing } from "@/theme";
 import type { IsoDate } from "@/types";
 import { createTemperatureScale } from "../../forecast/temperatureScale";
-import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { AppText, Card, Grid, RowList, Touchable } from "../../ui";
 import { WeatherIcon } from "../../weather";
 import { describeHistoryDay } from "../describeHistory";
@@ -29,7 +28,7 @@ export const HistoryDayList = memo(function HistoryDayList({
   const localization = useLocalization();
   const { t, display } = localization;
   const { isTablet } = useLayout();
-  const isStacked = useIsRowStacked();
+  const isStacked = useLayout().isNarrow;
   const scale = createTemperatureScale(days.flatMap((day) => [day.tMin, day.tMax]));
   const middleIndex = Math.ceil(days.length / 2);
   const columns = isTablet ? [days.slice(0, middleIndex), days.slice(middleIndex)] : [days];

@@ -17,9 +17,6 @@ import { YearTableRow } from "./YearTableRow";
 
 const SIDE_PANE_FRACTION = 0.36;
 
-/** The window width at text size 1 from which the table still has room for its values beside a side pane. */
-const SIDE_PANE_MIN_WINDOW_WIDTH = 1020;
-
 /** The column header is the first item, and the list's own header takes index 0. */
 const STICKY_INDEXES = [1];
 
@@ -37,8 +34,7 @@ interface YearTableProps {
 
 /** A virtualised table of years by months, from the newest. It fills its parent and scrolls by itself. */
 export function YearTable({ model, header, footer, lastDate, onSelectMonth }: YearTableProps): ReactNode {
-  const { windowWidth, textScale } = useLayout();
-  const hasSidePane = windowWidth / Math.max(1, textScale) >= SIDE_PANE_MIN_WINDOW_WIDTH;
+  const { windowWidth, textScale, isWide: hasSidePane } = useLayout();
   const { t } = useLocalization();
   const paddingBottom = useBottomClearance(true);
   const sidePaneWidth = hasSidePane ? windowWidth * SIDE_PANE_FRACTION : 0;

@@ -4,7 +4,6 @@ import { useLayout, useLocalization } from "@/contexts";
 import { FIRST_HISTORY_YEAR, type RecordKind, type RecordSet } from "@/domain/climate";
 import { describeRecords } from "@/i18n/describeRecords";
 import type { IsoDate } from "@/types";
-import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { AppText, Card, IconBadge, RowList, Touchable, type IconName } from "../../ui";
 
 const RECORD_ICONS: Record<RecordKind, IconName> = {
@@ -23,7 +22,7 @@ export function AllTimeRecordsCard({ records, onSelectDate }: AllTimeRecordsCard
   const localization = useLocalization();
   const { t, display } = localization;
   const { isCompact } = useLayout();
-  const hasIcons = !useIsRowStacked();
+  const hasIcons = !useLayout().isNarrow;
   return (
     <Card isStretched title={t("useful.records.allTime", { year: FIRST_HISTORY_YEAR })}>
       <RowList>

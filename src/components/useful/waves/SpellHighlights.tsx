@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import { findLongestSpell, getSpellEndDate, type Spell, type SpellKind } from "@/domain/climate";
-import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { Grid, ValueTile } from "../../ui";
 import { describeDateRange } from "../describeDateRange";
 import { SPELL_COLORS } from "./spellColors";
@@ -15,7 +14,7 @@ interface SpellHighlightsProps {
 export function SpellHighlights({ kind, spells }: SpellHighlightsProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const isStacked = useIsRowStacked();
+  const isStacked = useLayout().isNarrow;
   const longest = findLongestSpell(spells);
   const latest = spells.at(-1);
   if (!longest || !latest) return null;

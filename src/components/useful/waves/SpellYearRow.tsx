@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import { CALENDAR_DAY_COUNT, getCalendarIndex, type Spell } from "@/domain/climate";
 import { colors } from "@/theme";
-import { useIsRowStacked } from "../../forecast/useIsRowStacked";
 import { listMonthInitials } from "../../history";
 import { AppText, Icon, SpokenGroup, Touchable } from "../../ui";
 
@@ -89,7 +88,7 @@ export function SpellYearRow({
 export function MonthScale(): ReactNode {
   const initials = listMonthInitials(useLocalization());
   const { textScale } = useLayout();
-  const isQuarterly = useIsRowStacked();
+  const isQuarterly = useLayout().isNarrow;
   return (
     <View
       aria-hidden

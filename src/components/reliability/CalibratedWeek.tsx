@@ -7,6 +7,7 @@ import { findDay } from "@/domain/forecast";
 import { capitalizeText, joinSentences } from "@/i18n";
 import type { Forecast } from "@/types";
 import type { CalibratedDay, TemperatureVariable } from "@/types/reliability";
+import { AudioGraphButton } from "../charts";
 import { AppText, SpokenGroup } from "../ui";
 import { CalibratedPair, describeCalibratedPair } from "./CalibratedPair";
 import { IntervalBar, IntervalBarLegend } from "./IntervalBar";
@@ -67,7 +68,12 @@ export function CalibratedWeek({ days, variable, forecast }: CalibratedWeekProps
           </SpokenGroup>
         ))}
       </View>
-      <IntervalBarLegend color={color} />
+      <View className="-my-2 -mr-2.5 flex-row items-center">
+        <View className="flex-1 py-2">
+          <IntervalBarLegend color={color} />
+        </View>
+        <AudioGraphButton values={rows.map(({ calibrated }) => calibrated.value)} />
+      </View>
     </>
   );
 }

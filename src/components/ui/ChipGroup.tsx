@@ -1,9 +1,11 @@
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, View, type LayoutRectangle } from "react-native";
+import { useLayout } from "@/contexts";
 import { convertToPhrase, type Phrase } from "@/i18n";
 import { colors } from "@/theme";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
+import { useMeasuredWidth } from "./useMeasuredWidth";
 
 interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: Phrase | string }[];
@@ -20,6 +22,12 @@ export function ChipGroup<Value extends string | number>({
   onSelect,
   isScrollable,
 }: ChipGroupProps<Value>): ReactNode {
+  const [centerXByValue, setCenterXByValue] = useState<Partial<Record<Value, number>>>({});
+
+  function recordCenter(value: Value, { x, width }: LayoutRectangle): void {
+    setCenterXByValue((centers) => ({ ...centers, [value]: x + width / 2 }));
+  }
+
   const chips = options.map(({ value, label }) => {
     const isSelected = value === selectedValue;
     const { text, spoken } = convertToPhrase(label);
@@ -30,6 +38,7 @@ export function ChipGroup<Value extends string | number>({
         accessibilityLabel={spoken}
         aria-checked={isSelected}
         onPress={() => onSelect(value)}
+        onLayout={isScrollable ? ({ nativeEvent }) => recordCenter(value, nativeEvent.layout) : undefined}
         className="max-w-full justify-center py-1"
       >
         <View
@@ -47,17 +56,38 @@ export function ChipGroup<Value extends string | number>({
     );
   });
 
-  if (!isScrollable) {
-    return (
-      <View accessibilityRole="radiogroup" className="flex-row flex-wrap gap-x-2">
-        {chips}
-      </View>
-    );
-  }
+  if (isScrollable)
+    return <ScrollingChipRow centerX={centerXByValue[selectedValue] ?? 0}>{chips}</ScrollingChipRow>;
   return (
-    <View accessibilityRole="radiogroup" className="-mx-4">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4">
-        {chips}
+    <View accessibilityRole="radiogroup" className="flex-row flex-wrap gap-x-2">
+      {chips}
+    </View>
+  );
+}
+
+interface ScrollingChipRowProps {
+  /** The position in the content to scroll to the middle, which shows the selected chip and its neighbours. */
+  centerX: number;
+  children: ReactNode;
+}
+
+function ScrollingChipRow({ centerX, children }: ScrollingChipRowProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [width, handleLayout] = useMeasuredWidth(useLayout().windowWidth);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centerX - width / 2) });
+  }, [centerX, width]);
+
+  return (
+    <View accessibilityRole="radiogroup" className="-mx-4" onLayout={handleLayout}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-4"
+      >
+        {children}
       </ScrollView>
     </View>
   );

@@ -13,6 +13,9 @@ import { arrangeSevilla, VARIANTS, type Scenario, type VariantName } from "./sce
 const OUTPUT_DIRECTORY = "screenshots";
 const SETTLE_MS = 500;
 
+/** `IncrementalList` mounts one item per frame, however long a frame takes. */
+const SETTLE_FRAME_COUNT = 12;
+
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
@@ -31,6 +34,8 @@ function loadScenarios(namePattern: RegExp): Scenario[] {
 
 async function waitUntilSettled(page: Page, { isLoadingState }: Scenario): Promise<void> {
   await page.getByRole("button").first().waitFor();
+  for (let index = 0; index < SETTLE_FRAME_COUNT; index++)
+    await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForTimeout(SETTLE_MS);
   if (isLoadingState) return;
   await page

@@ -36,7 +36,7 @@ export function ClothingSegment({ place, weather: { forecast, now } }: ClothingS
   const dates = shownLeads.map((leadDays) => addDays(today, leadDays));
   return (
     <SegmentScrollView place={place}>
-      <Grid columnCount={isTablet && !isWide ? 2 : 1}>
+      <Grid columnCount={isTablet && !isWide ? dates.length : 1}>
         {dates.map((date) => (
           <View key={date} className="gap-2">
             <DateHeading date={date} today={today} variant="detailTitle" className="px-1 pt-1" />

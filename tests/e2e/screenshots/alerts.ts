@@ -162,6 +162,14 @@ export const scenarios: Scenario[] = [
   },
   {
     ...today,
+    name: "station-unsubscribed",
+    async arrangeData(environment) {
+      await addPlace(environment, "Paris");
+      await environment.services.apiKeys.saveKey("france", WARNINGS_ONLY_FRANCE_KEY);
+    },
+  },
+  {
+    ...today,
     name: "possible-record",
     async arrangeData(environment) {
       const { siteId } = await addPlace(environment);

@@ -41,6 +41,7 @@ function applyUsUnits(scenario: Scenario): Scenario {
   };
 }
 
+const AFTER_MIDNIGHT = "2027-01-08T23:10:00Z";
 const DUSK = "2027-01-09T17:10:00Z";
 const MOONLIT_NIGHT = "2027-01-13T18:40:00Z";
 const DAYS_ROUTE = { name: "Forecast", params: { segment: "days" } } as const;
@@ -75,7 +76,7 @@ export const scenarios: Scenario[] = [
   buildForecastScenario("today-midnight-sun", "Tromsø", { skyState: "clear" }, "2027-06-21T21:30:00Z"),
   buildForecastScenario("today-early-morning", "Sevilla", {}, "2027-01-09T06:00:00Z"),
   buildForecastScenario("today-late-evening", "Sevilla", {}, "2027-01-09T22:30:00Z"),
-  buildForecastScenario("today-after-midnight", "Sevilla", {}, "2027-01-08T23:10:00Z"),
+  buildForecastScenario("today-after-midnight", "Sevilla", {}, AFTER_MIDNIGHT),
   applyUsUnits(buildForecastScenario("today-us-units", "New York", { skyState: "showers" })),
   buildForecastScenario("today-no-values", "London", { hasOnlyNulls: true }),
   { name: "today-offline", devState: { isOffline: true } },
@@ -103,6 +104,10 @@ export const scenarios: Scenario[] = [
     name: "forecast-days",
     route: DAYS_ROUTE,
     performSteps: (page) => page.getByRole("button", { expanded: false }).nth(1).click(),
+  },
+  {
+    ...buildForecastScenario("forecast-clothing-after-midnight", "Sevilla", {}, AFTER_MIDNIGHT),
+    route: CLOTHING_ROUTE,
   },
   {
     ...buildForecastScenario("forecast-clothing", "Sevilla", {}),

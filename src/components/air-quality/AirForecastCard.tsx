@@ -35,7 +35,9 @@ export function AirForecastCard({ outlook, timezone }: AirForecastCardProps): Re
     marker: { index: nowIndex, value: values[nowIndex] },
     xTicks: days.map(({ date }) => ({
       index: findHourIndex(getLocalInstant(date, NOON_HOUR, timezone)),
-      label: capitalizeText(date === today ? t("format.today") : display.formatDate(date, "weekdayShort")),
+      label: capitalizeText(
+        date === today ? t("forecast.days.todayShort") : display.formatDate(date, "weekdayShort"),
+      ),
       isEmphasized: date === today,
     })),
     describePoint: (index) =>

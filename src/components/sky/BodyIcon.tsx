@@ -1,5 +1,5 @@
 import { scaleLinear } from "d3-scale";
-import { useId, type ReactNode } from "react";
+import { memo, useId, type ReactNode } from "react";
 import { View } from "react-native";
 import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop, Svg } from "react-native-svg";
 import {
@@ -49,7 +49,7 @@ export function BodyIcon({ bodyId, moonPhase, size }: BodyIconProps): ReactNode 
   );
 }
 
-function BodyShape({ bodyId }: Pick<BodyIconProps, "bodyId">): ReactNode {
+const BodyShape = memo(function BodyShape({ bodyId }: Pick<BodyIconProps, "bodyId">): ReactNode {
   const color = getBodyColor(bodyId);
   if (bodyId === "sun") return <GlowShape coreRadius={9} coreColor={color} glowColor={colors.amber} />;
   if (isNamedStarId(bodyId)) return <GlowShape coreRadius={3} coreColor={skyColors.star} glowColor={color} />;
@@ -62,7 +62,7 @@ function BodyShape({ bodyId }: Pick<BodyIconProps, "bodyId">): ReactNode {
       <Path d={buildDotPath(lines.flat(), RADIUS - 1)} stroke={skyColors.star} strokeWidth={1.6} />
     </G>
   );
-}
+});
 
 function PlanetShape({ bodyId }: Pick<BodyIconProps, "bodyId">): ReactNode {
   const shadeId = useId();

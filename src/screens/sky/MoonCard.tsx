@@ -5,8 +5,13 @@ import { AppText, Card, Divider, Grid, SpokenGroup } from "@/components/ui";
 import { useLayout, useLocalization, useNow } from "@/contexts";
 import { computeMoonPhase, listNextNewAndFullMoon } from "@/domain/sky";
 import { capitalizeText } from "@/i18n";
-import type { Site } from "@/types";
+import type { Instant, Site } from "@/types";
 import { getLocalDate, getLocalInstant } from "@/utils";
+
+/** Searches from `dayStart`, so that the search runs once a day. */
+function useNextPhaseTimes(dayStart: Instant): Instant[] {
+  return useMemo(() => listNextNewAndFullMoon(dayStart), [dayStart]);
+}
 
 interface MoonCardProps {
   site: Site;
@@ -17,8 +22,7 @@ export function MoonCard({ site }: MoonCardProps): ReactNode {
   const { isCompact } = useLayout();
   const now = useNow();
   const today = getLocalDate(now, site.timezone);
-  const dayStart = getLocalInstant(today, 0, site.timezone);
-  const phaseTimes = useMemo(() => listNextNewAndFullMoon(dayStart), [dayStart]);
+  const phaseTimes = useNextPhaseTimes(getLocalInstant(today, 0, site.timezone));
   return (
     <Card title={t("sky.bodies.moon")}>
       <MoonSummary phase={computeMoonPhase(site, now)} discSize={72} />

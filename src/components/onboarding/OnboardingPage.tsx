@@ -77,7 +77,7 @@ export function OnboardingPage({
   ...heroProps
 }: OnboardingPageProps): ReactNode {
   const { t } = useLocalization();
-  const { isTablet, tabletOrientation, windowWidth, windowHeight } = useLayout();
+  const { tabletOrientation, windowWidth } = useLayout();
   const isSideBySide = tabletOrientation === "landscape";
   const insets = useSafeAreaInsets();
   const hero = <Hero {...heroProps} />;

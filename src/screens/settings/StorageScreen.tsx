@@ -26,7 +26,7 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
           isBusy={isRunning}
           isDisabled={!error && usage?.downloadedByteCount === 0}
           onPress={onPress}
-          className={isTablet ? "self-end" : ""}
+          className={isTablet && !error ? "self-end" : ""}
         />
       )}
     />
@@ -45,12 +45,8 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
     </Card>
   );
 
-  // Clearing and erasing stay available, because they also remove a value that cannot be read.
   const placeholder = error ? (
-    <>
-      <LoadFailureCard title={t("settings.storage.failed")} error={error} onRetry={retryMeasurement} />
-      {clearButton}
-    </>
+    <LoadFailureCard title={t("settings.storage.failed")} error={error} onRetry={retryMeasurement} />
   ) : (
     <SkeletonCard height={296} />
   );
@@ -81,8 +77,9 @@ export function StorageScreen({ navigation }: RootScreenProps<"Storage">): React
   return (
     <ScreenLayout title={t("settings.storage.title")} help={t("settings.storage.help")}>
       {summary || placeholder}
+      {/* Clearing and erasing stay available, because they also remove a value that cannot be read. */}
       <TwoPaneLayout
-        primary={usage && !error && <SiteUsageCards sites={usage.sites} />}
+        primary={error ? clearButton : usage && <SiteUsageCards sites={usage.sites} />}
         secondary={eraseCard}
       />
     </ScreenLayout>

@@ -11,6 +11,7 @@ export const VARIANTS = {
   small: { viewport: { width: 320, height: 680 }, language: "fr", textScale: 1 },
   large: { viewport: { width: 430, height: 932 }, language: "es", textScale: 1 },
   portrait: { viewport: { width: 820, height: 1180 }, language: "it", textScale: 1 },
+  portuguese: { viewport: { width: 375, height: 812 }, language: "pt", textScale: 1.2 },
 } as const;
 
 export type VariantName = keyof typeof VARIANTS;

@@ -9,7 +9,7 @@ import { capturePages, findClippedText } from "./capturePages";
 import { exportPreview, launchChromium, openPreview, type Preview } from "./preview";
 import { arrangeSevilla, VARIANTS, type Scenario, type VariantName } from "./scenario";
 
-// Usage: npm run screenshots -- [NAME_PATTERN] [--variants phone,german,tablet,small,large,portrait] [--skip-export]
+// Usage: npm run screenshots -- [NAME_PATTERN] [--variants phone,german,…] [--skip-export]
 const OUTPUT_DIRECTORY = "screenshots";
 const SETTLE_MS = 500;
 

@@ -7,8 +7,8 @@ const CHUNK_BYTES = 8_000;
 const ROW_START_BYTE = "{".charCodeAt(0);
 
 /**
- * Calls `visitRow` for each row of a JSON array of flat objects. The array is parsed in chunks, because
- * one `JSON.parse` of several megabytes blocks several frames.
+ * Calls `visitRow` for each row of a JSON array of flat objects whose values contain no braces. The array is
+ * parsed in chunks, because one `JSON.parse` of several megabytes blocks several frames.
  */
 export async function visitJsonRows(bytes: Uint8Array, visitRow: (row: unknown) => void): Promise<void> {
   const isComplete = decode(bytes.subarray(-CHUNK_BYTES)).trimEnd().endsWith("]");

@@ -88,3 +88,18 @@ test("the audio graph is a file that a real player plays to its end", async () =
     assert.equal(await page.getByRole("alert").count(), 0);
   });
 });
+
+test("a tap on another point of a chart moves the cursor there", async () => {
+  const environment = createTestEnvironment();
+  await addPlace(environment);
+
+  await runFlow(environment, { name: "Forecast" }, async (page) => {
+    const chart = page.getByRole("slider");
+    await chart.click({ position: { x: 40, y: 80 } });
+    await chart.getByText(/^Yesterday/).waitFor();
+    await chart.click({ position: { x: 200, y: 80 } });
+    await chart.getByText(/^Tomorrow/).waitFor();
+
+    assert.match((await chart.getAttribute("aria-valuetext")) ?? "", /^Tomorrow/);
+  });
+});

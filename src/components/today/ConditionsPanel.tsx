@@ -42,9 +42,13 @@ export function ConditionsPanel({ present, today, now, timezone }: ConditionsPan
   return (
     <GlassPanel className={isCompact ? "" : PANEL_WIDTH_CLASS}>
       <SpokenGroup label={spokenLabel} className="p-4">
-        <AppText variant="secondary" color={colors.primary}>
-          {dateAndTime.join(isCompact ? "\n" : " · ")}
-        </AppText>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          {dateAndTime.map((text) => (
+            <AppText key={text} variant="secondary" color={colors.primary} className="shrink">
+              {text}
+            </AppText>
+          ))}
+        </View>
         <AppText variant="temperature" numberOfLines={1} adjustsFontSizeToFit className="-mb-1 mt-0.5">
           {display.formatTemperature(present.tempC)}
         </AppText>

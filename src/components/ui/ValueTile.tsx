@@ -15,8 +15,14 @@ interface ValueTileProps {
 export function ValueTile({ title, value, detail, detailColor }: ValueTileProps): ReactNode {
   return (
     <Card isStretched>
-      <SpokenGroup label={joinSentences([title, value, detail].map((part) => convertToPhrase(part).spoken))}>
-        <AppText variant="secondary">{title}</AppText>
+      <SpokenGroup
+        className="grow"
+        label={joinSentences([title, value, detail].map((part) => convertToPhrase(part).spoken))}
+      >
+        {/* The title takes the spare height, so that the values of a row line up. */}
+        <AppText variant="secondary" className="grow">
+          {title}
+        </AppText>
         <AppText variant="value" phrase={value} />
         <AppText color={detailColor} phrase={detail} />
       </SpokenGroup>

@@ -19,7 +19,7 @@ interface MoonCardProps {
 
 export function MoonCard({ site }: MoonCardProps): ReactNode {
   const { t, display } = useLocalization();
-  const { isCompact } = useLayout();
+  const { isNarrow } = useLayout();
   const now = useNow();
   const today = getLocalDate(now, site.timezone);
   const phaseTimes = useNextPhaseTimes(getLocalInstant(today, 0, site.timezone));
@@ -27,7 +27,7 @@ export function MoonCard({ site }: MoonCardProps): ReactNode {
     <Card title={t("sky.bodies.moon")}>
       <MoonSummary phase={computeMoonPhase(site, now)} discSize={72} />
       <Divider />
-      <Grid columnCount={isCompact ? 1 : 2}>
+      <Grid columnCount={isNarrow ? 1 : 2}>
         {phaseTimes.map((time) => {
           const phase = computeMoonPhase(site, time);
           const caption = t(phase.name === "full" ? "sky.moon.nextFull" : "sky.moon.nextNew");

@@ -22,7 +22,7 @@ type ScreenName = keyof typeof SCREEN_NAMES;
 function pressControl(role: "button" | "radio", key: TranslationKey): Step {
   return (page, t) =>
     page
-      .getByRole(role, { name: t(key) })
+      .getByRole(role, { name: t(key), exact: role === "radio" })
       .last()
       .click();
 }
@@ -111,6 +111,7 @@ export const scenarios: Scenario[] = [
   buildState("AnyDay", "downloading", downloading),
   buildScenario("TripPlanner", { arrangeData: arrangeTripAndComparison }),
   buildState("TripPlanner", "picker", {
+    arrangeData: arrangeTripAndComparison,
     performSteps: pressControl("button", "useful.week.choose"),
   }),
   buildState("TripPlanner", "empty", {

@@ -22,7 +22,7 @@ interface ConditionsPanelProps {
 /** The glass card with the current temperature. */
 export function ConditionsPanel({ present, today, now, timezone }: ConditionsPanelProps): ReactNode {
   const localization = useLocalization();
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow } = useLayout();
   const { t, display, spoken } = localization;
   const skyText = describeSkyState(present.skyState, present.isDay, t);
   const dateAndTime = [
@@ -42,13 +42,9 @@ export function ConditionsPanel({ present, today, now, timezone }: ConditionsPan
   return (
     <GlassPanel className={isCompact ? "" : PANEL_WIDTH_CLASS}>
       <SpokenGroup label={spokenLabel} className="p-4">
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          {dateAndTime.map((text) => (
-            <AppText key={text} variant="secondary" color={colors.primary} className="shrink">
-              {text}
-            </AppText>
-          ))}
-        </View>
+        <AppText variant="secondary" color={colors.primary}>
+          {dateAndTime.join(isNarrow ? "\n" : " · ")}
+        </AppText>
         <AppText variant="temperature" numberOfLines={1} adjustsFontSizeToFit className="-mb-1 mt-0.5">
           {display.formatTemperature(present.tempC)}
         </AppText>

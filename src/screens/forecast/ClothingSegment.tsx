@@ -30,17 +30,17 @@ interface ClothingSegmentProps {
 export function ClothingSegment({ place, weather: { forecast, now } }: ClothingSegmentProps): ReactNode {
   const localization = useLocalization();
   const { comfortOffsetC } = useSettings();
-  const { isTablet, isWide } = useLayout();
+  const { isTablet } = useLayout();
   const today = getLocalDate(now, forecast.timezone);
   const shownLeads = isLateNight(now, forecast.timezone) ? LATE_NIGHT_LEAD_DAYS : LEAD_DAYS;
   const dates = shownLeads.map((leadDays) => addDays(today, leadDays));
   return (
     <SegmentScrollView place={place}>
-      <Grid columnCount={isTablet && !isWide ? dates.length : 1}>
+      <View className="gap-3">
         {dates.map((date) => (
           <View key={date} className="gap-2">
             <DateHeading date={date} today={today} variant="detailTitle" className="px-1 pt-1" />
-            <Grid columnCount={isWide ? 3 : 1}>
+            <Grid columnCount={isTablet ? 3 : 1}>
               {listDayParts(date, forecast.timezone).map((period) => (
                 <DayPartCard
                   key={period.name}
@@ -52,7 +52,7 @@ export function ClothingSegment({ place, weather: { forecast, now } }: ClothingS
             </Grid>
           </View>
         ))}
-      </Grid>
+      </View>
       {comfortOffsetC !== 0 && (
         <AppText
           variant="label"

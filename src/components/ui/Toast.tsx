@@ -23,7 +23,7 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
           accessibilityRole="alert"
           accessibilityLabel={message}
           onPress={onDismiss}
-          className="max-w-lg flex-row items-center gap-2.5 rounded-control bg-selected px-4 py-3"
+          className="max-w-lg flex-row items-center gap-2.5 rounded-control border-2 border-canvas bg-selected px-4 py-3"
         >
           {!isCompact && <Icon name="information-outline" size={20} color={colors.canvas} />}
           <AppText variant="secondary" color={colors.canvas} className="shrink">

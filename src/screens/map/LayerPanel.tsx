@@ -92,10 +92,10 @@ function LayerHeading({
 
 function LayerCredit({ layer }: Pick<LayerPanelProps, "layer">): ReactNode {
   const { t } = useLocalization();
-  const { isCompact } = useLayout();
+  const { isNarrow } = useLayout();
   const { endpoints } = useServices().adapters.network;
   const endpoint = isTileLayer(layer) && endpoints[layer];
-  if (!endpoint) return <CreditLink label={isCompact ? t("map.shortCredit") : undefined} />;
+  if (!endpoint) return <CreditLink label={isNarrow ? t("map.shortCredit") : undefined} />;
   const domain = getSourceDomain(endpoint);
   return <CreditLink label={t("map.tileCredit", { domain })} url={`https://${domain}`} />;
 }

@@ -21,7 +21,7 @@ async function openMeasurePicker(page: Page, t: Translate): Promise<void> {
 
 async function openMeasure(page: Page, t: Translate, measure: CountMeasure): Promise<void> {
   await openMeasurePicker(page, t);
-  await pressButton(page, t(`history.measures.${measure}.name`));
+  await page.getByRole("button", { name: t(`history.measures.${measure}.name`), exact: true }).click();
 }
 
 async function arrangePausedArchive(environment: TestEnvironment): Promise<void> {

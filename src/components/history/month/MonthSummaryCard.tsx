@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { useLocalization } from "@/contexts";
+import { useLayout, useLocalization } from "@/contexts";
 import type { PeriodSummary } from "@/domain/climate";
 import { colors } from "@/theme";
-import { AppText, Card, IconButton, Statistic } from "../../ui";
+import { AppText, Card, Grid, IconButton, Statistic } from "../../ui";
 import { formatAnomaly } from "../describeHistory";
 
 interface MonthSummaryCardProps {
@@ -15,6 +14,7 @@ interface MonthSummaryCardProps {
 
 export function MonthSummaryCard({ summary, isComplete, onShare }: MonthSummaryCardProps): ReactNode {
   const localization = useLocalization();
+  const { isCompact } = useLayout();
   const { t, buildPhrase } = localization;
   const { anomalyC, precipMm, normalPrecipMm, rainyDayCount } = summary;
   return (
@@ -31,7 +31,7 @@ export function MonthSummaryCard({ summary, isComplete, onShare }: MonthSummaryC
         />
       }
     >
-      <View className="max-w-md flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+      <Grid columnCount={isCompact ? 1 : 3} gap={6}>
         <Statistic value={formatAnomaly(anomalyC, localization)} caption={t("history.month.againstNormal")} />
         <Statistic
           value={buildPhrase((formatter) => formatter.formatRain(precipMm))}
@@ -41,7 +41,7 @@ export function MonthSummaryCard({ summary, isComplete, onShare }: MonthSummaryC
           value={buildPhrase((formatter) => formatter.formatNumber(rainyDayCount))}
           caption={t("history.month.rainyDays", { count: rainyDayCount ?? 0 })}
         />
-      </View>
+      </Grid>
       {normalPrecipMm !== null && (
         <AppText
           variant="secondary"

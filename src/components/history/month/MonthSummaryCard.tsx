@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useLayout, useLocalization } from "@/contexts";
 import type { PeriodSummary } from "@/domain/climate";
 import { colors } from "@/theme";
-import { AppText, Card, Grid, IconButton, Statistic } from "../../ui";
+import { AppText, Card, IconButton, Statistic } from "../../ui";
 import { formatAnomaly } from "../describeHistory";
 
 interface MonthSummaryCardProps {
@@ -31,7 +32,7 @@ export function MonthSummaryCard({ summary, isComplete, onShare }: MonthSummaryC
         />
       }
     >
-      <Grid columnCount={isCompact ? 1 : 3} gap={6}>
+      <View className={isCompact ? "gap-2" : "max-w-md flex-row flex-wrap justify-between gap-x-3 gap-y-2"}>
         <Statistic value={formatAnomaly(anomalyC, localization)} caption={t("history.month.againstNormal")} />
         <Statistic
           value={buildPhrase((formatter) => formatter.formatRain(precipMm))}
@@ -41,7 +42,7 @@ export function MonthSummaryCard({ summary, isComplete, onShare }: MonthSummaryC
           value={buildPhrase((formatter) => formatter.formatNumber(rainyDayCount))}
           caption={t("history.month.rainyDays", { count: rainyDayCount ?? 0 })}
         />
-      </Grid>
+      </View>
       {normalPrecipMm !== null && (
         <AppText
           variant="secondary"

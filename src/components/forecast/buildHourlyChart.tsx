@@ -79,7 +79,7 @@ export function buildHourlyChart(
         chance: display.formatPercent(hours[index].precipProb),
       }),
       spoken: joinSentences([
-        spoken.formatDayAndTime(hours[index].time, now, timezone),
+        capitalizeText(spoken.formatDayAndTime(hours[index].time, now, timezone)),
         describeHour(hours[index], localization),
       ]),
     }),

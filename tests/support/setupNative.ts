@@ -1,6 +1,10 @@
 import "./setupNode";
 import "react-native-gesture-handler/jestSetup";
-import { setInterval as setNodeInterval, setTimeout as setNodeTimeout } from "node:timers";
+import {
+  clearTimeout as clearNodeTimeout,
+  setInterval as setNodeInterval,
+  setTimeout as setNodeTimeout,
+} from "node:timers";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
@@ -20,9 +24,15 @@ jest.mock(
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
-// A query that settles after its test starts a five-minute collection timer, which must not keep Jest running.
+// An unused query starts a five-minute collection timer, which must not keep Jest running or the app in memory.
+const queryTimers: NodeJS.Timeout[] = [];
+afterAll(() => queryTimers.forEach(clearNodeTimeout));
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setNodeTimeout(callback, delayMs).unref(),
+  setTimeout(callback, delayMs) {
+    const timer = setNodeTimeout(callback, delayMs).unref();
+    queryTimers.push(timer);
+    return timer;
+  },
   clearTimeout,
   setInterval: setNodeInterval,
   clearInterval,
